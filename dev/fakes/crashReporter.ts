@@ -1,0 +1,6 @@
+import type { CrashReporter } from '../../src/services/types';
+
+export const consoleCrashReporter: CrashReporter = {
+  setUserId: () => undefined,
+  reportError: error => console.error(error),
+};
