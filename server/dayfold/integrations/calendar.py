@@ -1,0 +1,98 @@
+"""The provider-neutral calendar interface. Every ID in it is the provider's."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, datetime
+from enum import StrEnum
+from typing import Protocol
+from uuid import UUID
+
+
+@dataclass(frozen=True)
+class TimeRange:
+    start: datetime
+    end: datetime
+
+
+@dataclass(frozen=True)
+class DateRange:
+    """The dates of an all-day event, which have no time zone. `end` is exclusive."""
+
+    start: date
+    end: date
+
+
+class AttendeeResponse(StrEnum):
+    ACCEPTED = "accepted"
+    TENTATIVE = "tentative"
+    DECLINED = "declined"
+    PENDING = "pending"
+
+
+@dataclass(frozen=True)
+class EventAttendee:
+    name: str
+    address: str
+    response: AttendeeResponse
+
+
+@dataclass(frozen=True)
+class ProviderEvent:
+    """A single event or one occurrence. Times are UTC and addresses are lower-case.
+
+    Occurrences share `ical_uid`, so `ical_uid` and the start identify a meeting across accounts.
+    `is_busy` is false for free and for declined events.
+    """
+
+    id: str
+    calendar_id: str
+    ical_uid: str
+    etag: str
+    title: str
+    location: str
+    period: TimeRange | DateRange
+    organizer: EventAttendee | None
+    is_organizer: bool
+    attendees: list[EventAttendee]
+    is_busy: bool
+    is_declined: bool
+    is_focus_time: bool
+    join_url: str | None
+
+
+@dataclass(frozen=True)
+class NewEvent:
+    idempotency_key: UUID
+    title: str
+    period: TimeRange
+    attendee_addresses: Sequence[str] = ()
+    has_meeting_link: bool = False
+
+
+class CalendarClient(Protocol):
+    async def list_events(self, window: TimeRange) -> list[ProviderEvent]:
+        """List every uncancelled occurrence that overlaps `window` on the user's own calendars."""
+
+    async def fetch_event(self, calendar_id: str, event_id: str) -> ProviderEvent | None:
+        """Return None if the event was deleted or cancelled."""
+
+    async def create_event(self, event: NewEvent) -> ProviderEvent:
+        """Create a busy event on the primary calendar and invite its attendees.
+
+        A repeated `idempotency_key` returns the first event. A meeting link is added only where
+        the account supports one.
+        """
+
+    async def move_event(
+        self, calendar_id: str, event_id: str, *, etag: str, period: TimeRange
+    ) -> ProviderEvent:
+        """Move one occurrence and notify its attendees. An event already at `period` is returned.
+
+        Etags change whenever an attendee responds, so pass one from a recent read. Raises
+        `EventChangedError`, `NotOrganizerError` or `ProviderNotFoundError`.
+        """
+
+    async def fetch_availability(
+        self, addresses: Sequence[str], window: TimeRange
+    ) -> dict[str, list[TimeRange] | None]:
+        """Map every address to its busy times, or to None if its availability is unknown."""

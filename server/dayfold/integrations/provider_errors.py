@@ -1,0 +1,65 @@
+"""Failures of Google and Microsoft calls. Messages hold no mail content and no tokens."""
+
+
+class ProviderError(Exception):
+    """The provider refused a request. Unless a subclass says otherwise, a retry fails again."""
+
+
+class TransientProviderError(ProviderError):
+    """A timeout, network failure, throttling or server error. The call can be retried."""
+
+    def __init__(self, message: str, retry_after_seconds: float | None = None) -> None:
+        super().__init__(message)
+        self.retry_after_seconds = retry_after_seconds
+
+
+class ProviderResponseError(TransientProviderError):
+    """A timeout, 5xx or unreadable response: the provider may have performed the request."""
+
+
+class ProviderConfigurationError(TransientProviderError):
+    """The provider rejected this server's OAuth client. It lasts until the operator fixes it."""
+
+
+class ProviderAuthorizationError(ProviderError):
+    """The grant is permanently unusable, so the user must connect the account again."""
+
+
+class MissingScopesError(ProviderAuthorizationError):
+    """The grant lacks a required scope."""
+
+
+class MailboxUnavailableError(ProviderAuthorizationError):
+    """The provider account has no mailbox that the API can reach."""
+
+
+class ConsentDeniedError(ProviderError):
+    """The user declined on the consent screen."""
+
+
+class AdminApprovalRequiredError(ProviderError):
+    """The user's organisation requires an administrator to approve the OAuth client."""
+
+
+class ProviderNotFoundError(ProviderError):
+    """The message, thread, draft or event no longer exists."""
+
+
+class SyncCursorExpiredError(ProviderError):
+    """The provider no longer has the changes since the sync cursor."""
+
+
+class AmbiguousSendError(ProviderError):
+    """The message may have been sent. Call `MailboxClient.inspect_send` before anything else."""
+
+
+class MessageTooLargeError(ProviderError):
+    """A message or one of its attachments exceeds a size limit."""
+
+
+class EventChangedError(ProviderError):
+    """The event's etag is stale."""
+
+
+class NotOrganizerError(ProviderError):
+    """Only the organiser can move the event."""

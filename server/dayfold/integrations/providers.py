@@ -1,0 +1,23 @@
+from enum import StrEnum
+from typing import Protocol
+
+from dayfold.integrations.calendar import CalendarClient
+from dayfold.integrations.mailbox import MailboxClient
+from dayfold.integrations.oauth import OAuthClient, TokenSource
+from dayfold.integrations.quota import QuotaCounter, Workload
+
+
+class Provider(StrEnum):
+    GMAIL = "gmail"
+    OUTLOOK = "outlook"
+
+
+class ProviderGateway(Protocol):
+    @property
+    def oauth(self) -> OAuthClient: ...
+
+    def create_mailbox_client(
+        self, token_source: TokenSource, quota_counter: QuotaCounter, workload: Workload
+    ) -> MailboxClient: ...
+
+    def create_calendar_client(self, token_source: TokenSource) -> CalendarClient: ...
