@@ -1,0 +1,53 @@
+"""Participants of a message, and parsing of RFC 5322 address lists."""
+
+import re
+from email.utils import getaddresses
+
+from dayfold.mail.decoding import decode_header_value
+from dayfold.schemas import ApiModel
+
+MAX_ADDRESS_LENGTH = 320
+MAX_NAME_LENGTH = 200
+
+# One list entry: quoted strings, comments and encoded words may contain a separator.
+_ENTRY_PATTERN = re.compile(
+    r"""(?:"(?:[^"\\]|\\.){0,500}"|\((?:[^()\\]|\\.){0,500}\)|=\?[^?\s]+\?.\?[^?\s]*\?=|[^,;\n])+"""
+)
+_GROUP_NAME_PATTERN = re.compile(r'^[^"<@]*:(?=[^<]*$)')
+_ANGLE_ADDRESS_PATTERN = re.compile(r"<\s*(?:mailto:)?([^<>()\s@]+@[^<>()\s@]+)\s*>\s*$")
+
+
+class Participant(ApiModel):
+    """A mailbox. `name` is empty when the header has none, and `address` is in lower case."""
+
+    name: str
+    address: str
+
+    @property
+    def display_name(self) -> str:
+        return self.name or self.address
+
+
+def parse_address_list(text: str) -> list[Participant]:
+    """Parse entries separated by commas, semicolons or line breaks, without duplicates.
+
+    Addresses are not validated, so that a caller can name an invalid one.
+    """
+    participants: dict[str, Participant] = {}
+    for entry in _ENTRY_PATTERN.findall(text):
+        participant = _parse_entry(entry.strip())
+        if participant.address:
+            participants.setdefault(participant.address, participant)
+    return list(participants.values())
+
+
+def _parse_entry(entry: str) -> Participant:
+    if match := _ANGLE_ADDRESS_PATTERN.search(entry):
+        name, address = re.sub(r"\\(.)", r"\1", entry[: match.start()]), match[1]
+    else:
+        mailbox = _GROUP_NAME_PATTERN.sub("", entry).strip()
+        name, address = getaddresses([mailbox])[0] if "(" in mailbox else ("", mailbox)
+    return Participant(
+        name=decode_header_value(name).strip("\"' ")[:MAX_NAME_LENGTH],
+        address=address.strip("<>' ").lower()[:MAX_ADDRESS_LENGTH],
+    )

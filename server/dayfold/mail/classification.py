@@ -1,0 +1,59 @@
+"""Classification of a message by its headers."""
+
+import re
+from email.message import Message as MimeMessage
+
+from dayfold.mail.models import Message, MessageCategory
+
+_NO_REPLY_PATTERN = re.compile(r"(?:^|[-_.+])(?:no|do[-_.]?not|dont)[-_.]?(?:reply|respond)[^@]*@")
+_BOUNCE_SENDER_PATTERN = re.compile(r"mailer-daemon@")
+_BULK_HEADERS = ("List-Unsubscribe", "List-Id")
+_BULK_PRECEDENCES = ("bulk", "list", "junk")
+_AUTO_REPLY_HEADERS = ("X-Autoreply", "X-Autorespond")
+
+
+def classify_message(mime: MimeMessage, sender_address: str) -> MessageCategory:
+    auto_submitted = _get_keyword(mime, "Auto-Submitted")
+    precedence = _get_keyword(mime, "Precedence")
+    if _is_bounce(mime, sender_address):
+        return MessageCategory.BOUNCE
+    if (
+        auto_submitted == "auto-replied"
+        or precedence == "auto_reply"
+        or any(name in mime for name in _AUTO_REPLY_HEADERS)
+    ):
+        return MessageCategory.AUTO_REPLY
+    if (
+        auto_submitted not in ("", "no")
+        or precedence in _BULK_PRECEDENCES
+        or any(name in mime for name in _BULK_HEADERS)
+        or (is_no_reply_address(sender_address) and "Reply-To" not in mime)
+    ):
+        return MessageCategory.BULK
+    return MessageCategory.PERSONAL
+
+
+def is_no_reply_address(address: str) -> bool:
+    return bool(_NO_REPLY_PATTERN.search(address) or _BOUNCE_SENDER_PATTERN.match(address))
+
+
+def is_answerable(message: Message) -> bool:
+    """Return whether `message` is incoming personal mail whose reply would reach a person."""
+    reply_addresses = [recipient.address for recipient in message.reply_to or [message.sender]]
+    return (
+        not message.is_outgoing
+        and message.category == MessageCategory.PERSONAL
+        and any(address and not is_no_reply_address(address) for address in reply_addresses)
+    )
+
+
+def _is_bounce(mime: MimeMessage, sender_address: str) -> bool:
+    return (
+        str(mime.get_param("report-type")).lower() == "delivery-status"
+        or "X-Failed-Recipients" in mime
+        or _BOUNCE_SENDER_PATTERN.match(sender_address) is not None
+    )
+
+
+def _get_keyword(mime: MimeMessage, header_name: str) -> str:
+    return str(mime.get(header_name, "")).partition(";")[0].strip().lower()

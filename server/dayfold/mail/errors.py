@@ -1,0 +1,17 @@
+from dayfold.errors import InvalidRequestError, NotFoundError
+
+
+class ThreadNotFoundError(NotFoundError):
+    code = "thread_not_found"
+
+
+class AttachmentNotFoundError(NotFoundError):
+    code = "attachment_not_found"
+
+
+class InvalidSnoozeTimeError(InvalidRequestError):
+    code = "invalid_snooze_time"
+
+
+class InvalidCursorError(InvalidRequestError):
+    code = "invalid_cursor"

@@ -1,0 +1,183 @@
+"""Thread lookups, and the columns that a thread derives from its messages."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, select, update
+from sqlalchemy.orm import aliased
+
+from dayfold.changes import Topic
+from dayfold.context import Context
+from dayfold.mail.errors import ThreadNotFoundError
+from dayfold.mail.models import (
+    AnalysisStatus,
+    Message,
+    MessageCategory,
+    MessageState,
+    Priority,
+    Thread,
+)
+
+PRIORITY_ORDER = (Priority.HIGH, Priority.NORMAL, Priority.LOW)
+
+
+class _MessageSummary(NamedTuple):
+    """The columns of `Message` that a thread depends on."""
+
+    id: UUID
+    thread_id: UUID
+    received_at: datetime
+    is_outgoing: bool
+    is_read: bool
+    state: MessageState
+    needs_reply: bool
+    priority: Priority
+    priority_score: int | None
+    reason: str | None
+    analysis_status: AnalysisStatus
+
+
+async def get_thread(context: Context, user_id: UUID, thread_id: UUID) -> Thread:
+    thread = await context.session.scalar(
+        select(Thread).where(Thread.id == thread_id, Thread.user_id == user_id)
+    )
+    if thread is None:
+        raise ThreadNotFoundError(f"thread {thread_id} does not exist")
+    return thread
+
+
+async def list_thread_messages(context: Context, thread_id: UUID) -> list[Message]:
+    """Return the messages of `thread_id`, oldest first."""
+    messages = await context.session.scalars(
+        select(Message)
+        .where(Message.thread_id == thread_id)
+        .order_by(Message.received_at, Message.id)
+    )
+    return list(messages)
+
+
+async def refresh_threads(context: Context, thread_ids: Iterable[UUID]) -> None:
+    """Recompute and publish the derived columns. Call it after any change to a message.
+
+    A thread without messages is deleted.
+    """
+    unique_ids = set(thread_ids)
+    if not unique_ids:
+        return
+    # The lock makes a concurrent refresh read the messages after this transaction commits.
+    threads = await context.session.scalars(
+        select(Thread)
+        .where(Thread.id.in_(unique_ids))
+        .order_by(Thread.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    summaries = await _load_message_summaries(context, unique_ids)
+    for thread in threads:
+        if thread.id in summaries:
+            _derive_columns(thread, summaries[thread.id])
+        else:
+            await context.session.delete(thread)
+        context.publish_change(thread.user_id, Topic.INBOX)
+        context.publish_change(thread.user_id, Topic.THREAD, thread.id)
+    await context.session.flush()
+
+
+async def mark_messages_actioned(
+    context: Context, thread_id: UUID, last_seen_message_id: UUID
+) -> None:
+    """Mark the `new` messages up to `last_seen_message_id` as answered."""
+    await context.session.execute(
+        update(Message)
+        .where(_match_seen(thread_id, last_seen_message_id), Message.state == MessageState.NEW)
+        .values(state=MessageState.ACTIONED)
+    )
+    await context.session.execute(
+        update(Thread).where(Thread.id == thread_id).values(woken_at=None)
+    )
+    await refresh_threads(context, [thread_id])
+
+
+async def unmark_messages_actioned(
+    context: Context, thread_id: UUID, last_seen_message_id: UUID
+) -> None:
+    """Revert `mark_messages_actioned`, except for messages that a sent message answers."""
+    await context.session.execute(
+        update(Message)
+        .where(
+            _match_seen(thread_id, last_seen_message_id),
+            Message.state == MessageState.ACTIONED,
+            ~Message.is_outgoing,
+            ~match_answered(),
+        )
+        .values(state=MessageState.NEW)
+    )
+    await refresh_threads(context, [thread_id])
+
+
+def match_answered() -> ColumnElement[bool]:
+    """Build the condition that the user wrote later in the thread of a `Message`."""
+    reply = aliased(Message)
+    return exists().where(
+        reply.thread_id == Message.thread_id,
+        reply.is_outgoing,
+        reply.category == MessageCategory.PERSONAL,
+        reply.received_at > Message.received_at,
+    )
+
+
+def _match_seen(thread_id: UUID, last_seen_message_id: UUID) -> ColumnElement[bool]:
+    seen = aliased(Message)
+    seen_at = select(seen.received_at).where(seen.id == last_seen_message_id).scalar_subquery()
+    return (Message.thread_id == thread_id) & (Message.received_at <= seen_at)
+
+
+async def _load_message_summaries(
+    context: Context, thread_ids: set[UUID]
+) -> dict[UUID, list[_MessageSummary]]:
+    rows = await context.session.execute(
+        select(*(getattr(Message, field) for field in _MessageSummary._fields))
+        .where(Message.thread_id.in_(thread_ids))
+        .order_by(Message.received_at, Message.id)
+    )
+    summaries = defaultdict(list)
+    for row in rows:
+        summaries[row.thread_id].append(_MessageSummary(*row))
+    return summaries
+
+
+def _derive_columns(thread: Thread, messages: Sequence[_MessageSummary]) -> None:
+    latest = messages[-1]
+    incoming = [message for message in messages if not message.is_outgoing]
+    new = [message for message in incoming if message.state == MessageState.NEW]
+    inbox_ids = [message.id for message in incoming if message.state != MessageState.ARCHIVED]
+
+    thread.home_at = _get_home_time(thread, new)
+    thread.display_message_id = (new or messages)[-1].id
+    thread.latest_message_id = latest.id
+    thread.archivable_message_ids = list(dict.fromkeys([*inbox_ids, latest.id]))
+    thread.message_count = len(messages)
+    thread.is_read = all(message.is_read for message in incoming)
+    thread.needs_reply = any(message.needs_reply for message in new)
+
+    ranked = min(
+        reversed(new),
+        key=lambda message: PRIORITY_ORDER.index(message.priority),
+        default=(incoming or messages)[-1],
+    )
+    thread.priority = ranked.priority
+    thread.priority_score = ranked.priority_score
+    thread.reason = ranked.reason
+    thread.analysis_status = ranked.analysis_status
+
+
+def _get_home_time(thread: Thread, new_messages: Sequence[_MessageSummary]) -> datetime | None:
+    if thread.snoozed_until is not None:
+        return None
+    times = [message.received_at for message in new_messages]
+    if thread.woken_at is not None:
+        times.append(thread.woken_at)
+    return max(times, default=None)
