@@ -1,0 +1,78 @@
+"""Derives the sender, recipients and subject of a reply from message headers."""
+
+import re
+from collections.abc import Collection, Iterable, Sequence
+
+from dayfold.accounts.access import list_own_addresses
+from dayfold.accounts.models import MailAccount
+from dayfold.context import Context
+from dayfold.drafts.envelope import Recipients, ReplyOptions
+from dayfold.drafts.schemas import ReplyDefaults
+from dayfold.integrations.providers import Provider
+from dayfold.mail.addresses import Participant
+from dayfold.mail.models import Message, MessageCategory
+
+REPLY_PREFIX_PATTERN = re.compile(r"re\s*:", re.IGNORECASE)
+AUTOMATIC_CATEGORIES = (MessageCategory.AUTO_REPLY, MessageCategory.BOUNCE)
+
+
+async def load_reply_defaults(
+    context: Context, account: MailAccount, messages: Sequence[Message]
+) -> ReplyDefaults | None:
+    """`messages` is a thread, oldest first. Return None if it has nobody to reply to."""
+    source = find_reply_source(messages)
+    if source is None:
+        return None
+    options = build_reply_options(source, await list_own_addresses(context, account.user_id))
+    if not options.reply.to:
+        return None
+    return ReplyDefaults(
+        source_message_id=source.id,
+        from_address=choose_from_address(account, messages),
+        subject=build_reply_subject(source.subject),
+        reply_options=options,
+    )
+
+
+def find_reply_source(messages: Sequence[Message]) -> Message | None:
+    """Return the latest message that is neither an auto-reply nor a bounce."""
+    candidates = [message for message in messages if message.category not in AUTOMATIC_CATEGORIES]
+    return candidates[-1] if candidates else None
+
+
+def build_reply_options(source: Message, own_addresses: Collection[str]) -> ReplyOptions:
+    others = exclude_addresses([*source.to, *source.cc], own_addresses)
+    addressees = source.to if source.is_outgoing else source.reply_to or [source.sender]
+    to = exclude_addresses(addressees, own_addresses)
+    if not to and source.sender_address in own_addresses:
+        to = others
+    everyone = Recipients(to=to, cc=exclude_addresses(others, [each.address for each in to]))
+    if source.is_outgoing or not everyone.cc:
+        return ReplyOptions(reply=everyone, reply_all=None)
+    return ReplyOptions(reply=Recipients(to=to, cc=[]), reply_all=everyone)
+
+
+def exclude_addresses(
+    participants: Iterable[Participant], excluded_addresses: Collection[str]
+) -> list[Participant]:
+    """Drop `excluded_addresses`, empty addresses and duplicates."""
+    by_address: dict[str, Participant] = {}
+    for participant in participants:
+        if participant.address and participant.address not in excluded_addresses:
+            by_address.setdefault(participant.address, participant)
+    return list(by_address.values())
+
+
+def choose_from_address(account: MailAccount, messages: Sequence[Message]) -> str:
+    """Return the address of `account` that the thread used most recently."""
+    # Graph always sends from the default address, so showing an alias would mislead.
+    aliases = account.aliases if account.provider is Provider.GMAIL else []
+    for message in reversed(messages):
+        for participant in [message.sender, *message.to, *message.cc]:
+            if participant.address in [account.address, *aliases]:
+                return participant.address
+    return account.address
+
+
+def build_reply_subject(subject: str) -> str:
+    return subject if REPLY_PREFIX_PATTERN.match(subject) else f"Re: {subject}".strip()

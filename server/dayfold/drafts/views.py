@@ -1,0 +1,99 @@
+"""Drafts as the API returns them."""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, or_, select
+
+from dayfold.agents.configs import DraftingConfig
+from dayfold.agents.service import get_agent
+from dayfold.context import Context
+from dayfold.drafts.approval_mode import get_approval_mode
+from dayfold.drafts.models import (
+    ACTIVE_STATUSES,
+    THREAD_KINDS,
+    UNEDITED_STATUSES,
+    Draft,
+)
+from dayfold.drafts.placeholders import find_placeholders
+from dayfold.drafts.schemas import DraftFields, DraftResponse
+from dayfold.users.models import User
+
+MAX_SAVED_DRAFT_COUNT = 200
+
+
+async def load_auto_send_threshold(context: Context, user_id: UUID) -> int | None:
+    """Return None while auto-send is off."""
+    agent = await get_agent(context, user_id, DraftingConfig)
+    return agent.config.auto_send_threshold if agent.enabled and agent.config.auto_send else None
+
+
+async def build_draft_responses(
+    context: Context, user: User, drafts: Sequence[Draft]
+) -> list[DraftResponse]:
+    has_confidence = any(draft.confidence is not None for draft in drafts)
+    threshold = await load_auto_send_threshold(context, user.id) if has_confidence else None
+    return [
+        DraftResponse(
+            **dict(DraftFields.model_validate(draft)),
+            placeholders=find_placeholders(draft.body),
+            approval_mode=get_approval_mode(draft, threshold),
+        )
+        for draft in drafts
+    ]
+
+
+async def get_draft_response(context: Context, user: User, draft: Draft) -> DraftResponse:
+    [response] = await build_draft_responses(context, user, [draft])
+    return response
+
+
+async def load_drafts(
+    context: Context, user: User, draft_ids: Collection[UUID]
+) -> dict[UUID, DraftResponse]:
+    drafts = await context.session.scalars(
+        select(Draft).where(Draft.user_id == user.id, Draft.id.in_(draft_ids))
+    )
+    responses = await build_draft_responses(context, user, drafts.all())
+    return {response.id: response for response in responses}
+
+
+async def load_active_drafts(
+    context: Context, user: User, thread_ids: Collection[UUID]
+) -> dict[UUID, DraftResponse]:
+    """Return the active draft of each thread that has one, by thread ID."""
+    return await _load_thread_drafts(context, user, Draft.thread_id.in_(thread_ids))
+
+
+async def list_proposed_drafts(context: Context, user: User) -> list[DraftResponse]:
+    """List the replies and follow-ups that wait for approval."""
+    drafts = await _load_thread_drafts(context, user, Draft.thread_id.is_not(None))
+    return [draft for draft in drafts.values() if draft.approval_mode]
+
+
+async def list_saved_drafts(context: Context, user: User) -> list[DraftResponse]:
+    """List the unsent drafts that the user started, edited or approved, latest edit first."""
+    drafts = await context.session.scalars(
+        select(Draft)
+        .where(
+            Draft.user_id == user.id,
+            Draft.status.in_(ACTIVE_STATUSES),
+            or_(Draft.status.not_in(UNEDITED_STATUSES), Draft.kind.not_in(THREAD_KINDS)),
+        )
+        .order_by(Draft.updated_at.desc(), Draft.sequence_number.desc())
+        .limit(MAX_SAVED_DRAFT_COUNT)
+    )
+    return await build_draft_responses(context, user, drafts.all())
+
+
+async def _load_thread_drafts(
+    context: Context, user: User, thread_filter: ColumnElement[bool]
+) -> dict[UUID, DraftResponse]:
+    # Two devices can each type a reply offline. The newest is active, and the other is kept.
+    drafts = await context.session.scalars(
+        select(Draft)
+        .where(Draft.user_id == user.id, Draft.status.in_(ACTIVE_STATUSES), thread_filter)
+        .order_by(Draft.sequence_number)
+    )
+    responses = await build_draft_responses(context, user, drafts.all())
+    return {response.thread_id: response for response in responses if response.thread_id}
