@@ -1,0 +1,29 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from dayfold.auth.sessions import authenticate_token
+from dayfold.dependencies import RequestContext
+from dayfold.errors import UnauthorizedError
+from dayfold.users.models import User
+
+bearer_scheme = HTTPBearer(auto_error=False)
+
+
+async def get_bearer_token(
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+) -> str:
+    if credentials is None:
+        raise UnauthorizedError("The Authorization header must hold a bearer token")
+    return credentials.credentials
+
+
+BearerToken = Annotated[str, Depends(get_bearer_token)]
+
+
+async def get_current_user(token: BearerToken, context: RequestContext) -> User:
+    return await authenticate_token(context, token)
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]

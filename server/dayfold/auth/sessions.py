@@ -1,0 +1,37 @@
+"""Session tokens: each is a JWT that names a revocable `UserSession` row."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from dayfold.auth.models import UserSession
+from dayfold.context import Context
+from dayfold.errors import UnauthorizedError
+from dayfold.tokens import sign_token, verify_token
+from dayfold.users.models import User
+
+SESSION_LIFETIME = timedelta(days=180)
+TOKEN_PURPOSE = "session"
+
+
+async def create_session_token(context: Context, user_id: UUID) -> str:
+    now = context.get_now()
+    user_session = UserSession(user_id=user_id, created_at=now, expires_at=now + SESSION_LIFETIME)
+    context.session.add(user_session)
+    await context.session.flush()
+    return sign_token(context, TOKEN_PURPOSE, str(user_session.id), SESSION_LIFETIME)
+
+
+def read_session_id(context: Context, token: str) -> UUID:
+    return UUID(verify_token(context, TOKEN_PURPOSE, token))
+
+
+async def authenticate_token(context: Context, token: str) -> User:
+    session_id = read_session_id(context, token)
+    user = await context.session.scalar(
+        select(User).join(UserSession).where(UserSession.id == session_id)
+    )
+    if user is None:
+        raise UnauthorizedError("The session was revoked")
+    return user
