@@ -3,7 +3,7 @@ from typing import Protocol
 
 from dayfold.integrations.calendar import CalendarClient
 from dayfold.integrations.mailbox import MailboxClient
-from dayfold.integrations.oauth import OAuthClient, TokenSource
+from dayfold.integrations.oauth import OAuthClient, OAuthTokens, TokenSource
 from dayfold.integrations.quota import QuotaCounter, Workload
 
 
@@ -15,6 +15,9 @@ class Provider(StrEnum):
 class ProviderGateway(Protocol):
     @property
     def oauth(self) -> OAuthClient: ...
+
+    def validate_scopes(self, tokens: OAuthTokens) -> list[str]:
+        """Return the granted scopes, or raise `MissingScopesError`."""
 
     def create_mailbox_client(
         self, token_source: TokenSource, quota_counter: QuotaCounter, workload: Workload

@@ -1,0 +1,3 @@
+from dayfold.jobs import Job
+
+START_SYNC = Job("start_sync")
