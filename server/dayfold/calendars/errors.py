@@ -1,0 +1,5 @@
+from dayfold.errors import NotFoundError
+
+
+class EventNotFoundError(NotFoundError):
+    code = "event_not_found"
