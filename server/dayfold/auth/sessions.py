@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from dayfold.auth.models import UserSession
 from dayfold.context import Context
@@ -30,8 +30,21 @@ def read_session_id(context: Context, token: str) -> UUID:
 async def authenticate_token(context: Context, token: str) -> User:
     session_id = read_session_id(context, token)
     user = await context.session.scalar(
-        select(User).join(UserSession).where(UserSession.id == session_id)
+        select(User)
+        .join(UserSession)
+        .where(UserSession.id == session_id, User.deleted_at.is_(None))
     )
     if user is None:
         raise UnauthorizedError("The session was revoked")
     return user
+
+
+async def revoke_session(context: Context, token: str) -> None:
+    session_id = read_session_id(context, token)
+    await context.session.execute(delete(UserSession).where(UserSession.id == session_id))
+
+
+async def delete_expired_sessions(context: Context) -> None:
+    await context.session.execute(
+        delete(UserSession).where(UserSession.expires_at <= context.get_now())
+    )

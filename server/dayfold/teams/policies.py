@@ -6,11 +6,13 @@ from dayfold.context import Context
 from dayfold.teams.models import Team, TeamPolicies
 from dayfold.users.models import User
 
-__all__ = ["TeamPolicies", "get_policies", "get_retention_cutoff"]
+
+async def find_team(context: Context, user: User) -> Team | None:
+    return await context.session.get(Team, user.team_id) if user.team_id else None
 
 
 async def get_policies(context: Context, user: User) -> TeamPolicies:
-    team = await context.session.get(Team, user.team_id) if user.team_id else None
+    team = await find_team(context, user)
     return team.policies if team else TeamPolicies()
 
 

@@ -35,7 +35,9 @@ class InvalidIdTokenError(Exception):
 class IdentityProvider(Protocol):
     def build_authorization_url(self, request: SignInRequest) -> str: ...
 
-    async def fetch_identity(self, request: SignInRequest, code: str) -> VerifiedIdentity:
-        """Exchange the authorization `code` and verify the resulting ID token."""
+    async def fetch_identity(
+        self, request: SignInRequest, code: str, user_json: str | None
+    ) -> VerifiedIdentity:
+        """Exchange `code` and verify the ID token. `user_json` is the callback's `user` field."""
 
     async def revoke_token(self, refresh_token: str) -> None: ...

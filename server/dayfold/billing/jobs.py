@@ -1,0 +1,3 @@
+from dayfold.jobs import Job
+
+REFRESH_SUBSCRIPTION = Job("billing.refresh_subscription")
