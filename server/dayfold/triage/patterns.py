@@ -1,0 +1,42 @@
+"""Parsing and matching of sender patterns: an address or a domain."""
+
+import re
+from typing import NamedTuple
+
+from email_validator import EmailNotValidError, validate_email
+
+from dayfold.triage.errors import InvalidSenderPatternError
+
+_NAMED_ADDRESS_PATTERN = re.compile(r"[^<>@]*<([^<>]+)>")
+_URL_PATTERN = re.compile(r"https?://([^/?#\s]+)\S*")
+_PREFIX_PATTERN = re.compile(r"^(?:mailto:|\*?@|\*?\.|www\.(?!.*@))")
+
+
+class SenderPattern(NamedTuple):
+    unicode_form: str
+    ascii_form: str
+
+
+def parse_pattern(text: str) -> SenderPattern:
+    """Parse typed or pasted input such as `Lee <lee@a.example>`, `@a.example` or a URL."""
+    value = text.lower().strip().rstrip(".,;/")
+    if match := _NAMED_ADDRESS_PATTERN.fullmatch(value) or _URL_PATTERN.fullmatch(value):
+        value = match[1].strip()
+    local_part, separator, domain = _PREFIX_PATTERN.sub("", value).rpartition("@")
+    try:
+        address = validate_email(f"{local_part or 'any'}@{domain}", check_deliverability=False)
+    except EmailNotValidError as error:
+        raise InvalidSenderPatternError(
+            f"pattern must be one email address or domain: {error}"
+        ) from error
+    prefix = local_part + separator
+    return SenderPattern(prefix + address.domain, prefix + address.ascii_domain)
+
+
+def list_matching_patterns(address: str) -> list[str]:
+    """Return every pattern that matches `address`, the most specific first."""
+    local_part, _, domain = address.lower().rpartition("@")
+    untagged_local_part = local_part.partition("+")[0]
+    labels = domain.split(".")
+    domains = [".".join(labels[index:]) for index in range(len(labels) - 1)]
+    return [f"{local_part}@{domain}", f"{untagged_local_part}@{domain}", *domains]

@@ -1,0 +1,17 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from dayfold.schemas import ApiModel, RequestModel
+from dayfold.triage.models import SenderRuleKind
+
+
+class CreateSenderRuleRequest(RequestModel):
+    pattern: str = Field(max_length=600, description="An address or a domain, as typed")
+    kind: SenderRuleKind
+
+
+class SenderRuleResponse(ApiModel):
+    id: UUID
+    pattern: str
+    kind: SenderRuleKind

@@ -1,0 +1,81 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from dayfold.changes import Topic
+from dayfold.context import Context
+from dayfold.mail.models import AnalysisStatus, Message, MessageState
+from dayfold.mail.threads import refresh_threads
+from dayfold.triage.errors import SenderRuleLimitError, SenderRuleNotFoundError
+from dayfold.triage.jobs import ANALYZE_BACKLOG
+from dayfold.triage.models import SenderRule, SenderRuleKind
+from dayfold.triage.patterns import parse_pattern
+from dayfold.triage.priorities import lock_triage, refresh_priorities
+from dayfold.triage.private_senders import PrivateSenderFilter
+from dayfold.triage.rules import PRIORITY_KINDS, list_sender_rules
+
+MAX_RULE_COUNT = 500
+
+
+async def create_sender_rule(
+    context: Context, user_id: UUID, pattern_text: str, kind: SenderRuleKind
+) -> SenderRule:
+    """Create a rule, or return the equal one. A priority rule replaces its opposite."""
+    pattern = parse_pattern(pattern_text)
+    await lock_triage(context, user_id)
+    exclusive_kinds = PRIORITY_KINDS if kind in PRIORITY_KINDS else (kind,)
+    rules = await list_sender_rules(context, user_id, exclusive_kinds)
+    rule = next((rule for rule in rules if rule.pattern == pattern.unicode_form), None)
+    if rule is None:
+        if len(rules) >= MAX_RULE_COUNT:
+            raise SenderRuleLimitError(f"at most {MAX_RULE_COUNT} rules of kind {kind} are allowed")
+        rule = SenderRule(
+            user_id=user_id,
+            pattern=pattern.unicode_form,
+            ascii_pattern=pattern.ascii_form,
+            created_at=context.get_now(),
+        )
+        context.session.add(rule)
+    rule.kind = kind
+    await context.session.flush()
+
+    if kind in PRIORITY_KINDS:
+        await refresh_priorities(context, rule)
+    context.publish_change(user_id, Topic.SENDER_RULES)
+    return rule
+
+
+async def delete_sender_rule(context: Context, user_id: UUID, rule_id: UUID) -> None:
+    await lock_triage(context, user_id)
+    rule = await context.session.scalar(
+        select(SenderRule).where(SenderRule.id == rule_id, SenderRule.user_id == user_id)
+    )
+    if rule is None:
+        raise SenderRuleNotFoundError(f"sender rule {rule_id} does not exist")
+    await context.session.delete(rule)
+    await context.session.flush()
+
+    if rule.kind in PRIORITY_KINDS:
+        await refresh_priorities(context, rule)
+    else:
+        await _request_skipped_analysis(context, rule)
+    context.publish_change(user_id, Topic.SENDER_RULES)
+
+
+async def _request_skipped_analysis(context: Context, deleted_rule: SenderRule) -> None:
+    """Queue the messages on Home that the private rule `deleted_rule` kept unranked."""
+    skipped_messages = await context.session.scalars(
+        select(Message).where(
+            Message.user_id == deleted_rule.user_id,
+            Message.state == MessageState.NEW,
+            Message.analysis_status == AnalysisStatus.SKIPPED,
+        )
+    )
+    rule_filter = PrivateSenderFilter([deleted_rule])
+    messages = [message for message in skipped_messages if rule_filter.is_private_message(message)]
+    for message in messages:
+        message.analysis_status = AnalysisStatus.PENDING
+        message.analysis_due_at = context.get_now()
+        message.is_analysis_backlog = True
+        context.enqueue_job(ANALYZE_BACKLOG, message.account_id)
+    await refresh_threads(context, [message.thread_id for message in messages])
