@@ -63,3 +63,7 @@ class StyleSampleNotFoundError(NotFoundError):
 
 class StyleSampleLimitError(InvalidRequestError):
     code = "style_sample_limit"
+
+
+class SourceMessageNotFoundError(NotFoundError):
+    code = "message_not_found"

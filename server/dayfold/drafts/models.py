@@ -7,7 +7,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from dayfold.database import Base, PydanticJson, Record, define_foreign_key
 from dayfold.drafts.envelope import ReplyOptions
+from dayfold.integrations.mailbox import ProviderDraft
 from dayfold.mail.addresses import Participant
+from dayfold.mail.models import Attachment
 
 
 class DraftKind(StrEnum):
@@ -54,6 +56,7 @@ class SendFailureReason(StrEnum):
 UNEDITED_STATUSES = (DraftStatus.GENERATING, DraftStatus.UNAVAILABLE, DraftStatus.PROPOSED)
 READY_STATUSES = (DraftStatus.PROPOSED, DraftStatus.EDITED)
 IN_FLIGHT_STATUSES = (DraftStatus.APPROVED, DraftStatus.SENDING)
+SUBMITTED_STATUSES = (*IN_FLIGHT_STATUSES, DraftStatus.SENT)
 UNSENT_STATUSES = (DraftStatus.HELD, DraftStatus.FAILED, DraftStatus.UNKNOWN)
 ACTIVE_STATUSES = (*UNEDITED_STATUSES, DraftStatus.EDITED, *IN_FLIGHT_STATUSES, *UNSENT_STATUSES)
 THREAD_KINDS = (DraftKind.REPLY, DraftKind.FOLLOW_UP)
@@ -63,10 +66,10 @@ class Draft(Record):
     __tablename__ = "drafts"
     __table_args__ = (
         Index(
-            "uq_drafts_unedited_thread_id",
+            "uq_drafts_generating_thread_id",
             "thread_id",
             unique=True,
-            postgresql_where=text("status IN ('generating', 'unavailable', 'proposed')"),
+            postgresql_where=text("status = 'generating'"),
         ),
         Index("ix_drafts_status_user_id", "status", "user_id"),
     )
@@ -89,10 +92,16 @@ class Draft(Record):
     reply_options: Mapped[ReplyOptions | None] = mapped_column(PydanticJson(ReplyOptions))
     subject: Mapped[str]
     body: Mapped[str] = mapped_column(default="")
+    # The original of a forward, which is sent below `body`.
+    forwarded_text: Mapped[str | None]
+    attachments: Mapped[list[Attachment]] = mapped_column(
+        PydanticJson(list[Attachment]), default=list
+    )
 
     # Identifies the AI call that may write `body`. An edit clears it, which voids that call.
     generation_id: Mapped[UUID | None]
     generation_expires_at: Mapped[datetime | None]
+    is_background: Mapped[bool] = mapped_column(default=False)
     scheduling_note: Mapped[str | None]
     model_version: Mapped[str | None]
     confidence: Mapped[int | None]
@@ -104,12 +113,10 @@ class Draft(Record):
     is_auto_send: Mapped[bool] = mapped_column(default=False)
     status_before_approval: Mapped[DraftStatus] = mapped_column(default=DraftStatus.EDITED)
     last_seen_message_id: Mapped[UUID | None]
-    # Null when the send must not be held for unseen messages.
-    seen_provider_message_ids: Mapped[list[str] | None]
+    is_hold_overridden: Mapped[bool] = mapped_column(default=False)
     hold_reason: Mapped[HoldReason | None]
     failure_reason: Mapped[SendFailureReason | None]
-    provider_draft_id: Mapped[str | None]
-    provider_thread_id: Mapped[str | None]
+    provider_draft: Mapped[ProviderDraft | None] = mapped_column(PydanticJson(ProviderDraft))
     first_send_attempt_at: Mapped[datetime | None]
     last_send_attempt_at: Mapped[datetime | None]
     sent_at: Mapped[datetime | None]
@@ -119,8 +126,16 @@ class Draft(Record):
         return [recipient.address for recipient in [*self.to, *self.cc]]
 
     @property
+    def outgoing_text(self) -> str:
+        return "\n\n".join(part for part in (self.body, self.forwarded_text) if part)
+
+    @property
     def can_undo(self) -> bool:
-        return self.status is DraftStatus.APPROVED and not self.is_auto_send
+        is_scheduled = self.status is DraftStatus.APPROVED and self.send_at is not None
+        return is_scheduled and not self.is_auto_send
+
+    def is_being_written(self, now: datetime) -> bool:
+        return self.generation_expires_at is not None and self.generation_expires_at > now
 
 
 class DraftGeneration(Record):

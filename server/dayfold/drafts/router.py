@@ -1,3 +1,97 @@
-from fastapi import APIRouter
+from uuid import UUID
+
+from fastapi import APIRouter, status
+
+from dayfold.auth.dependencies import CurrentUser
+from dayfold.changes import Topic
+from dayfold.dependencies import RequestContext
+from dayfold.drafts import approval, editing, on_demand, recipients, store, usage, views
+from dayfold.drafts.schemas import (
+    ApproveDraftRequest,
+    DraftResponse,
+    DraftUsageResponse,
+    GenerateReplyRequest,
+    ParsedRecipientsResponse,
+    ParseRecipientsRequest,
+    RegenerateDraftRequest,
+    SaveDraftRequest,
+)
+from dayfold.drafts.style.router import router as style_router
+from dayfold.outbox.idempotency import IdempotencyKey
 
 router = APIRouter()
+router.include_router(style_router)
+
+
+@router.get("/drafts", tags=[Topic.DRAFTS])
+async def list_saved_drafts(user: CurrentUser, context: RequestContext) -> list[DraftResponse]:
+    return await views.list_saved_drafts(context, user)
+
+
+@router.get("/drafts/usage", tags=[Topic.DRAFTS, Topic.SUBSCRIPTION])
+async def get_draft_usage(user: CurrentUser, context: RequestContext) -> DraftUsageResponse:
+    return await usage.load_usage(context, user)
+
+
+@router.get("/drafts/{draft_id}", tags=[Topic.DRAFTS])
+async def get_draft(draft_id: UUID, user: CurrentUser, context: RequestContext) -> DraftResponse:
+    draft = await store.get_draft(context, user.id, draft_id)
+    return await views.get_draft_response(context, user, draft)
+
+
+@router.put("/drafts/{draft_id}", tags=[Topic.DRAFTS])
+async def save_draft(
+    draft_id: UUID, request: SaveDraftRequest, user: CurrentUser, context: RequestContext
+) -> DraftResponse:
+    draft = await editing.save_draft(context, user, draft_id, request)
+    return await views.get_draft_response(context, user, draft)
+
+
+@router.delete(
+    "/drafts/{draft_id}",
+    status_code=status.HTTP_204_NO_CONTENT,
+    tags=[Topic.DRAFTS, Topic.INBOX, Topic.THREAD],
+)
+async def discard_draft(draft_id: UUID, user: CurrentUser, context: RequestContext) -> None:
+    await editing.discard_draft(context, user, draft_id)
+
+
+@router.post("/threads/{thread_id}/draft", tags=[Topic.DRAFTS, Topic.INBOX, Topic.THREAD])
+async def generate_reply(
+    thread_id: UUID, request: GenerateReplyRequest, user: CurrentUser, context: RequestContext
+) -> DraftResponse:
+    draft = await on_demand.generate_reply(context, user, thread_id, request)
+    return await views.get_draft_response(context, user, draft)
+
+
+@router.post("/drafts/{draft_id}/regenerate", tags=[Topic.DRAFTS, Topic.INBOX, Topic.THREAD])
+async def regenerate_draft(
+    draft_id: UUID, request: RegenerateDraftRequest, user: CurrentUser, context: RequestContext
+) -> DraftResponse:
+    draft = await on_demand.regenerate_draft(context, user, draft_id, request)
+    return await views.get_draft_response(context, user, draft)
+
+
+@router.post("/drafts/{draft_id}/approve", tags=[Topic.DRAFTS, Topic.INBOX, Topic.THREAD])
+async def approve_draft(
+    draft_id: UUID,
+    request: ApproveDraftRequest,
+    user: CurrentUser,
+    context: RequestContext,
+    idempotency_key: IdempotencyKey = None,
+) -> DraftResponse:
+    draft = await approval.approve_draft(context, user, draft_id, request, idempotency_key)
+    return await views.get_draft_response(context, user, draft)
+
+
+@router.post("/drafts/{draft_id}/undo", tags=[Topic.DRAFTS, Topic.INBOX, Topic.THREAD])
+async def undo_send(draft_id: UUID, user: CurrentUser, context: RequestContext) -> DraftResponse:
+    draft = await approval.undo_send(context, user, draft_id)
+    return await views.get_draft_response(context, user, draft)
+
+
+@router.post("/recipients/parse", tags=["recipients"])
+async def parse_recipients(
+    request: ParseRecipientsRequest, _user: CurrentUser
+) -> ParsedRecipientsResponse:
+    return recipients.parse_recipients(request.text)

@@ -8,6 +8,7 @@ from pydantic import AwareDatetime, Field, StringConstraints, model_validator
 from dayfold.drafts.envelope import ReplyOptions
 from dayfold.drafts.models import DraftKind, DraftStatus, DraftTone, HoldReason, SendFailureReason
 from dayfold.mail.addresses import Participant
+from dayfold.mail.models import Attachment
 from dayfold.schemas import ApiModel, RequestModel
 
 MAX_BODY_LENGTH = 50_000
@@ -50,6 +51,8 @@ class DraftFields(ApiModel):
     reply_options: ReplyOptions | None
     subject: str
     body: str
+    forwarded_text: str | None
+    attachments: list[Attachment]
     tone: DraftTone | None
     confidence: int | None
     model_version: str | None

@@ -1,0 +1,133 @@
+"""Builds the drafts of each kind, with the headers that code derives for them."""
+
+import re
+from collections.abc import Sequence
+from email.utils import format_datetime
+from uuid import UUID, uuid4
+from zoneinfo import ZoneInfo
+
+from dayfold.accounts.access import get_account, list_own_addresses
+from dayfold.accounts.models import MailAccount
+from dayfold.context import Context
+from dayfold.drafts.errors import SourceMessageNotFoundError
+from dayfold.drafts.models import Draft, DraftKind, DraftStatus
+from dayfold.drafts.reply_defaults import (
+    build_reply_options,
+    build_reply_subject,
+    choose_from_address,
+)
+from dayfold.drafts.schemas import AccountOrigin, MessageOrigin
+from dayfold.drafts.store import insert_draft
+from dayfold.mail.addresses import Participant
+from dayfold.mail.models import Message
+from dayfold.mail.threads import list_thread_messages
+from dayfold.text import collapse_whitespace
+from dayfold.users.models import User
+
+FORWARD_PREFIX_PATTERN = re.compile(r"fwd?\s*:", re.IGNORECASE)
+
+
+async def create_message_draft(
+    context: Context,
+    user: User,
+    account: MailAccount,
+    to: Sequence[Participant],
+    subject: str,
+    body: str,
+) -> Draft:
+    """Save a new message that waits for the user's approval."""
+    draft = _build_empty_draft(context, user, account, DraftKind.NEW)
+    draft.status = DraftStatus.PROPOSED
+    draft.to = list(to)
+    draft.subject = collapse_whitespace(subject)
+    draft.body = body
+    await insert_draft(context, draft)
+    return draft
+
+
+async def build_draft_from_origin(
+    context: Context, user: User, origin: MessageOrigin | AccountOrigin
+) -> Draft:
+    if isinstance(origin, AccountOrigin):
+        account = await get_account(context, user.id, origin.account_id)
+        return _build_empty_draft(context, user, account, DraftKind.NEW)
+    source = await _get_source_message(context, user.id, origin.source_message_id)
+    if origin.kind == "forward":
+        return await _build_forward_draft(context, user, source)
+    return await build_reply_draft(context, user, source, DraftKind.REPLY)
+
+
+async def build_reply_draft(
+    context: Context, user: User, source: Message, kind: DraftKind
+) -> Draft:
+    account = await get_account(context, user.id, source.account_id)
+    messages = await list_thread_messages(context, source.thread_id)
+    options = build_reply_options(source, await list_own_addresses(context, user.id))
+
+    draft = _build_empty_draft(context, user, account, kind)
+    draft.thread_id = source.thread_id
+    draft.source_message_id = source.id
+    draft.source_sender_address = source.sender_address
+    draft.from_address = choose_from_address(account, [*messages, source])
+    draft.reply_options = options
+    draft.to = options.reply.to
+    draft.cc = options.reply.cc
+    draft.subject = build_reply_subject(source.subject)
+    return draft
+
+
+async def _build_forward_draft(context: Context, user: User, source: Message) -> Draft:
+    account = await get_account(context, user.id, source.account_id)
+    has_prefix = FORWARD_PREFIX_PATTERN.match(source.subject)
+
+    draft = _build_empty_draft(context, user, account, DraftKind.FORWARD)
+    draft.source_message_id = source.id
+    draft.from_address = choose_from_address(account, [source])
+    draft.subject = source.subject if has_prefix else f"Fwd: {source.subject}".strip()
+    draft.forwarded_text = format_forwarded_text(source, user.zone)
+    draft.attachments = source.attachments
+    return draft
+
+
+def format_forwarded_text(source: Message, zone: ZoneInfo) -> str:
+    headers = {
+        "From": _format_participants([source.sender]),
+        "Date": format_datetime(source.received_at.astimezone(zone)),
+        "Subject": source.subject,
+        "To": _format_participants(source.to),
+        "Cc": _format_participants(source.cc),
+    }
+    header_lines = [f"{name}: {value}" for name, value in headers.items() if value]
+    header_block = "\n".join(["---------- Forwarded message ----------", *header_lines])
+    return "\n\n".join(part for part in (header_block, source.text, source.quoted_text) if part)
+
+
+def _format_participants(participants: Sequence[Participant]) -> str:
+    return ", ".join(f"{each.name} <{each.address}>".strip() for each in participants)
+
+
+def _build_empty_draft(
+    context: Context, user: User, account: MailAccount, kind: DraftKind
+) -> Draft:
+    now = context.get_now()
+    return Draft(
+        id=uuid4(),
+        user_id=user.id,
+        account_id=account.id,
+        kind=kind,
+        status=DraftStatus.EDITED,
+        from_address=account.address,
+        to=[],
+        cc=[],
+        subject="",
+        body="",
+        created_at=now,
+        updated_at=now,
+    )
+
+
+async def _get_source_message(context: Context, user_id: UUID, message_id: UUID) -> Message:
+    message = await context.session.get(Message, message_id)
+    if message is None or message.user_id != user_id:
+        raise SourceMessageNotFoundError(f"message {message_id} does not exist")
+    return message

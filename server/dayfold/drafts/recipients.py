@@ -1,0 +1,61 @@
+"""Validation of the recipients that a user types or pastes."""
+
+from email_validator import EmailNotValidError, validate_email
+
+from dayfold.drafts.errors import (
+    InvalidRecipientError,
+    RecipientRequiredError,
+    TooManyRecipientsError,
+)
+from dayfold.drafts.models import Draft
+from dayfold.drafts.schemas import ParsedRecipientsResponse
+from dayfold.mail.addresses import parse_address_list
+
+MAX_RECIPIENT_COUNT = 100
+
+
+def parse_recipients(text: str) -> ParsedRecipientsResponse:
+    entries = parse_address_list(text)
+    _check_recipient_count(len(entries))
+    invalid_entries = [entry.address for entry in entries if not is_valid_address(entry.address)]
+    return ParsedRecipientsResponse(
+        recipients=[entry for entry in entries if entry.address not in invalid_entries],
+        invalid_entries=invalid_entries,
+    )
+
+
+def validate_recipients(draft: Draft) -> None:
+    if not draft.to:
+        raise RecipientRequiredError("to must have at least one recipient")
+    _check_recipient_count(len(draft.recipient_addresses))
+    # Real mailboxes such as k..allen@example.org break RFC 5321 and must stay answerable.
+    header_addresses = _list_header_addresses(draft)
+    invalid_addresses = [
+        address
+        for address in draft.recipient_addresses
+        if address not in header_addresses and not is_valid_address(address)
+    ]
+    if invalid_addresses:
+        raise InvalidRecipientError(f"invalid recipient addresses: {invalid_addresses}")
+
+
+def is_valid_address(address: str) -> bool:
+    try:
+        validate_email(address, check_deliverability=False, allow_smtputf8=False)
+    except EmailNotValidError:
+        return False
+    return True
+
+
+def _list_header_addresses(draft: Draft) -> list[str]:
+    if draft.reply_options is None:
+        return []
+    recipients = draft.reply_options.reply_all or draft.reply_options.reply
+    return [recipient.address for recipient in [*recipients.to, *recipients.cc]]
+
+
+def _check_recipient_count(recipient_count: int) -> None:
+    if recipient_count > MAX_RECIPIENT_COUNT:
+        raise TooManyRecipientsError(
+            f"a message can have at most {MAX_RECIPIENT_COUNT} recipients, got {recipient_count}"
+        )
