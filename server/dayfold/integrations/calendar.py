@@ -7,6 +7,8 @@ from enum import StrEnum
 from typing import Protocol
 from uuid import UUID
 
+from dayfold.integrations.provider_errors import NotOrganizerError, ProviderNotFoundError
+
 
 @dataclass(frozen=True)
 class TimeRange:
@@ -96,3 +98,22 @@ class CalendarClient(Protocol):
         self, addresses: Sequence[str], window: TimeRange
     ) -> dict[str, list[TimeRange] | None]:
         """Map every address to its busy times, or to None if its availability is unknown."""
+
+
+def select_join_url(*urls: str | None) -> str | None:
+    """Return the first HTTPS URL. Invitations are untrusted, and the app opens this link."""
+    return next((url for url in urls if url and url.startswith("https://")), None)
+
+
+def require_event(event: ProviderEvent | None) -> ProviderEvent:
+    if event is None:
+        raise ProviderNotFoundError("The event was deleted or cancelled")
+    return event
+
+
+def require_movable_event(event: ProviderEvent | None) -> ProviderEvent:
+    """Providers apply an attendee's edit to that attendee's copy only, without an error."""
+    event = require_event(event)
+    if not event.is_organizer:
+        raise NotOrganizerError("The account is not the event's organiser")
+    return event

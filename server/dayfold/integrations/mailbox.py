@@ -6,20 +6,18 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Protocol
 
-FIRST_IMPORT_PAGE_SIZE = 10
-IMPORT_PAGE_SIZE = 25
-IMPORTED_SENT_MESSAGE_COUNT = 50
 MAX_MESSAGE_BYTES = 36 * 1024 * 1024
 
 
 @dataclass(frozen=True)
 class MailboxProfile:
-    """Addresses are lower-case. `aliases` holds the verified ones, without `address`."""
+    """Addresses are lower-case. `aliases` holds the others that mail can be sent from."""
 
     provider_user_id: str
     address: str
     name: str
     aliases: list[str]
+    receive_only_aliases: list[str]
 
 
 class MessageLocation(StrEnum):
@@ -32,7 +30,7 @@ class MessageLocation(StrEnum):
 
 @dataclass(frozen=True)
 class MessageState:
-    """A field is None when it did not change."""
+    """A field is None when the provider reported nothing about it."""
 
     message_id: str
     location: MessageLocation | None = None
@@ -152,8 +150,10 @@ class MailboxClient(Protocol):
     async def list_thread_message_ids(self, thread_id: str) -> list[str]:
         """List the thread's messages in INBOX and SENT, oldest first."""
 
-    async def update_message(self, message_id: str, *, is_archived: bool, is_read: bool) -> None:
-        """Set an incoming message's state. Idempotent; a deleted message stays deleted."""
+    async def update_message(
+        self, message_id: str, *, is_archived: bool | None = None, is_read: bool | None = None
+    ) -> None:
+        """Set the states that are not None. Idempotent; a deleted message stays deleted."""
 
     async def create_draft(self, message: OutgoingMessage) -> ProviderDraft: ...
 

@@ -16,6 +16,7 @@ from dayfold.integrations.provider_errors import (
     ProviderAuthorizationError,
     ProviderConfigurationError,
     ProviderError,
+    ProviderResponseError,
     TransientProviderError,
 )
 from dayfold.integrations.transient_failures import (
@@ -113,6 +114,9 @@ class OAuthClient:
             return OAuthTokens.model_validate(tokens)
         except OAuthError as error:
             raise create_token_error(str(error.error)) from None
+        except ProviderResponseError as error:
+            # The API request that needed the token was never sent, so its outcome is not in doubt.
+            raise TransientProviderError(str(error), error.retry_after_seconds) from error
         except ValueError:
             raise TransientProviderError("The token response is malformed") from None
 

@@ -57,6 +57,14 @@ class MessageTooLargeError(ProviderError):
     """A message or one of its attachments exceeds a size limit."""
 
 
+class DuplicateEventError(ProviderError):
+    """An event with the same idempotency key exists."""
+
+    def __init__(self, message: str, existing_event_id: str | None = None) -> None:
+        super().__init__(message)
+        self.existing_event_id = existing_event_id
+
+
 class EventChangedError(ProviderError):
     """The event's etag is stale."""
 
