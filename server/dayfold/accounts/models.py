@@ -28,6 +28,7 @@ class MailAccount(Record):
     provider_user_id: Mapped[str]
     address: Mapped[str]
     aliases: Mapped[list[str]] = mapped_column(default=list)
+    receive_only_aliases: Mapped[list[str]] = mapped_column(default=list)
     label: Mapped[str]
     color_index: Mapped[int]
     status: Mapped[AccountStatus] = mapped_column(default=AccountStatus.CONNECTED)

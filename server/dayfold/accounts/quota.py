@@ -10,9 +10,9 @@ WINDOW_SECONDS = 60
 class RedisQuotaCounter:
     """A sliding window, because a fixed one admits twice the limit around its boundary."""
 
-    def __init__(self, runtime: Runtime, account_id: UUID) -> None:
+    def __init__(self, runtime: Runtime, owner_id: UUID) -> None:
         self._runtime = runtime
-        self._key_prefix = f"{runtime.settings.redis_key_prefix}quota:{account_id}:"
+        self._key_prefix = f"{runtime.settings.redis_key_prefix}quota:{owner_id}:"
 
     async def reserve_units(self, unit_count: int, max_units_per_minute: int) -> None:
         *earlier_keys, current_key = self._list_bucket_keys()
