@@ -1,0 +1,91 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
+from dayfold.agents.configs import (
+    AgentKey,
+    DraftingConfig,
+    FocusConfig,
+    FollowUpConfig,
+    SchedulerConfig,
+    TriageConfig,
+)
+from dayfold.agents.errors import AutoSendForbiddenError
+from dayfold.agents.models import AgentSetting
+from dayfold.agents.schemas import Agent, AgentsResponse, AgentUpdate, Config, UpdateAgentsRequest
+from dayfold.billing.limits import get_limits, require_scheduling
+from dayfold.changes import Topic
+from dayfold.context import Context
+from dayfold.teams.policies import get_policies
+from dayfold.users.service import get_user, lock_user
+
+# The responses that depend on an agent's switch or settings.
+AGENT_TOPICS = (Topic.AGENTS, Topic.INBOX, Topic.THREAD, Topic.BRIEF)
+
+
+async def get_agent(context: Context, user_id: UUID, config_type: type[Config]) -> Agent[Config]:
+    setting = await load_setting(context, user_id, config_type.key)
+    config = config_type.model_validate(setting.config)
+    if isinstance(config, DraftingConfig) and config.auto_send:
+        config.auto_send = await is_auto_send_allowed(context, user_id)
+
+    is_locked = False
+    if config_type.requires_scheduling:
+        is_locked = not (await get_limits(context, user_id)).has_scheduling
+    return Agent(enabled=setting.enabled and not is_locked, is_locked=is_locked, config=config)
+
+
+async def list_agents(context: Context, user_id: UUID) -> AgentsResponse:
+    return AgentsResponse(
+        triage=await get_agent(context, user_id, TriageConfig),
+        drafting=await get_agent(context, user_id, DraftingConfig),
+        scheduler=await get_agent(context, user_id, SchedulerConfig),
+        follow_up=await get_agent(context, user_id, FollowUpConfig),
+        focus_protector=await get_agent(context, user_id, FocusConfig),
+        is_auto_send_allowed=await is_auto_send_allowed(context, user_id),
+    )
+
+
+async def update_agents(context: Context, user_id: UUID, request: UpdateAgentsRequest) -> None:
+    await lock_user(context, user_id)
+    await update_agent(context, user_id, TriageConfig, request.triage)
+    await update_agent(context, user_id, DraftingConfig, request.drafting)
+    await update_agent(context, user_id, SchedulerConfig, request.scheduler)
+    await update_agent(context, user_id, FollowUpConfig, request.follow_up)
+    await update_agent(context, user_id, FocusConfig, request.focus_protector)
+    for topic in AGENT_TOPICS:
+        context.publish_change(user_id, topic)
+
+
+async def update_agent(
+    context: Context, user_id: UUID, config_type: type[Config], update: AgentUpdate[Config] | None
+) -> None:
+    if update is None:
+        return
+    if config_type.requires_scheduling:
+        await require_scheduling(context, user_id)
+    enables_auto_send = isinstance(update.config, DraftingConfig) and update.config.auto_send
+    if enables_auto_send and not await is_auto_send_allowed(context, user_id):
+        raise AutoSendForbiddenError("The team's autoSendAllowed policy is false")
+
+    setting = await load_setting(context, user_id, config_type.key)
+    if update.enabled is not None:
+        setting.enabled = update.enabled
+    if update.config is not None:
+        setting.config = update.config.model_dump(mode="json")
+    context.session.add(setting)
+
+
+async def load_setting(context: Context, user_id: UUID, key: AgentKey) -> AgentSetting:
+    """Return the stored setting, or an unsaved one with the defaults."""
+    setting = await context.session.scalar(
+        select(AgentSetting)
+        .where(AgentSetting.user_id == user_id, AgentSetting.agent_key == key)
+        .execution_options(populate_existing=True)
+    )
+    return setting or AgentSetting(user_id=user_id, agent_key=key, enabled=True, config={})
+
+
+async def is_auto_send_allowed(context: Context, user_id: UUID) -> bool:
+    policies = await get_policies(context, await get_user(context, user_id))
+    return policies.auto_send_allowed

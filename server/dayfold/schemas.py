@@ -1,0 +1,66 @@
+"""Base classes and field types of API requests and responses."""
+
+from datetime import time
+from typing import Annotated, Any, Generic, TypeVar
+
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    ConfigDict,
+    EmailStr,
+    PlainSerializer,
+    model_validator,
+)
+from pydantic.alias_generators import to_camel
+
+from dayfold.text import remove_unstorable_characters
+
+Item = TypeVar("Item")
+
+
+def truncate_to_minute(value: time) -> time:
+    return time(value.hour, value.minute)
+
+
+def format_clock_time(value: time) -> str:
+    return value.strftime("%H:%M")
+
+
+EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+# A local time of day, serialized as HH:mm.
+ClockTime = Annotated[
+    time, AfterValidator(truncate_to_minute), PlainSerializer(format_clock_time, when_used="json")
+]
+
+
+def clean_json_strings(value: Any) -> Any:
+    if isinstance(value, str):
+        return remove_unstorable_characters(value)
+    if isinstance(value, list):
+        return [clean_json_strings(element) for element in value]
+    if isinstance(value, dict):
+        return {key: clean_json_strings(element) for key, element in value.items()}
+    return value
+
+
+class ApiModel(BaseModel):
+    model_config = ConfigDict(alias_generator=to_camel, validate_by_name=True, from_attributes=True)
+
+
+class RequestModel(ApiModel):
+    """A request body, whose strings are safe to store at any depth."""
+
+    @model_validator(mode="before")
+    @classmethod
+    def clean_strings(cls, data: Any) -> Any:
+        return clean_json_strings(data)
+
+
+class Page(ApiModel, Generic[Item]):
+    items: list[Item]
+    next_cursor: str | None
+
+
+class ErrorResponse(ApiModel):
+    code: str
+    message: str
