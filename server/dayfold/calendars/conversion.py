@@ -70,10 +70,12 @@ def _get_safe_join_url(source: ProviderEvent) -> str | None:
 def _classify_event(event: CalendarEvent, *, is_focus_time: bool) -> EventKind:
     if event.attendees:
         return EventKind.MEETING
-    # A block that Dayfold books is an ordinary event at the provider, so its kind is kept.
-    if is_focus_time or event.kind == EventKind.FOCUS or FOCUS_TITLE_PATTERN.match(event.title):
+    if is_focus_time or FOCUS_TITLE_PATTERN.match(event.title):
         return EventKind.FOCUS
-    return EventKind.MEETING if event.join_url else EventKind.PERSONAL
+    if event.join_url:
+        return EventKind.MEETING
+    # The provider does not record the kind of an event that Dayfold books, so it is kept.
+    return event.kind or EventKind.PERSONAL
 
 
 def _clean_text(text: str) -> str:

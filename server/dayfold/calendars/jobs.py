@@ -1,3 +1,3 @@
 from dayfold.jobs import Job
 
-SYNC_CALENDAR = Job("calendars.sync_calendar")
+SYNC_CALENDAR = Job("sync_calendar")

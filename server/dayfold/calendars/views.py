@@ -4,9 +4,9 @@ from datetime import date, datetime
 from zoneinfo import ZoneInfo
 
 from dayfold.calendars.events import list_events
+from dayfold.calendars.local_ranges import convert_dates_to_range
 from dayfold.calendars.models import CalendarEvent
 from dayfold.calendars.schemas import EventResponse, RescheduleMode
-from dayfold.calendars.sync_window import convert_dates_to_range
 from dayfold.context import Context
 from dayfold.users.models import User
 

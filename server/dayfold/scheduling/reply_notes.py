@@ -8,8 +8,11 @@ from zoneinfo import ZoneInfo
 
 from dayfold.integrations.calendar import TimeRange
 from dayfold.scheduling.models import Proposal, ProposalType
+from dayfold.scheduling.slots import Slot
 
 UNAVAILABLE_NOTE = "The time you suggested doesn’t work for me."
+ASK_ORGANIZER_NOTE = "Could you update the invitation?"
+NOT_ORGANIZER_NOTE = "I’m not the organiser, so I can’t move it myself."
 
 
 def format_period(period: TimeRange, zone: ZoneInfo) -> str:
@@ -23,18 +26,30 @@ def format_zone(zone: ZoneInfo) -> str:
     return zone.key if area in ("", "Etc") else f"{city.replace('_', ' ')} time"
 
 
+def format_zoned_period(period: TimeRange, zone: ZoneInfo) -> str:
+    return f"{format_period(period, zone)} ({format_zone(zone)})"
+
+
 def describe_proposal(proposal: Proposal, zone: ZoneInfo) -> str:
-    slot_text = f"{format_period(proposal.period, zone)} ({format_zone(zone)})"
+    slot_text = format_zoned_period(proposal.period, zone)
     if proposal.type == ProposalType.MOVE:
         return f"I’ve moved it to {slot_text}."
     confirmation = f"I’ve sent you an invitation for {slot_text}."
     return f"{UNAVAILABLE_NOTE} {confirmation}" if proposal.taken_start else confirmation
 
 
-def describe_offer(periods: Sequence[TimeRange], zone: ZoneInfo) -> str:
+def describe_agreement(slot: Slot, zone: ZoneInfo) -> str:
+    return f"{format_zoned_period(slot.period, zone)} works for me."
+
+
+def describe_offer(slots: Sequence[Slot], zone: ZoneInfo, *, is_counteroffer: bool = False) -> str:
+    periods = sorted((slot.period for slot in slots), key=lambda period: period.start)
     if len(periods) == 1:
-        return f"Would {format_period(periods[0], zone)} ({format_zone(zone)}) work?"
-    lines = [f"Would one of these times work ({format_zone(zone)})?"]
-    for number, period in enumerate(sorted(periods, key=lambda period: period.start), start=1):
-        lines.append(f"{number}. {format_period(period, zone)}")
-    return "\n".join(lines)
+        offer = f"Would {format_zoned_period(periods[0], zone)} work?"
+    else:
+        lines = [
+            f"{number}. {format_period(period, zone)}"
+            for number, period in enumerate(periods, start=1)
+        ]
+        offer = "\n".join([f"Would one of these times work ({format_zone(zone)})?", *lines])
+    return f"{UNAVAILABLE_NOTE} {offer}" if is_counteroffer else offer

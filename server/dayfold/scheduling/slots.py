@@ -68,6 +68,20 @@ def find_earliest_slot(query: SlotQuery) -> Slot | None:
     return Slot(candidate.period, Rationale.NEXT_FREE_TIME, query.is_attendee_availability_known)
 
 
+def find_requested_slot(query: SlotQuery) -> Slot | None:
+    """Return the first of `query.windows` that is free as a whole, without buffers."""
+    for period in query.windows:
+        if (
+            get_duration(period) == query.duration
+            and query.schedule.contains_period(period)
+            and not clip_ranges(query.busy_periods, period)
+        ):
+            is_any_attendee_busy = bool(clip_ranges(query.attendee_busy_periods, period))
+            are_attendees_free = query.is_attendee_availability_known and not is_any_attendee_busy
+            return Slot(period, Rationale.REQUESTED_TIME, are_attendees_free)
+    return None
+
+
 def _generate_candidates(query: SlotQuery) -> Iterator[_Candidate]:
     """Yield every valid slot in chronological order."""
     windows = sorted(query.windows, key=lambda window: window.start)
