@@ -6,6 +6,8 @@ import unicodedata
 
 import webencodings
 
+from dayfold.text import collapse_whitespace
+
 _ENCODED_WORD_PATTERN = re.compile(r"=\?([^?\s*]+)(?:\*[^?\s]*)?\?([bBqQ])\?([^?]*)\?=")
 _ENCODED_WORD_RUN_PATTERN = re.compile(
     rf"{_ENCODED_WORD_PATTERN.pattern}(?:\s*{_ENCODED_WORD_PATTERN.pattern})*"
@@ -15,7 +17,7 @@ _INVALID_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\ud800-\udfff]")
 
 def decode_bytes(content: bytes, charset: str | None) -> str:
     """Decode `content` as browsers do. An absent or unknown `charset` means UTF-8 if valid."""
-    encoding = webencodings.lookup(charset) if charset not in (None, "us-ascii") else None
+    encoding = webencodings.lookup(charset) if charset and charset != "us-ascii" else None
     if encoding is not None:
         return clean_text(webencodings.decode(content, encoding)[0])
     try:
@@ -31,10 +33,6 @@ def decode_header_value(value: str) -> str:
 
 def clean_text(text: str) -> str:
     return unicodedata.normalize("NFC", _INVALID_CHARACTER_PATTERN.sub("", text))
-
-
-def collapse_whitespace(text: str) -> str:
-    return " ".join(text.split())
 
 
 def _decode_word_run(run: re.Match[str]) -> str:

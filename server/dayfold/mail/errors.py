@@ -5,6 +5,10 @@ class ThreadNotFoundError(NotFoundError):
     code = "thread_not_found"
 
 
+class MessageNotFoundError(NotFoundError):
+    code = "message_not_found"
+
+
 class AttachmentNotFoundError(NotFoundError):
     code = "attachment_not_found"
 

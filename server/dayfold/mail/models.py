@@ -47,10 +47,13 @@ class MessageNotice(StrEnum):
 
 
 class Attachment(ApiModel):
-    """Metadata only. The content is fetched from the provider by `index`."""
+    """Metadata only. The content is fetched from the provider by `index`.
+
+    `filename` is null for an unnamed file. An inline one is already shown by the message's HTML.
+    """
 
     index: int
-    filename: str
+    filename: str | None
     content_type: str
     size_bytes: int
     is_inline: bool
@@ -103,8 +106,8 @@ class Message(Record):
     __tablename__ = "messages"
     __table_args__ = (
         UniqueConstraint("account_id", "provider_message_id"),
-        Index("ix_messages_user_received_at", "user_id", "received_at", "id"),
-        Index("ix_messages_user_sender", "user_id", "sender_address"),
+        Index(None, "user_id", "received_at", "id"),
+        Index(None, "user_id", "sender_address"),
         Index(
             "ix_messages_outgoing",
             *("user_id", "received_at"),
@@ -115,8 +118,8 @@ class Message(Record):
             "analysis_due_at",
             postgresql_where=sql.text("analysis_due_at IS NOT NULL"),
         ),
-        Index("ix_messages_participants", "participant_addresses", postgresql_using="gin"),
-        Index("ix_messages_search", "search_vector", postgresql_using="gin"),
+        Index(None, "user_id", "participant_addresses", postgresql_using="gin"),
+        Index(None, "user_id", "search_vector", postgresql_using="gin"),
     )
 
     user_id: Mapped[UUID] = define_foreign_key("users.id", ondelete="CASCADE")
@@ -172,10 +175,19 @@ class Message(Record):
     analysis_status: Mapped[AnalysisStatus] = mapped_column(default=AnalysisStatus.PENDING)
     analysis_attempt_count: Mapped[int] = mapped_column(default=0)
     analysis_due_at: Mapped[datetime | None]
+    is_analysis_backlog: Mapped[bool] = mapped_column(default=False)
 
     @property
     def sender(self) -> Participant:
         return Participant(name=self.sender_name, address=self.sender_address)
+
+    @property
+    def correspondent(self) -> Participant:
+        return self.to[0] if self.is_outgoing and self.to else self.sender
+
+    @property
+    def has_attachments(self) -> bool:
+        return any(not attachment.is_inline for attachment in self.attachments)
 
 
 class Contact(Record):
@@ -184,7 +196,7 @@ class Contact(Record):
     __tablename__ = "contacts"
     __table_args__ = (
         UniqueConstraint("account_id", "address"),
-        Index("ix_contacts_search", "search_vector", postgresql_using="gin"),
+        Index(None, "user_id", "search_vector", postgresql_using="gin"),
     )
 
     user_id: Mapped[UUID] = define_foreign_key("users.id", ondelete="CASCADE")

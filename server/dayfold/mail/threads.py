@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select, update
+from sqlalchemy import ColumnElement, any_, exists, select, update
 from sqlalchemy.orm import aliased
 
 from dayfold.changes import Topic
@@ -30,6 +30,7 @@ class _MessageSummary(NamedTuple):
     id: UUID
     thread_id: UUID
     received_at: datetime
+    subject: str
     is_outgoing: bool
     is_read: bool
     state: MessageState
@@ -95,9 +96,7 @@ async def mark_messages_actioned(
         .where(_match_seen(thread_id, last_seen_message_id), Message.state == MessageState.NEW)
         .values(state=MessageState.ACTIONED)
     )
-    await context.session.execute(
-        update(Thread).where(Thread.id == thread_id).values(woken_at=None)
-    )
+    await clear_snoozes(context, Thread.id == thread_id)
     await refresh_threads(context, [thread_id])
 
 
@@ -118,14 +117,25 @@ async def unmark_messages_actioned(
     await refresh_threads(context, [thread_id])
 
 
+async def clear_snoozes(context: Context, condition: ColumnElement[bool]) -> None:
+    """Forget the current and past snoozes of the matching threads. Refresh them afterwards."""
+    await context.session.execute(
+        update(Thread)
+        .where(condition, Thread.snoozed_until.is_not(None) | Thread.woken_at.is_not(None))
+        .values(snoozed_until=None, woken_at=None)
+    )
+
+
 def match_answered() -> ColumnElement[bool]:
-    """Build the condition that the user wrote later in the thread of a `Message`."""
+    """Build the condition that the user replied to a `Message`. A forward is not a reply."""
     reply = aliased(Message)
+    is_sent_to_sender = Message.sender_address == any_(reply.participant_addresses)
     return exists().where(
         reply.thread_id == Message.thread_id,
         reply.is_outgoing,
         reply.category == MessageCategory.PERSONAL,
         reply.received_at > Message.received_at,
+        is_sent_to_sender | (Message.reply_to != []),
     )
 
 
@@ -155,6 +165,7 @@ def _derive_columns(thread: Thread, messages: Sequence[_MessageSummary]) -> None
     new = [message for message in incoming if message.state == MessageState.NEW]
     inbox_ids = [message.id for message in incoming if message.state != MessageState.ARCHIVED]
 
+    thread.subject = messages[0].subject
     thread.home_at = _get_home_time(thread, new)
     thread.display_message_id = (new or messages)[-1].id
     thread.latest_message_id = latest.id

@@ -1,0 +1,107 @@
+"""The text, HTML and attachment list of a message."""
+
+import re
+from dataclasses import dataclass, field
+from email.message import Message as MimePart
+from html import escape
+
+from dayfold.mail.decoding import clean_text
+from dayfold.mail.models import Attachment, MessageCategory, MessageNotice
+from dayfold.mail.parsing.headers import MessageHeaders
+from dayfold.mail.parsing.html_sanitizer import SanitizedHtml, is_designed, sanitize_html
+from dayfold.mail.parsing.html_text import extract_visible_text, parse_html
+from dayfold.mail.parsing.parts import (
+    AttachmentContent,
+    BodySection,
+    iterate_files,
+    list_body_sections,
+)
+from dayfold.mail.parsing.quotes import SplitText, split_quoted_text
+
+MAX_TEXT_LENGTH = 200_000
+MAX_HTML_LENGTH = 1_000_000
+
+# Zero-width padding after a newsletter's preview text, and invisible Unicode tag characters.
+_INVISIBLE_PATTERN = re.compile(
+    "(?:[\u034f\u00ad\u200b\u200c\ufeff][ \u00a0\u2007]?){3,}|[\U000e0000-\U000e007f]{8,}"
+)
+
+
+@dataclass(frozen=True)
+class MessageBody:
+    text: str = ""
+    quoted_text: str = ""
+    html: str | None = None
+    has_remote_images: bool = False
+    attachments: list[Attachment] = field(default_factory=list)
+    notice: MessageNotice | None = None
+
+
+def parse_body(mime: MimePart, headers: MessageHeaders) -> MessageBody:
+    sections = list_body_sections(mime)
+    files = list(iterate_files(mime))
+    is_bulk = headers.category == MessageCategory.BULK
+    source_html = _join_html(sections)
+    document = parse_html(source_html[:MAX_HTML_LENGTH]) if source_html else None
+    is_shown_as_html = (
+        document is not None
+        and (is_bulk or not headers.reference_ids)
+        and is_designed(document, is_bulk=is_bulk)
+    )
+
+    full_text = _join_text(sections, include_urls=not is_shown_as_html)
+    text, quoted_text = _split_text(full_text[:MAX_TEXT_LENGTH], headers)
+    sanitized = sanitize_html(document, files) if is_shown_as_html else None
+    is_truncated = len(full_text) > MAX_TEXT_LENGTH or len(source_html) > MAX_HTML_LENGTH
+    return MessageBody(
+        text=text,
+        quoted_text=quoted_text,
+        html=clean_text(sanitized.html) if sanitized else None,
+        has_remote_images=sanitized is not None and sanitized.has_remote_images,
+        attachments=_describe_files(files, sanitized),
+        notice=MessageNotice.TRUNCATED if is_truncated else None,
+    )
+
+
+def _join_html(sections: list[BodySection]) -> str:
+    if not any(section.html for section in sections):
+        return ""
+    return "".join(
+        section.html or f'<p style="white-space:pre-wrap">{escape(section.text)}</p>'
+        for section in sections
+    )
+
+
+def _join_text(sections: list[BodySection], *, include_urls: bool) -> str:
+    texts = [_get_section_text(section, include_urls=include_urls) for section in sections]
+    text = _INVISIBLE_PATTERN.sub("", clean_text("\n\n".join(texts)))
+    return re.sub(r"\n{3,}", "\n\n", "\n".join(map(str.rstrip, text.splitlines()))).strip()
+
+
+def _get_section_text(section: BodySection, *, include_urls: bool) -> str:
+    if section.text.strip() or not section.html:
+        return section.text
+    document = parse_html(section.html[:MAX_HTML_LENGTH])
+    return extract_visible_text(document, include_urls=include_urls)
+
+
+def _split_text(text: str, headers: MessageHeaders) -> SplitText:
+    has_parent = bool(headers.reference_ids)
+    if headers.category == MessageCategory.BULK and not has_parent:
+        return SplitText(text, "")
+    return split_quoted_text(text, subject=headers.subject, has_parent=has_parent)
+
+
+def _describe_files(
+    files: list[AttachmentContent], sanitized: SanitizedHtml | None
+) -> list[Attachment]:
+    return [
+        Attachment(
+            index=index,
+            filename=file.declared_filename,
+            content_type=file.content_type,
+            size_bytes=len(file.content),
+            is_inline=sanitized is not None and file.content_id in sanitized.embedded_content_ids,
+        )
+        for index, file in enumerate(files)
+    ]

@@ -1,0 +1,43 @@
+"""Separation of a message's new text from its quoted history."""
+
+import re
+from typing import NamedTuple
+
+import quotequail
+
+# quotequail's patterns take quadratic time in the length of a line.
+MAX_SCANNED_LINE_LENGTH = 5_000
+
+_LIST_TAG = r"(?:\[[^\]]*\]\s*)*"
+_FORWARD_SUBJECT_PATTERN = re.compile(
+    rf"{_LIST_TAG}\[?(?:fwd?|wg|tr|rv|enc|i|vb|vl|pd|doorst|转发|轉寄|転送|전달)\s*[:：]",
+    re.IGNORECASE,
+)
+_REPLY_SUBJECT_PATTERN = re.compile(
+    rf"{_LIST_TAG}(?:re|aw|sv|vs|r|res|odp|antw|回复|回覆|答复)\s*[:：]", re.IGNORECASE
+)
+
+
+class SplitText(NamedTuple):
+    text: str
+    quoted_text: str
+
+
+def split_quoted_text(text: str, *, subject: str, has_parent: bool) -> SplitText:
+    """Split `text`. A forward, and a message that consists of a quotation, stay whole."""
+    whole = SplitText(text, "")
+    # quotequail labels Outlook replies as forwards, so only the subject tells them apart.
+    if _FORWARD_SUBJECT_PATTERN.match(subject):
+        return whole
+    if any(len(line) > MAX_SCANNED_LINE_LENGTH for line in text.split("\n")):
+        return whole
+    parts = quotequail.unwrap(text) or {}
+    top, bottom = parts.get("text_top", ""), parts.get("text_bottom", "")
+    if not top and not bottom:
+        return whole
+    # Outside a reply, lines such as "From: London" and "To: Leeds" are content.
+    is_reply = has_parent or _REPLY_SUBJECT_PATTERN.match(subject)
+    if not is_reply and parts["type"] == "forward" and not {"from", "subject"} <= parts.keys():
+        return whole
+    quoted_text = text.strip().removeprefix(top).removesuffix(bottom)
+    return SplitText(f"{top}\n\n{bottom}".strip(), quoted_text.strip())

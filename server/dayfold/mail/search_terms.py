@@ -1,0 +1,46 @@
+"""The terms by which text is indexed, queried and highlighted.
+
+Terms are made here and not by PostgreSQL, whose parser depends on the database's locale, keeps an
+address as one token and cannot divide scripts that have no spaces.
+"""
+
+import re
+import unicodedata
+from collections.abc import Iterator
+from typing import NamedTuple
+
+MAX_INDEXED_TEXT_LENGTH = 30_000
+MAX_TERM_LENGTH = 40
+
+# Thai, kana, Han and Hangul. Each character is a term, and a query matches them as a phrase.
+_UNSPACED_CHARACTERS = "\u0e01-\u0e30\u3041-\u3096\u30a1-\u30fa\u30fc\u3400-\u9fff\uac00-\ud7a3"
+_WORD_PATTERN = re.compile(rf"([{_UNSPACED_CHARACTERS}])|[^\W_{_UNSPACED_CHARACTERS}]+")
+# Letters whose accent is not a combining character.
+_BASE_LETTERS = str.maketrans({"ø": "o", "ł": "l", "đ": "d", "ı": "i", "æ": "ae", "œ": "oe"})
+
+
+class Token(NamedTuple):
+    term: str
+    start: int
+    end: int
+    is_unspaced: bool
+
+
+def build_search_vector(text: str) -> str:
+    """Return the tsvector literal of `text`. Terms are alphanumeric, so they need no escaping."""
+    tokens = enumerate(iterate_tokens(text), start=1)
+    return " ".join(f"'{token.term}':{position}" for position, token in tokens)
+
+
+def iterate_tokens(text: str) -> Iterator[Token]:
+    for match in _WORD_PATTERN.finditer(text):
+        if term := fold_word(match[0][:MAX_TERM_LENGTH]):
+            yield Token(term, match.start(), match.end(), is_unspaced=match[1] is not None)
+
+
+def fold_word(word: str) -> str:
+    """Remove the case and the accents of `word`."""
+    if word.isascii():
+        return word.lower()
+    letters = filter(str.isalnum, unicodedata.normalize("NFKD", word).casefold())
+    return unicodedata.normalize("NFC", "".join(letters)).translate(_BASE_LETTERS)
