@@ -1,0 +1,14 @@
+from fastapi import APIRouter
+
+from dayfold.auth.dependencies import CurrentUser
+from dayfold.changes import Topic
+from dayfold.dependencies import RequestContext
+from dayfold.sync import requests
+
+router = APIRouter(tags=[Topic.INBOX, Topic.ACCOUNTS])
+
+
+@router.post("/sync", status_code=204)
+async def request_sync(user: CurrentUser, context: RequestContext) -> None:
+    """Start a sync of mail and calendars. Its results arrive as change notifications."""
+    await requests.request_sync(context, user)

@@ -1,0 +1,75 @@
+"""Application of archive, read and deletion changes that were made at the provider."""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, select, update
+
+from dayfold.context import Context
+from dayfold.integrations.mailbox import MessageLocation
+from dayfold.integrations.mailbox import MessageState as ProviderState
+from dayfold.mail.models import Message, MessageState
+from dayfold.mail.threads import match_answered, refresh_threads
+from dayfold.sync.downloads import queue_downloads
+
+CHUNK_SIZE = 200
+SYNCED_LOCATIONS = (MessageLocation.INBOX, MessageLocation.SENT)
+
+
+async def apply_states(context: Context, account_id: UUID, states: Sequence[ProviderState]) -> None:
+    """Update the stored messages and queue the unknown ones. `states` is ordered oldest first."""
+    for start in range(0, len(states), CHUNK_SIZE):
+        await _apply_chunk(context, account_id, states[start : start + CHUNK_SIZE])
+
+
+async def mark_answered_messages(context: Context, thread_ids: Collection[UUID]) -> None:
+    await context.session.execute(
+        update(Message)
+        .where(
+            Message.thread_id.in_(thread_ids), Message.state == MessageState.NEW, match_answered()
+        )
+        .values(state=MessageState.ACTIONED)
+    )
+
+
+async def _apply_chunk(context: Context, account_id: UUID, states: Sequence[ProviderState]) -> None:
+    unmatched_states = {state.message_id: state for state in states}
+    messages = await context.session.scalars(
+        select(Message)
+        .where(Message.account_id == account_id, Message.provider_message_id.in_(unmatched_states))
+        .order_by(Message.id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    deleted_ids = []
+    thread_ids = set()
+    for message in messages:
+        state = unmatched_states.pop(message.provider_message_id)
+        if state.location is MessageLocation.DELETED:
+            deleted_ids.append(message.id)
+        elif not message.is_outgoing:
+            _update_message(message, state)
+        thread_ids.add(message.thread_id)
+
+    new_ids = [
+        state.message_id
+        for state in unmatched_states.values()
+        if state.location in SYNCED_LOCATIONS
+    ]
+    await queue_downloads(context, account_id, new_ids, is_import=False)
+    if thread_ids:
+        await context.session.execute(delete(Message).where(Message.id.in_(deleted_ids)))
+        await mark_answered_messages(context, thread_ids)
+        await refresh_threads(context, thread_ids)
+
+
+def _update_message(message: Message, state: ProviderState) -> None:
+    if state.is_read is not None and not message.is_read_pending:
+        message.is_read = state.is_read
+    if message.is_archive_pending:
+        return
+    if state.location is MessageLocation.INBOX and message.state is MessageState.ARCHIVED:
+        message.state = MessageState.NEW
+    # Mail to oneself is only in SENT once it is archived.
+    elif state.location in (MessageLocation.ARCHIVE, MessageLocation.SENT):
+        message.state = MessageState.ARCHIVED

@@ -1,0 +1,3 @@
+from dayfold.tasks import PeriodicTask, Task
+
+TASKS: list[Task | PeriodicTask] = []
