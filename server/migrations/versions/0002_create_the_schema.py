@@ -87,6 +87,29 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_agent_settings_user_id"), "agent_settings", ["user_id"], unique=False)
     op.create_table(
+        "briefs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("generated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("waiting_count", sa.Integer(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=True),
+        sa.Column("summary_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_briefs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_briefs")),
+        sa.UniqueConstraint("user_id", "date", name=op.f("uq_briefs_user_id_date")),
+    )
+    op.create_index(
+        "ix_briefs_summary_due_at",
+        "briefs",
+        ["summary_due_at"],
+        unique=False,
+        postgresql_where=sa.text("summary_due_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_briefs_user_id"), "briefs", ["user_id"], unique=False)
+    op.create_table(
         "draft_generations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -556,6 +579,28 @@ def upgrade() -> None:
         postgresql_where=sa.text("snoozed_until IS NOT NULL"),
     )
     op.create_index(op.f("ix_threads_user_id"), "threads", ["user_id"], unique=False)
+    op.create_table(
+        "brief_matters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brief_id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["brief_id"], ["briefs.id"], name=op.f("fk_brief_matters_brief_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["thread_id"],
+            ["threads.id"],
+            name=op.f("fk_brief_matters_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_brief_matters")),
+    )
+    op.create_index(op.f("ix_brief_matters_brief_id"), "brief_matters", ["brief_id"], unique=False)
+    op.create_index(
+        op.f("ix_brief_matters_thread_id"), "brief_matters", ["thread_id"], unique=False
+    )
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1215,6 +1260,9 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_messages_account_id"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(op.f("ix_brief_matters_thread_id"), table_name="brief_matters")
+    op.drop_index(op.f("ix_brief_matters_brief_id"), table_name="brief_matters")
+    op.drop_table("brief_matters")
     op.drop_index(op.f("ix_threads_user_id"), table_name="threads")
     op.drop_index(
         "ix_threads_snoozed",
@@ -1263,6 +1311,13 @@ def downgrade() -> None:
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_draft_generations_user_id_created_at"), table_name="draft_generations")
     op.drop_table("draft_generations")
+    op.drop_index(op.f("ix_briefs_user_id"), table_name="briefs")
+    op.drop_index(
+        "ix_briefs_summary_due_at",
+        table_name="briefs",
+        postgresql_where=sa.text("summary_due_at IS NOT NULL"),
+    )
+    op.drop_table("briefs")
     op.drop_index(op.f("ix_agent_settings_user_id"), table_name="agent_settings")
     op.drop_table("agent_settings")
     op.drop_index(op.f("ix_users_team_id"), table_name="users")
