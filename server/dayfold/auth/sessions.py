@@ -28,7 +28,10 @@ def read_session_id(context: Context, token: str) -> UUID:
 
 
 async def authenticate_token(context: Context, token: str) -> User:
-    session_id = read_session_id(context, token)
+    return await authenticate_session(context, read_session_id(context, token))
+
+
+async def authenticate_session(context: Context, session_id: UUID) -> User:
     user = await context.session.scalar(
         select(User)
         .join(UserSession)
