@@ -1,5 +1,7 @@
 """Validation of the recipients that a user types or pastes."""
 
+import re
+
 from email_validator import EmailNotValidError, validate_email
 
 from dayfold.drafts.errors import (
@@ -12,10 +14,12 @@ from dayfold.drafts.schemas import ParsedRecipientsResponse
 from dayfold.mail.addresses import parse_address_list
 
 MAX_RECIPIENT_COUNT = 100
+BARE_ADDRESS_PATTERN = re.compile(r'[^"<@]+@.+')
 
 
 def parse_recipients(text: str) -> ParsedRecipientsResponse:
-    entries = parse_address_list(text)
+    lines = [_insert_missing_separators(line) for line in text.splitlines()]
+    entries = parse_address_list("\n".join(lines))
     _check_recipient_count(len(entries))
     invalid_entries = [entry.address for entry in entries if not is_valid_address(entry.address)]
     return ParsedRecipientsResponse(
@@ -45,6 +49,12 @@ def is_valid_address(address: str) -> bool:
     except EmailNotValidError:
         return False
     return True
+
+
+def _insert_missing_separators(line: str) -> str:
+    """Separate a line that consists only of addresses, such as a pasted spreadsheet row."""
+    words = line.split()
+    return ",".join(words) if all(BARE_ADDRESS_PATTERN.fullmatch(word) for word in words) else line
 
 
 def _list_header_addresses(draft: Draft) -> list[str]:

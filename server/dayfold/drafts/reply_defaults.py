@@ -3,9 +3,7 @@
 import re
 from collections.abc import Collection, Iterable, Sequence
 
-from dayfold.accounts.access import list_own_addresses
 from dayfold.accounts.models import MailAccount
-from dayfold.context import Context
 from dayfold.drafts.envelope import Recipients, ReplyOptions
 from dayfold.drafts.schemas import ReplyDefaults
 from dayfold.integrations.providers import Provider
@@ -16,14 +14,14 @@ REPLY_PREFIX_PATTERN = re.compile(r"re\s*:", re.IGNORECASE)
 AUTOMATIC_CATEGORIES = (MessageCategory.AUTO_REPLY, MessageCategory.BOUNCE)
 
 
-async def load_reply_defaults(
-    context: Context, account: MailAccount, messages: Sequence[Message]
+def build_reply_defaults(
+    account: MailAccount, messages: Sequence[Message], own_addresses: Collection[str]
 ) -> ReplyDefaults | None:
     """`messages` is a thread, oldest first. Return None if it has nobody to reply to."""
     source = find_reply_source(messages)
     if source is None:
         return None
-    options = build_reply_options(source, await list_own_addresses(context, account.user_id))
+    options = build_reply_options(source, own_addresses)
     if not options.reply.to:
         return None
     return ReplyDefaults(
