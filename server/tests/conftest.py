@@ -16,11 +16,10 @@ from dayfold.users.service import create_user, find_user_by_email
 from tests.support.clock import FrozenClock
 from tests.support.job_queue import ManualJobQueue
 
-pytest_plugins = ["tests.support.database"]
+pytest_plugins = ["tests.support.database", "tests.support.emulators"]
 
 API_URL = "https://api.dayfold.example"
 USER_EMAIL = "mia@example.com"
-OAUTH_CLIENT = {"client_id": "dayfold", "client_secret": "test"}
 REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/15")
 
 structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
@@ -32,7 +31,7 @@ def clock():
 
 
 @pytest.fixture
-def settings(database_url):
+def settings(database_url, service_settings):
     return Settings(
         database_url=database_url,
         redis_url=REDIS_URL,
@@ -42,16 +41,7 @@ def settings(database_url):
         privacy_policy_url="https://dayfold.example/privacy",
         signing_key="signing-key-for-tests-0123456789",
         encryption_keys=[Fernet.generate_key().decode()],
-        ai={
-            "base_url": "https://emulators.example/ai/v1",
-            "api_key": "test",
-            "model": "emulator",
-            "service_name": "AI emulator",
-            "requests_per_minute": 1_000_000,
-        },
-        smtp={"host": "127.0.0.1", "sender": "Dayfold <hello@dayfold.example>"},
-        google={**OAUTH_CLIENT, "gmail_quota_units_per_minute": 1_000_000_000},
-        microsoft=OAUTH_CLIENT,
+        **service_settings,
     )
 
 

@@ -1,0 +1,1 @@
+"""Wire-level emulators of the outside services, for development and tests."""
