@@ -81,8 +81,8 @@ async def list_matters(
 
 
 def _get_action(draft: DraftResponse | None, proposal: ProposalResponse | None) -> MatterAction:
-    if proposal is not None and proposal.type == ProposalType.MOVE:
-        return MatterAction.RESCHEDULE
+    if proposal is not None:
+        return MatterAction.RESCHEDULE if proposal.type == ProposalType.MOVE else MatterAction.BOOK
     if draft is not None and draft.approval_mode is not None:
         return MatterAction.APPROVE_DRAFT
     return MatterAction.OPEN

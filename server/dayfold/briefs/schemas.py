@@ -23,6 +23,7 @@ class BriefStatus(StrEnum):
 
 class MatterAction(StrEnum):
     RESCHEDULE = "reschedule"
+    BOOK = "book"
     APPROVE_DRAFT = "approve_draft"
     OPEN = "open"
 

@@ -1,7 +1,7 @@
-from collections.abc import Container
+from collections.abc import Container, Sequence
 
 from dayfold.mail.addresses import Participant
-from dayfold.mail.models import Message
+from dayfold.mail.models import Message, MessageCategory
 
 
 def find_counterpart(message: Message, own_addresses: Container[str]) -> Participant | None:
@@ -11,3 +11,19 @@ def find_counterpart(message: Message, own_addresses: Container[str]) -> Partici
         if candidate.address and candidate.address not in own_addresses:
             return candidate
     return None
+
+
+def find_thread_counterpart(
+    messages: Sequence[Message], own_addresses: Container[str]
+) -> Participant | None:
+    """Return the latest person to write to the user in `messages`, or else the user's recipient."""
+    message = max(
+        messages,
+        key=lambda message: (
+            message.category == MessageCategory.PERSONAL,
+            not message.is_outgoing,
+            message.received_at,
+        ),
+        default=None,
+    )
+    return find_counterpart(message, own_addresses) if message else None

@@ -1,17 +1,20 @@
 """Memory as the Thread and Person screens show it."""
 
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import Select, func, select
+from sqlalchemy.orm import aliased
 
 from dayfold.accounts.access import list_own_addresses
 from dayfold.context import Context
 from dayfold.mail.addresses import Participant
-from dayfold.mail.models import Contact, Message, MessageCategory, Thread
-from dayfold.memory.counterparts import find_counterpart
+from dayfold.mail.models import Contact, Message
+from dayfold.memory.counterparts import find_thread_counterpart
 from dayfold.memory.models import MemoryItem, MemoryKind
 from dayfold.memory.queries import select_items, select_open_items
 from dayfold.memory.schemas import (
+    MAX_DUE_AT,
     CommitmentSummaryResponse,
     MemoryItemResponse,
     PersonResponse,
@@ -22,25 +25,30 @@ from dayfold.triage.rules import SenderRuleIndex, load_priority_rules
 from dayfold.triage.schemas import SenderRuleResponse
 from dayfold.users.models import User
 
-MAX_LISTED_ITEM_COUNT = 100
+MAX_LISTED_ITEM_COUNT = 200
+MAX_PANEL_ITEM_COUNT = 5
 
 
-async def get_thread_memory(context: Context, user: User, thread: Thread) -> ThreadMemoryResponse:
-    """Return the thread's summary and commitments, and what is known about its counterpart."""
-    person = await _find_thread_counterpart(context, thread)
-    summary = await context.session.scalar(
-        select_items(user.id, MemoryKind.THREAD).where(MemoryItem.thread_id == thread.id)
+async def load_thread_memories(
+    context: Context, user: User, messages_by_thread_id: Mapping[UUID, Sequence[Message]]
+) -> dict[UUID, ThreadMemoryResponse]:
+    """Load each thread's summary and commitments, and what is known about its counterpart."""
+    own_addresses = await list_own_addresses(context, user.id)
+    people = {
+        thread_id: find_thread_counterpart(messages, own_addresses)
+        for thread_id, messages in messages_by_thread_id.items()
+    }
+    addresses = {person.address for person in people.values() if person}
+    items = await context.session.scalars(
+        select_items(user.id, MemoryKind.THREAD, MemoryKind.COMMITMENT).where(
+            MemoryItem.thread_id.in_(people)
+        )
     )
-    is_relevant = MemoryItem.thread_id == thread.id
-    if person is not None:
-        is_open = MemoryItem.completed_at.is_(None)
-        is_relevant |= (MemoryItem.person_address == person.address) & is_open
-    return ThreadMemoryResponse(
-        person=person,
-        summary=MemoryItemResponse.model_validate(summary) if summary else None,
-        facts=await _list_facts(context, user.id, person.address) if person else [],
-        commitments=await _list_commitments(context, user.id, is_relevant),
-    )
+    all_items = {*items, *await _list_latest_person_items(context, user.id, addresses)}
+    return {
+        thread_id: _build_thread_memory(thread_id, person, all_items)
+        for thread_id, person in people.items()
+    }
 
 
 async def get_person(context: Context, user_id: UUID, address: str) -> PersonResponse:
@@ -50,18 +58,25 @@ async def get_person(context: Context, user_id: UUID, address: str) -> PersonRes
         .order_by(Contact.latest_message_at.desc())
         .limit(1)
     )
+    items = await _list_latest_items(
+        context,
+        select_items(user_id, MemoryKind.PERSON, MemoryKind.COMMITMENT).where(
+            MemoryItem.person_address == address
+        ),
+    )
     return PersonResponse(
         name=name or "",
         address=address,
         priority_rule=_find_rule(await load_priority_rules(context, user_id), address),
         private_rule=_find_rule(await load_private_sender_filter(context, user_id), address),
-        facts=await _list_facts(context, user_id, address),
-        commitments=await _list_commitments(context, user_id, MemoryItem.person_address == address),
+        facts=_build_responses(items, MemoryKind.PERSON),
+        commitments=_build_responses(items, MemoryKind.COMMITMENT),
     )
 
 
 async def list_open_commitments(context: Context, user_id: UUID) -> list[MemoryItemResponse]:
-    return await _list_commitments(context, user_id, MemoryItem.completed_at.is_(None))
+    items = await _list_latest_items(context, select_open_items(user_id, MemoryKind.COMMITMENT))
+    return _build_responses(items, MemoryKind.COMMITMENT)
 
 
 async def get_commitment_summary(context: Context, user_id: UUID) -> CommitmentSummaryResponse:
@@ -74,46 +89,65 @@ async def get_commitment_summary(context: Context, user_id: UUID) -> CommitmentS
     return CommitmentSummaryResponse(open_count=open_count, overdue_count=overdue_count)
 
 
-async def _find_thread_counterpart(context: Context, thread: Thread) -> Participant | None:
-    """Return the latest person to write in `thread`, or else the user's recipient."""
-    message = await context.session.scalar(
-        select(Message)
-        .where(Message.thread_id == thread.id)
-        .order_by(
-            Message.category != MessageCategory.PERSONAL,
-            Message.is_outgoing,
-            Message.received_at.desc(),
-        )
-        .limit(1)
+async def _list_latest_person_items(
+    context: Context, user_id: UUID, addresses: Collection[str]
+) -> list[MemoryItem]:
+    """List the latest facts and open commitments of each of `addresses`."""
+    row_number = func.row_number().over(
+        partition_by=(MemoryItem.person_address, MemoryItem.kind),
+        order_by=MemoryItem.source_at.desc(),
     )
-    own_addresses = await list_own_addresses(context, thread.user_id)
-    return find_counterpart(message, own_addresses) if message else None
-
-
-async def _list_facts(context: Context, user_id: UUID, address: str) -> list[MemoryItemResponse]:
+    numbered = (
+        select_open_items(user_id, MemoryKind.PERSON, MemoryKind.COMMITMENT)
+        .add_columns(row_number.label("row_number"))
+        .where(MemoryItem.person_address.in_(addresses))
+        .subquery()
+    )
     items = await context.session.scalars(
-        select_items(user_id, MemoryKind.PERSON)
-        .where(MemoryItem.person_address == address)
-        .order_by(MemoryItem.source_at.desc(), MemoryItem.content)
-        .limit(MAX_LISTED_ITEM_COUNT)
+        select(aliased(MemoryItem, numbered)).where(numbered.c.row_number <= MAX_PANEL_ITEM_COUNT)
     )
-    return [MemoryItemResponse.model_validate(item) for item in items]
+    return list(items)
 
 
-async def _list_commitments(
-    context: Context, user_id: UUID, condition: ColumnElement[bool]
-) -> list[MemoryItemResponse]:
+async def _list_latest_items(context: Context, query: Select[MemoryItem]) -> list[MemoryItem]:
     items = await context.session.scalars(
-        select_items(user_id, MemoryKind.COMMITMENT)
-        .where(condition)
-        .order_by(
-            MemoryItem.completed_at.desc().nulls_first(),
-            MemoryItem.due_at.asc().nulls_last(),
-            MemoryItem.content,
+        query.order_by(MemoryItem.completed_at.is_not(None), MemoryItem.source_at.desc()).limit(
+            MAX_LISTED_ITEM_COUNT
         )
-        .limit(MAX_LISTED_ITEM_COUNT)
     )
-    return [MemoryItemResponse.model_validate(item) for item in items]
+    return list(items)
+
+
+def _build_thread_memory(
+    thread_id: UUID, person: Participant | None, items: Collection[MemoryItem]
+) -> ThreadMemoryResponse:
+    thread_items = [item for item in items if item.thread_id == thread_id]
+    person_items = [
+        item
+        for item in items
+        if person and item.person_address == person.address and item.completed_at is None
+    ]
+    summaries = _build_responses(thread_items, MemoryKind.THREAD)
+    return ThreadMemoryResponse(
+        person=person,
+        summary=summaries[0] if summaries else None,
+        facts=_build_responses(person_items, MemoryKind.PERSON),
+        commitments=_build_responses({*thread_items, *person_items}, MemoryKind.COMMITMENT),
+    )
+
+
+def _build_responses(items: Iterable[MemoryItem], kind: MemoryKind) -> list[MemoryItemResponse]:
+    """Convert the `items` of `kind`: open before done, then by due date, then oldest first."""
+    sorted_items = sorted(
+        (item for item in items if item.kind == kind),
+        key=lambda item: (
+            item.completed_at is not None,
+            item.due_at or MAX_DUE_AT,
+            item.source_at,
+            item.content,
+        ),
+    )
+    return [MemoryItemResponse.model_validate(item) for item in sorted_items]
 
 
 def _find_rule(rules: SenderRuleIndex, address: str) -> SenderRuleResponse | None:

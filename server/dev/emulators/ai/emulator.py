@@ -1,6 +1,8 @@
 from collections import deque
 from dataclasses import dataclass
 
+from dev.emulators.ai.prepared import PreparedAnswer
+
 MAX_RECORDED_REQUEST_COUNT = 1000
 
 
@@ -12,13 +14,14 @@ class RecordedRequest:
 
 
 class AiEmulator:
-    """Usage counters and recent requests of the emulated AI service."""
+    """Prepared answers, usage counters and recent requests of the emulated AI service."""
 
     def __init__(self) -> None:
         self.reset()
 
     def reset(self) -> None:
         self.requests: deque[RecordedRequest] = deque(maxlen=MAX_RECORDED_REQUEST_COUNT)
+        self.prepared_answers: list[PreparedAnswer] = []
         self.call_count = 0
         self.prompt_character_count = 0
 

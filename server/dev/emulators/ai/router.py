@@ -51,7 +51,8 @@ def create_ai_router(emulator: AiEmulator) -> APIRouter:
         task_name = body.response_format.json_schema.name
         system_prompt, user_content = (message.content for message in body.messages)
         emulator.record_request(RecordedRequest(task_name, system_prompt, user_content))
-        content = RESPONDERS_BY_TASK_NAME[task_name].build_content(user_content)
+        responder = RESPONDERS_BY_TASK_NAME[task_name]
+        content = responder.build_content(user_content, emulator.prepared_answers)
         message = {"role": "assistant", "content": content}
         return {
             "id": uuid4().hex,
