@@ -35,13 +35,13 @@ def parse_address_list(text: str) -> list[Participant]:
     """
     participants: dict[str, Participant] = {}
     for entry in _ENTRY_PATTERN.findall(text):
-        participant = _parse_entry(entry.strip())
+        participant = parse_participant(entry.strip())
         if participant.address:
             participants.setdefault(participant.address, participant)
     return list(participants.values())
 
 
-def _parse_entry(entry: str) -> Participant:
+def parse_participant(entry: str) -> Participant:
     if match := _ANGLE_ADDRESS_PATTERN.search(entry):
         name, address = re.sub(r"\\(.)", r"\1", entry[: match.start()]), match[1]
     else:

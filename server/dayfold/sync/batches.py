@@ -5,7 +5,7 @@ from dayfold.analysis.service import request_analysis
 from dayfold.changes import Topic
 from dayfold.context import Context
 from dayfold.drafts.reconciliation import handle_new_messages
-from dayfold.integrations.mailbox import FIRST_IMPORT_PAGE_SIZE, IMPORT_PAGE_SIZE, MailboxClient
+from dayfold.integrations.mailbox import MailboxClient
 from dayfold.mail.threads import refresh_threads
 from dayfold.sync.changes import queue_import_page
 from dayfold.sync.downloads import (
@@ -21,6 +21,9 @@ from dayfold.sync.storage import store_messages
 from dayfold.teams.policies import get_retention_cutoff
 from dayfold.users.service import get_user
 
+NEW_MAIL_BATCH_SIZE = 10
+BACKLOG_BATCH_SIZE = 25
+
 
 async def continue_import(context: Context, lease: Lease, mailbox: MailboxClient) -> None:
     """Queue the next page of the import, once the earlier downloads are done."""
@@ -35,7 +38,7 @@ async def process_batch(
     context: Context, lease: Lease, mailbox: MailboxClient, *, is_backlog: bool
 ) -> None:
     """Store the next queued messages. What arrived before a provider error is kept."""
-    batch_size = IMPORT_PAGE_SIZE if is_backlog else FIRST_IMPORT_PAGE_SIZE
+    batch_size = BACKLOG_BATCH_SIZE if is_backlog else NEW_MAIL_BATCH_SIZE
     downloads = await list_due_downloads(context, lease.account_id, batch_size)
     message_ids = [download.provider_message_id for download in downloads]
     stored_ids = await find_stored_ids(context, lease.account_id, message_ids)

@@ -34,7 +34,7 @@ class DownloadedMessage:
     # Without its MIME bytes, which are released once they are parsed.
     source: ProviderMessage
     parsed: ParsedMessage
-    is_import: bool
+    request: PendingDownload
 
 
 @dataclass
@@ -132,7 +132,7 @@ async def _fetch_message(
     batch.byte_count += len(source.mime)
     # Parsing takes several times the message's size in memory, so it does not run in a thread.
     parsed = parse_message(source.mime, is_truncated=source.is_truncated)
-    batch.messages.append(DownloadedMessage(replace(source, mime=b""), parsed, download.is_import))
+    batch.messages.append(DownloadedMessage(replace(source, mime=b""), parsed, download))
 
 
 def _may_concern_one_message(error: ProviderError) -> bool:

@@ -1,6 +1,7 @@
 """Storage of downloaded messages in their threads."""
 
 from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -31,7 +32,9 @@ async def store_messages(
     context: Context, account: MailAccount, downloads: Sequence[DownloadedMessage]
 ) -> list[Message]:
     """Store `downloads` and return their rows, oldest first. Refresh their threads afterwards."""
-    downloads = sorted(downloads, key=lambda download: download.source.received_at)
+    downloads = sorted(
+        downloads, key=lambda each: (each.source.received_at, each.request.sequence_number)
+    )
     thread_ids = await _create_threads(
         context, account, {download.source.thread_id for download in downloads}
     )
@@ -39,13 +42,14 @@ async def store_messages(
         _build_message(account, thread_ids[download.source.thread_id], download)
         for download in downloads
     ]
+    await _separate_equal_times(context, messages)
     context.session.add_all(messages)
     await context.session.flush()
 
     replied_thread_ids = [
         message.thread_id
         for message, download in zip(messages, downloads, strict=True)
-        if not download.is_import and message.category is not MessageCategory.AUTO_REPLY
+        if not download.request.is_import and message.category is not MessageCategory.AUTO_REPLY
     ]
     await record_contacts(context, account, messages)
     await mark_answered_messages(context, thread_ids.values())
@@ -70,6 +74,20 @@ async def _create_threads(
         )
     )
     return {row.provider_thread_id: row.id for row in rows}
+
+
+async def _separate_equal_times(context: Context, messages: Sequence[Message]) -> None:
+    """Make `received_at` a total order within a thread. Graph reports only whole seconds."""
+    rows = await context.session.execute(
+        select(Message.thread_id, Message.received_at).where(
+            Message.thread_id.in_({message.thread_id for message in messages})
+        )
+    )
+    used_times = {(row.thread_id, row.received_at) for row in rows}
+    for message in messages:
+        while (message.thread_id, message.received_at) in used_times:
+            message.received_at += timedelta(microseconds=1)
+        used_times.add((message.thread_id, message.received_at))
 
 
 def _build_message(account: MailAccount, thread_id: UUID, download: DownloadedMessage) -> Message:

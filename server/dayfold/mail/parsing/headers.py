@@ -4,7 +4,12 @@ import re
 from dataclasses import dataclass, field
 from email.message import Message as MimePart
 
-from dayfold.mail.addresses import Participant, parse_address_list
+from dayfold.mail.addresses import (
+    MAX_NAME_LENGTH,
+    Participant,
+    parse_address_list,
+    parse_participant,
+)
 from dayfold.mail.classification import classify_message
 from dayfold.mail.decoding import decode_header_value
 from dayfold.mail.models import MessageCategory
@@ -48,16 +53,13 @@ def parse_headers(mime: MimePart) -> MessageHeaders:
 
 
 def _parse_sender(mime: MimePart) -> Participant:
-    # An unquoted comma, as in `Nair, Priya <priya@example.org>`, splits the name into entries.
-    names = []
-    address = ""
-    for entry in parse_address_list(mime.get("From", ""))[:3]:
-        if _ADDRESS_PATTERN.fullmatch(entry.address):
-            names.append(entry.name)
-            address = entry.address
-            break
-        names.append(entry.display_name.title())
-    return Participant(name=", ".join(filter(None, names)), address=address)
+    header = mime.get("From", "")
+    senders = _list_participants(mime, "From")
+    if not senders:
+        return Participant(name=decode_header_value(header)[:MAX_NAME_LENGTH], address="")
+    # As a list, `Nair, Priya <priya@example.org>` loses the name's part before the comma.
+    only_sender = parse_participant(header)
+    return only_sender if only_sender.address == senders[0].address else senders[0]
 
 
 def _list_participants(mime: MimePart, header_name: str) -> list[Participant]:

@@ -1,0 +1,32 @@
+import pytest
+
+from dayfold.mail.addresses import parse_address_list
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        (
+            '"Größer, Jan" <jan@example.org>; kim@example.org',
+            [("Größer, Jan", "jan@example.org"), ("", "kim@example.org")],
+        ),
+        (" Kim@Example.ORG ,\nkim@example.org, ", [("", "kim@example.org")]),
+        (
+            "Team: lee@example.org, Kim <kim@example.org>;",
+            [("", "lee@example.org"), ("Kim", "kim@example.org")],
+        ),
+        ("=?utf-8?Q?M=C3=BCller,_Eva?= <eva@example.org>", [("Müller, Eva", "eva@example.org")]),
+        ("lee@example.org (Lee Park)", [("Lee Park", "lee@example.org")]),
+        ("undisclosed-recipients:;", []),
+    ],
+)
+def test_address_list_gives_names_and_lower_case_addresses(text, expected):
+    actual = parse_address_list(text)
+
+    assert [(each.name, each.address) for each in actual] == expected
+
+
+def test_invalid_entry_is_returned_for_the_caller_to_name():
+    actual = parse_address_list("kim@example.org, lee at example")
+
+    assert actual[1].address == "lee at example"

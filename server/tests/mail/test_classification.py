@@ -1,0 +1,46 @@
+import pytest
+
+from dayfold.mail.addresses import parse_address_list
+from dayfold.mail.classification import is_answerable
+from dayfold.mail.models import Message, MessageCategory
+from dayfold.mail.parsing.message import parse_message
+from tests.support.messages import build_message
+
+
+@pytest.mark.parametrize(
+    ("headers", "expected"),
+    [
+        ({}, "personal"),
+        ({"Auto-Submitted": "no"}, "personal"),
+        ({"From": "noreply@forms.example", "Reply-To": "kim@example.org"}, "personal"),
+        ({"From": "no-reply@shop.example"}, "bulk"),
+        ({"List-Unsubscribe": "<https://shop.example/stop>"}, "bulk"),
+        ({"Auto-Submitted": "auto-generated"}, "bulk"),
+        ({"Auto-Submitted": "Auto-Replied", "Precedence": "bulk"}, "auto_reply"),
+        ({"From": "MAILER-DAEMON@example.org", "Auto-Submitted": "auto-replied"}, "bounce"),
+    ],
+)
+def test_headers_determine_the_category(headers, expected):
+    message = parse_message(build_message(headers=headers))
+
+    assert message.headers.category == expected
+
+
+@pytest.mark.parametrize(
+    ("sender_address", "reply_to", "expected"),
+    [
+        ("lee@example.org", "", True),
+        ("noreply@shop.example", "help@shop.example", True),
+        ("lee@example.org", "donotreply@example.org", False),
+        ("", "", False),
+    ],
+)
+def test_message_is_answerable_if_a_reply_reaches_a_person(sender_address, reply_to, expected):
+    message = Message(
+        sender_name="",
+        sender_address=sender_address,
+        reply_to=parse_address_list(reply_to),
+        category=MessageCategory.PERSONAL,
+    )
+
+    assert is_answerable(message) is expected
