@@ -7,9 +7,9 @@ import structlog
 from structlog.typing import ExcInfo, Processor
 
 
-def format_exception_without_message(exception_info: ExcInfo) -> str:
+def format_exception_without_message(exc_info: ExcInfo) -> str:
     """Return the stack and the type. The message is omitted because it can quote mail."""
-    exception_type, _, stack = exception_info
+    exception_type, _, stack = exc_info
     return "".join(traceback.format_tb(stack)) + exception_type.__qualname__
 
 

@@ -11,7 +11,6 @@ import dayfold.insights.models
 import dayfold.mail.models
 import dayfold.memory.models
 import dayfold.outbox.models
-import dayfold.privacy.models
 import dayfold.scheduling.models
 import dayfold.sync.models
 import dayfold.teams.models

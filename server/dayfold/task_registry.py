@@ -1,6 +1,5 @@
 """The background tasks of all domains."""
 
-from dayfold.accounts import tasks as accounts_tasks
 from dayfold.analysis import tasks as analysis_tasks
 from dayfold.auth import tasks as auth_tasks
 from dayfold.billing import tasks as billing_tasks
@@ -14,16 +13,15 @@ from dayfold.sync import tasks as sync_tasks
 from dayfold.tasks import PeriodicTask, Task
 
 OUTBOX_HANDLERS = [
-    m.OUTBOX_HANDLER
-    for m in (mail_tasks, drafts_tasks, scheduling_tasks)
-    if hasattr(m, "OUTBOX_HANDLER")
+    mail_tasks.OUTBOX_HANDLER,
+    drafts_tasks.OUTBOX_HANDLER,
+    scheduling_tasks.OUTBOX_HANDLER,
 ]
 
 TASKS: list[Task | PeriodicTask] = [
     *define_outbox_tasks(OUTBOX_HANDLERS),
     *auth_tasks.TASKS,
     *billing_tasks.TASKS,
-    *accounts_tasks.TASKS,
     *mail_tasks.TASKS,
     *drafts_tasks.TASKS,
     *scheduling_tasks.TASKS,

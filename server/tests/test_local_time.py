@@ -1,0 +1,29 @@
+from datetime import UTC, date, datetime, timedelta
+from zoneinfo import ZoneInfo
+
+import pytest
+
+from dayfold.local_time import convert_local_time_to_utc, get_day_bounds
+
+BERLIN = ZoneInfo("Europe/Berlin")
+
+
+def test_time_in_the_daylight_saving_gap_moves_forward():
+    actual = convert_local_time_to_utc(datetime(2027, 3, 28, 2, 30), BERLIN)
+
+    assert f"{actual.astimezone(BERLIN):%H:%M}" == "03:30"
+
+
+def test_ambiguous_time_takes_its_first_occurrence():
+    actual = convert_local_time_to_utc(datetime(2027, 10, 31, 2, 30), BERLIN)
+
+    assert actual == datetime(2027, 10, 31, 0, 30, tzinfo=UTC)
+
+
+@pytest.mark.parametrize(
+    ("day", "expected_hours"), [(date(2027, 3, 28), 23), (date(2027, 10, 31), 25)]
+)
+def test_day_bounds_follow_daylight_saving_changes(day, expected_hours):
+    start, end = get_day_bounds(day, BERLIN)
+
+    assert end - start == timedelta(hours=expected_hours)
