@@ -31,7 +31,7 @@ async def pop_record(
     ciphertext = await context.redis.getdel(_build_key(context, record_type, token))
     if ciphertext is None:
         raise AuthorizationExpiredError(f"The {record_type.__name__} is unknown, used or expired")
-    return record_type.model_validate_json(decrypt_text(context.settings, ciphertext))
+    return record_type.model_validate_json(decrypt_text(context.settings, str(ciphertext)))
 
 
 def _build_key(context: Context, record_type: type[BaseModel], token: str) -> str:

@@ -89,6 +89,14 @@ async def refresh_subscription(context: Context, subscription_id: UUID) -> None:
             await _apply_purchase(context, owner_id, store, purchase, requested_at)
     except StoreError as error:
         logger.warning("refresh_failed", subscription_id=str(subscription_id), reason=str(error))
+        if isinstance(error, StoreVerificationError):
+            _schedule_last_refresh(subscription, requested_at)
+
+
+def _schedule_last_refresh(subscription: Subscription, now: datetime) -> None:
+    """Ask about a purchase that the store does not know only once more, when its access ends."""
+    expires_at = subscription.access_expires_at
+    subscription.refresh_due_at = expires_at if expires_at and expires_at > now else None
 
 
 async def _apply_purchase(

@@ -6,6 +6,7 @@ from email.utils import formatdate, make_msgid, parseaddr
 from typing import Literal, Protocol
 
 import aiosmtplib
+from email_validator import validate_email
 from pydantic import BaseModel, SecretStr
 
 SMTP_TIMEOUT_SECONDS = 10
@@ -62,9 +63,11 @@ class SmtpMailer:
 
 def _build_message(mail: OutgoingMail, sender: str) -> EmailMessage:
     _, sender_address = parseaddr(sender)
+    recipient = validate_email(mail.recipient, check_deliverability=False)
     message = EmailMessage()
     message["From"] = sender
-    message["To"] = mail.recipient
+    # A Punycode domain also passes through servers without SMTPUTF8.
+    message["To"] = recipient.ascii_email or recipient.normalized
     message["Subject"] = " ".join(mail.subject.split())
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])

@@ -13,15 +13,7 @@ from dayfold.memory.models import MemoryItem
 from dayfold.privacy import retention
 from dayfold.privacy.schemas import InvitationEffectResponse, PurgePreviewResponse
 from dayfold.teams.invitations import get_received_invitation
-from dayfold.teams.membership import ADMIN_ROLES, list_members, require_role
 from dayfold.users.models import User
-
-
-async def preview_team_purge(
-    context: Context, user: User, retention_days: int
-) -> PurgePreviewResponse:
-    members = await list_members(context, require_role(user, ADMIN_ROLES))
-    return await _preview_purge(context, [member.id for member in members], retention_days)
 
 
 async def preview_invitation(
@@ -31,7 +23,7 @@ async def preview_invitation(
     accounts = await list_accounts(context, user.id)
     drafting = await get_agent(context, user.id, DraftingConfig)
     return InvitationEffectResponse(
-        purge=await _preview_purge(context, [user.id], policies.retention_days),
+        purge=await preview_purge(context, user.id, policies.retention_days),
         paused_account_addresses=[
             account.address for account in accounts if account.provider not in policies.providers
         ],
@@ -39,13 +31,13 @@ async def preview_invitation(
     )
 
 
-async def _preview_purge(
-    context: Context, user_ids: list[UUID], retention_days: int
+async def preview_purge(
+    context: Context, user_id: UUID, retention_days: int
 ) -> PurgePreviewResponse:
     cutoff = context.get_now() - timedelta(days=retention_days)
 
     async def count_expired(rule: retention.RetentionRule, *conditions: ColumnElement[bool]) -> int:
-        query = select(func.count()).where(rule.match_expired(user_ids, cutoff), *conditions)
+        query = select(func.count()).where(rule.match_expired(user_id, cutoff), *conditions)
         return (await context.session.execute(query)).scalar_one()
 
     return PurgePreviewResponse(

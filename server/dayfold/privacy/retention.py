@@ -33,9 +33,9 @@ class RetentionRule:
     age_column: InstrumentedAttribute[datetime]
     exemptions: tuple[ColumnElement[bool], ...] = ()
 
-    def match_expired(self, user_ids: list[UUID], cutoff: datetime) -> ColumnElement[bool]:
+    def match_expired(self, user_id: UUID, cutoff: datetime) -> ColumnElement[bool]:
         return and_(
-            self.user_id_column.in_(user_ids),
+            self.user_id_column == user_id,
             self.age_column < cutoff,
             *(~exemption for exemption in self.exemptions),
         )
@@ -67,7 +67,7 @@ async def purge_records(context: Context, user_id: UUID, cutoff: datetime) -> No
     """Delete the user's content from before `cutoff`, in several transactions."""
     for rule in (DRAFT_RULE, PROPOSAL_RULE, EVENT_RULE, BRIEF_RULE, MEMORY_RULE, STYLE_SAMPLE_RULE):
         await context.session.execute(
-            delete(rule.age_column.class_).where(rule.match_expired([user_id], cutoff))
+            delete(rule.age_column.class_).where(rule.match_expired(user_id, cutoff))
         )
     await _clear_style_summary_without_samples(context, user_id)
     for topic in PURGED_TOPICS:
@@ -83,7 +83,7 @@ async def _delete_message_batch(context: Context, user_id: UUID, cutoff: datetim
     """Return the IDs of the threads that lost a message."""
     batch_ids = (
         select(Message.id)
-        .where(MESSAGE_RULE.match_expired([user_id], cutoff))
+        .where(MESSAGE_RULE.match_expired(user_id, cutoff))
         .order_by(Message.received_at)
         .limit(MESSAGE_BATCH_SIZE)
     )

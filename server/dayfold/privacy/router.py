@@ -44,13 +44,14 @@ async def get_privacy_details(context: RequestContext) -> PrivacyDetailsResponse
     )
 
 
-@router.get("/team/retention-preview", tags=[Topic.TEAM])
+@router.get("/privacy/retention-preview", tags=[PRIVACY_TAG])
 async def get_retention_preview(
     retention_days: Annotated[RetentionDays, Query(alias="retentionDays")],
     user: CurrentUser,
     context: RequestContext,
 ) -> PurgePreviewResponse:
-    return await previews.preview_team_purge(context, user, retention_days)
+    """Counts the caller's records only: team totals would show an admin a member's activity."""
+    return await previews.preview_purge(context, user.id, retention_days)
 
 
 @router.get("/invitations/{invitation_id}/effect", tags=[Topic.TEAM])

@@ -40,6 +40,7 @@ class AppleReceiptVerifier:
         root_fingerprint: str = APPLE_ROOT_CA_G3_SHA256,
     ) -> None:
         self._settings = settings
+        self._private_key = jwt.Key.load(settings.private_key.get_secret_value(), "ES256")
         self._http_client = http_client
         self._get_now = get_now
         self._root_fingerprint = root_fingerprint
@@ -103,8 +104,7 @@ class AppleReceiptVerifier:
             "iat": now,
             "exp": now + API_TOKEN_LIFETIME,
         }
-        private_key = self._settings.private_key.get_secret_value()
-        return jwt.encode(claims, private_key, "ES256", headers={"kid": self._settings.key_id})
+        return jwt.encode(claims, self._private_key, headers={"kid": self._settings.key_id})
 
 
 def _map_status(

@@ -30,7 +30,7 @@ def verify_jws(jws: str, root_fingerprint: str) -> bytes:
             for certificate in jwt.get_unverified_header(jws).get("x5c", [])
         ]
         public_key = _verify_chain(chain, root_fingerprint)
-        payload: bytes = jwt.PyJWS().decode(jws, public_key, algorithms=["ES256"])
+        payload: bytes = jwt.PyJWS().decode(jws, jwt.Key.load(public_key, "ES256"))
     except (
         jwt.PyJWTError,
         x509.ExtensionNotFound,

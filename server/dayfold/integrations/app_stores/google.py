@@ -53,6 +53,7 @@ class GoogleReceiptVerifier:
         get_now: Callable[[], datetime],
     ) -> None:
         self._settings = settings
+        self._private_key = jwt.Key.load(settings.private_key.get_secret_value(), "RS256")
         self._http_client = http_client
         self._get_now = get_now
         self._id_token_verifier = IdTokenVerifier(
@@ -119,7 +120,7 @@ class GoogleReceiptVerifier:
         }
         form = {
             "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-            "assertion": jwt.encode(claims, self._settings.private_key.get_secret_value(), "RS256"),
+            "assertion": jwt.encode(claims, self._private_key),
         }
         request = self._http_client.build_request("POST", GOOGLE_TOKEN_URL, data=form)
         try:

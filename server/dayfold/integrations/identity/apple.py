@@ -32,7 +32,12 @@ class AppleIdentityProvider(OpenIdProvider):
     ) -> None:
         super().__init__(settings.client_id, transport, get_now)
         self._settings = settings
+        self._private_key = jwt.Key.load(settings.private_key.get_secret_value(), "ES256")
         self._get_now = get_now
+
+    def build_authorization_url(self, request: SignInRequest) -> str:
+        # Apple requires the space between scopes to be percent-encoded.
+        return super().build_authorization_url(request).replace("+", "%20")
 
     async def fetch_identity(
         self, request: SignInRequest, code: str, user_json: str | None
@@ -69,8 +74,7 @@ class AppleIdentityProvider(OpenIdProvider):
             "iat": now,
             "exp": now + CLIENT_SECRET_LIFETIME,
         }
-        private_key = self._settings.private_key.get_secret_value()
-        return jwt.encode(claims, private_key, "ES256", headers={"kid": self._settings.key_id})
+        return jwt.encode(claims, self._private_key, headers={"kid": self._settings.key_id})
 
 
 def _parse_name(user_json: str) -> str | None:
