@@ -4,7 +4,7 @@ import argparse
 import mailbox
 import sys
 from contextlib import closing
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from email.utils import format_datetime, parsedate_to_datetime
 from pathlib import Path
 
@@ -34,26 +34,27 @@ def get_label(raw: bytes) -> str:
     return "sent" if "sent" in map(str.strip, labels) else "inbox"
 
 
+def find_newest_date(messages: list[bytes]) -> datetime:
+    return max(filter(None, map(parse_date, messages)), default=datetime.fromtimestamp(0, UTC))
+
+
 def shift_dates(messages: list[bytes], now: datetime) -> list[tuple[datetime, bytes]]:
     """Shift all dates equally, so that the newest is `now`, and sort the messages oldest first."""
-    dates = [parse_date(raw) for raw in messages]
-    newest_date = max(filter(None, dates), default=now)
-    ages = [newest_date - date if date else timedelta() for date in dates]
-    shifted_messages = [
-        (now - age, replace_header(raw, "Date", format_datetime(now - age)))
-        for age, raw in zip(ages, messages, strict=True)
-    ]
+    newest_date = find_newest_date(messages)
+    shifted_messages = []
+    for raw in messages:
+        received_at = now - (newest_date - (parse_date(raw) or newest_date))
+        shifted_raw = replace_header(raw, "Date", format_datetime(received_at))
+        shifted_messages.append((received_at, shifted_raw))
     return sorted(shifted_messages, key=lambda message: message[0])
 
 
-def import_file(client: httpx2.Client, address: str, path: Path) -> int:
+def import_messages(client: httpx2.Client, address: str, messages: list[bytes]) -> None:
     now = datetime.fromisoformat(client.get("/clock").raise_for_status().json()["now"])
-    messages = shift_dates(read_messages(path), now)
-    for received_at, raw in messages:
+    for received_at, raw in shift_dates(messages, now):
         parameters = {"label": get_label(raw), "receivedAt": received_at.isoformat()}
         response = client.post(f"/mailboxes/{address}/messages", content=raw, params=parameters)
         response.raise_for_status()
-    return len(messages)
 
 
 def main() -> None:
@@ -65,17 +66,20 @@ def main() -> None:
         if not path.is_file():
             parser.error(f"{path} is not a file")
 
+    files = sorted(map(read_messages, arguments.paths), key=find_newest_date)
     emulator_origin = load_stack().emulator_origin
     try:
         with httpx2.Client(base_url=f"{emulator_origin}/control", trust_env=False) as client:
-            count = sum(import_file(client, arguments.address, path) for path in arguments.paths)
+            # Each file is shifted on its own, so that an old one stays within the retention period.
+            for messages in files:
+                import_messages(client, arguments.address, messages)
     except httpx2.ConnectError:
         sys.exit(
             f"The emulators are not running at {emulator_origin}. Start them with npm run dev."
         )
     except httpx2.HTTPStatusError as error:
         sys.exit(f"The emulators refused the import: {error.response.text}")
-    print(f"Imported {count} messages into {arguments.address}.")
+    print(f"Imported {sum(map(len, files))} messages into {arguments.address}.")
 
 
 if __name__ == "__main__":

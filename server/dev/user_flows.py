@@ -42,9 +42,10 @@ async def connect_mailbox(
     emulator_client: httpx2.AsyncClient,
     provider: Provider,
     address: str,
+    account_id: str | None = None,
 ) -> UUID:
-    """Connect the mailbox at `address` to the user of `api_client`; return the account's ID."""
-    body = {"provider": provider, "returnUrl": APP_RETURN_URL}
+    """Connect the mailbox at `address`, or reconnect `account_id`, and return the account's ID."""
+    body = {"provider": provider, "returnUrl": APP_RETURN_URL, "accountId": account_id}
     response = await api_client.post("/accounts/authorizations", json=body)
     authorization_url = response.raise_for_status().json()["authorizationUrl"]
 

@@ -7,7 +7,7 @@ from fastapi import Request
 
 from dev.emulators.errors import ResponseDroppedError, WireError
 from dev.emulators.faults import Failure
-from dev.emulators.state import EmulatorState
+from dev.emulators.state import Emulators, EmulatorState
 
 
 async def inject_ai_faults(request: Request, emulators: EmulatorState) -> AsyncIterator[None]:
@@ -16,11 +16,19 @@ async def inject_ai_faults(request: Request, emulators: EmulatorState) -> AsyncI
     body = await request.json()
     prompt = body["messages"][-1]["content"]
     operation = f"ai.{body['response_format']['json_schema']['name']}"
-    # An AI request has no mailbox, so a mailbox's faults apply when the prompt names its address.
-    address = next((address for address in emulators.faults if address and address in prompt), None)
+    address = find_fault_scope(emulators, prompt)
     await asyncio.sleep(emulators.get_faults(address).ai_latency_ms / 1000)
     if failure := emulators.take_failure(operation, address, prompt):
         raise create_ai_error(failure)
+
+
+def find_fault_scope(emulators: Emulators, prompt: str) -> str | None:
+    """An AI request has no mailbox, so match one by its address or by a failure's `prompt_text`."""
+    for address, faults in emulators.faults.items():
+        texts = [address, *(failure.prompt_text for failure in faults.failures)]
+        if address and any(text in prompt for text in texts if text):
+            return address
+    return None
 
 
 def create_ai_error(failure: Failure) -> Exception:

@@ -5,12 +5,13 @@ from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
 from datetime import UTC, datetime, timedelta
+from email.utils import format_datetime
 from enum import StrEnum
 
 from dayfold.clock import Clock
 from dayfold.integrations.providers import Provider
 from dev.emulators.calendar import Calendar
-from dev.emulators.headers import parse_threading_headers
+from dev.emulators.headers import parse_threading_headers, replace_header
 from dev.emulators.threads import ThreadIndex, generate_id
 
 # Gmail's history IDs increase but are not contiguous.
@@ -69,7 +70,7 @@ class Mailbox:
         self.refresh_token_version = 0
         self.access_token_version = 0
         self.sequence = 1000
-        self.min_cursor_sequence = self.sequence
+        self._min_cursor_sequence = self.sequence
         self.clock = clock
         self._thread_index = ThreadIndex(address)
         self._sorted_messages: list[StoredMessage] = []
@@ -120,6 +121,7 @@ class Mailbox:
     ) -> StoredMessage:
         """Deliver `raw` and consume `draft`. The sent copy appears after `delay_seconds`."""
         now = self.clock.get_now()
+        raw = replace_header(raw, "Date", format_datetime(now))
         sent = replace(
             draft, id=sent_id, raw=raw, folder=Folder.SENT, received_at=now, is_sent=True
         )
@@ -168,9 +170,12 @@ class Mailbox:
         start = bisect.bisect(self._changes, after_sequence, key=lambda change: change.sequence)
         return self._changes[start : start + limit]
 
+    def is_cursor_valid(self, sequence: int) -> bool:
+        return self._min_cursor_sequence <= sequence <= self.sequence
+
     def expire_cursors(self) -> None:
         self.sequence += SEQUENCE_STEP
-        self.min_cursor_sequence = self.sequence
+        self._min_cursor_sequence = self.sequence
         self._changes.clear()
 
     def expire_access_tokens(self) -> None:

@@ -29,9 +29,7 @@ def create_server_application() -> FastAPI:
     stack.state_directory.mkdir(parents=True, exist_ok=True)
     controller = StackController(stack)
     store = MailboxStore(stack.state_directory, controller.clock)
-    emulators = Emulators(
-        controller.clock, load_signing_key(stack.state_directory), populate_mailbox=None
-    )
+    emulators = Emulators(controller.clock, load_signing_key(stack.state_directory))
     emulators.mailboxes = store.mailboxes
 
     @asynccontextmanager

@@ -9,6 +9,7 @@ from sqlalchemy import select
 
 from dayfold.accounts.models import MailAccount
 from dayfold.context import Context
+from dayfold.integrations.providers import Provider
 from dayfold.mail.jobs import SYNC_MAILBOX
 from dayfold.mail.models import Message
 from dayfold.runtime import build_integrations
@@ -110,3 +111,8 @@ def connect_mailbox(client, context, emulators, emulator_http_client):
         return ConnectedMailbox(account, mailbox, client, context)
 
     return create_connected_mailbox
+
+
+@pytest.fixture
+async def gmail(connect_mailbox, user):
+    return await connect_mailbox(Provider.GMAIL, user.email)

@@ -12,10 +12,11 @@ from dayfold.integrations.providers import Provider
 from dayfold.schemas import ApiModel, EmailAddress
 from dev import user_flows
 from dev.emulators.control.stack_controller import Controller
+from dev.emulators.errors import Json
 from dev.emulators.state import EmulatorState, find_sign_in_code
 
-FIRST_SYNC_TIMEOUT_SECONDS = 20
-FIRST_SYNC_POLL_SECONDS = 0.05
+IMPORT_TIMEOUT_SECONDS = 20
+IMPORT_POLL_SECONDS = 0.05
 
 
 async def report_api_errors() -> AsyncIterator[None]:
@@ -27,7 +28,7 @@ async def report_api_errors() -> AsyncIterator[None]:
     except httpx2.TransportError as error:
         raise HTTPException(502, f"The API did not answer: {error!r}") from error
     except TimeoutError as error:
-        raise HTTPException(504, "The first sync did not finish; check the workers") from error
+        raise HTTPException(504, "The first import did not finish; check the workers") from error
 
 
 router = APIRouter(dependencies=[Depends(report_api_errors, scope="function")])
@@ -109,23 +110,33 @@ async def create_user(
 async def connect_account(
     body: NewAccount, emulators: EmulatorState, controller: Controller
 ) -> AccountResponse:
-    """Connect a mailbox, which is created empty if it does not exist, to the user of `token`."""
+    """Connect or reconnect a mailbox for the user of `token`. A new mailbox is empty."""
     mailbox = emulators.create_mailbox(body.provider, body.address)
     client = controller.create_http_client(body.token)
+    existing_account = await find_account(client, body.address)
     account_id = await user_flows.connect_mailbox(
-        client, controller.create_http_client(), body.provider, body.address
+        client,
+        controller.create_http_client(),
+        body.provider,
+        body.address,
+        existing_account["id"] if existing_account else None,
     )
     # Waiting makes every message that the caller adds next arrive as new mail, not as backlog.
     if not mailbox.messages:
-        await wait_for_first_sync(client, account_id)
+        await wait_for_import(client, body.address)
     return AccountResponse(id=account_id)
 
 
-async def wait_for_first_sync(client: httpx2.AsyncClient, account_id: UUID) -> None:
-    async with asyncio.timeout(FIRST_SYNC_TIMEOUT_SECONDS):
+async def find_account(client: httpx2.AsyncClient, address: str) -> Json | None:
+    response = await client.get("/accounts")
+    accounts: list[Json] = response.raise_for_status().json()["items"]
+    return next((account for account in accounts if account["address"] == address), None)
+
+
+async def wait_for_import(client: httpx2.AsyncClient, address: str) -> None:
+    async with asyncio.timeout(IMPORT_TIMEOUT_SECONDS):
         while True:
-            accounts = (await client.get("/accounts")).raise_for_status().json()["items"]
-            (account,) = (account for account in accounts if account["id"] == str(account_id))
-            if account["importProgress"] is None:
+            account = await find_account(client, address)
+            if account and account["importProgress"] is None:
                 return
-            await asyncio.sleep(FIRST_SYNC_POLL_SECONDS)
+            await asyncio.sleep(IMPORT_POLL_SECONDS)

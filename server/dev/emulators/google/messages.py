@@ -128,7 +128,7 @@ async def list_history(
     query: Annotated[HistoryQuery, Query()],
     mailbox: Annotated[Mailbox, GOOGLE_API.require_mailbox("mail.changes", GMAIL_SCOPE, units=2)],
 ) -> Json:
-    if query.start_history_id < mailbox.min_cursor_sequence:
+    if not mailbox.is_cursor_valid(query.start_history_id):
         raise create_not_found_error()
     start_sequence = int(query.page_token or query.start_history_id)
     changes = mailbox.list_changes(start_sequence, query.max_results)

@@ -38,7 +38,7 @@ async def get_delta(
     parameters = request.query_params
     token = parameters.get("$skiptoken") or parameters.get("$deltatoken") or f"{mailbox.sequence}."
     sequence, separator, before_key = token.partition(".")
-    if int(sequence) < mailbox.min_cursor_sequence:
+    if not mailbox.is_cursor_valid(int(sequence)):
         raise create_graph_error(410, "SyncStateNotFound")
     if separator:
         return build_first_round_page(request, mailbox, folder, int(sequence), before_key)

@@ -1,6 +1,5 @@
 """Graph's drafts and sending."""
 
-from email.utils import format_datetime
 from typing import Annotated
 
 from fastapi import APIRouter, Request, Response
@@ -9,7 +8,6 @@ from dev.emulators.errors import Json
 from dev.emulators.headers import (
     list_addresses,
     parse_headers,
-    replace_header,
 )
 from dev.emulators.mailbox import Mailbox
 from dev.emulators.microsoft.api import (
@@ -57,7 +55,7 @@ async def send_draft(
     mailbox.send_draft(
         draft,
         sent_id=draft.id,
-        raw=replace_header(draft.raw, "Date", format_datetime(emulators.clock.get_now())),
+        raw=draft.raw,
         delay_seconds=emulators.get_faults(mailbox.address).sent_items_delay_seconds,
     )
     return Response(status_code=202)

@@ -58,7 +58,7 @@ def encode_grant(emulators: Emulators, grant: Grant, kind: TokenKind) -> str:
 def decode_grant(emulators: Emulators, token: str, kind: TokenKind) -> Grant | None:
     """Return None if `token` is malformed, expired, revoked or not of `kind`."""
     try:
-        payload = TokenPayload.model_validate(jwt.decode(token, TOKEN_KEY, ["HS256"]))
+        payload = TokenPayload.model_validate(jwt.decode(token, TOKEN_KEY))
     except jwt.InvalidTokenError:
         return None
     is_valid = (
