@@ -23,13 +23,13 @@ def parse_pattern(text: str) -> SenderPattern:
     if match := _NAMED_ADDRESS_PATTERN.fullmatch(value) or _URL_PATTERN.fullmatch(value):
         value = match[1].strip()
     local_part, separator, domain = _PREFIX_PATTERN.sub("", value).rpartition("@")
+    prefix = local_part + separator
     try:
-        address = validate_email(f"{local_part or 'any'}@{domain}", check_deliverability=False)
+        address = validate_email(f"{prefix or 'any@'}{domain}", check_deliverability=False)
     except EmailNotValidError as error:
         raise InvalidSenderPatternError(
             f"pattern must be one email address or domain: {error}"
         ) from error
-    prefix = local_part + separator
     return SenderPattern(prefix + address.domain, prefix + address.ascii_domain)
 
 

@@ -1,0 +1,70 @@
+from tests.support.conversations import KIM, Conversation, create_sender_rule, get_json
+
+INTRODUCTION = "I'm the head of procurement at Acme."
+
+
+async def list_facts(client):
+    return (await get_json(client, "/people/lee@example.org"))["facts"]
+
+
+def list_contents(items):
+    return [item["content"] for item in items]
+
+
+async def test_a_person_has_a_name_facts_and_a_priority_rule(gmail, client):
+    await Conversation(gmail).receive_message(INTRODUCTION)
+    rule = await create_sender_rule(client, "lee@example.org", "high")
+
+    person = await get_json(client, "/people/Lee@Example.org")
+
+    assert (person["name"], person["priorityRule"]) == ("Lee Park", rule)
+    assert list_contents(person["facts"]) == ["Head of procurement at Acme"]
+
+
+async def test_a_reworded_fact_is_not_duplicated(gmail, client):
+    await Conversation(gmail).receive_message("I prefer mornings.")
+
+    await Conversation(gmail, "Calls").receive_message("I prefer morning calls.")
+
+    assert list_contents(await list_facts(client)) == ["Prefers mornings"]
+
+
+async def test_a_deleted_fact_is_not_extracted_again(gmail, client):
+    await Conversation(gmail).receive_message(INTRODUCTION)
+    [fact] = await list_facts(client)
+    await client.delete(f"/memory/{fact['id']}")
+
+    await Conversation(gmail, "Hello again").receive_message(INTRODUCTION)
+
+    assert await list_facts(client) == []
+
+
+async def test_another_user_sees_no_facts(gmail, sign_in):
+    await Conversation(gmail).receive_message(INTRODUCTION)
+
+    assert await list_facts(await sign_in("noah@example.com")) == []
+
+
+async def test_the_thread_panel_shows_only_its_correspondents_memory(gmail):
+    await Conversation(gmail, "Hello").receive_message(f"{INTRODUCTION} I'll send the order today.")
+    await Conversation(gmail, "Hi", KIM).receive_message("I prefer tea. I'll book the room today.")
+    conversation = Conversation(gmail)
+
+    await conversation.receive_message("The report is ready.")
+
+    memory = (await conversation.get_thread())["memory"]
+    assert list_contents(memory["facts"]) == ["Head of procurement at Acme"]
+    assert list_contents(memory["commitments"]) == ["Send the order"]
+
+
+async def test_the_summary_is_that_of_the_latest_message_whatever_the_analysis_order(gmail, clock):
+    earlier_time = clock.get_now()
+    conversation = Conversation(gmail)
+    await conversation.receive_message("The report is ready.")
+    await conversation.send_message("Which version is it?")
+
+    conversation.add_received_message("Work has started.", earlier_time)
+    await gmail.sync()
+
+    memory = (await conversation.get_thread())["memory"]
+    assert memory["summary"]["content"] == "You asked about “Pricing”."
