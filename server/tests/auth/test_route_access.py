@@ -118,7 +118,7 @@ async def test_another_users_id_in_a_request_body_is_refused(other_client, path_
     ids = {name: str(value) for name, value in path_parameters.items()}
     messages = {"messageIds": [ids["message_id"]], "isRead": True}
     account = {"accountId": ids["account_id"]}
-    forward_origin = {"kind": "forward", "messageId": ids["message_id"]}
+    forward_origin = {"kind": "forward", "sourceMessageId": ids["message_id"]}
     proposal = {"date": "2027-01-13", "durationMinutes": 60}
     requests = [
         ("POST /messages/archive", messages),

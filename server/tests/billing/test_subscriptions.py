@@ -97,6 +97,19 @@ async def test_failed_refresh_keeps_access(
     assert await fetch_tier_and_status() == ("worklife", "active")
 
 
+async def test_refreshes_of_an_unknown_purchase_stop_at_its_expiry(
+    receipt, apple_store, clock, jobs
+):
+    apple_store.response_status_code = 404
+    apple_store.requests.clear()
+
+    for elapsed_days in [1, 1, 30, 1]:
+        clock.advance(days=elapsed_days)
+        await jobs.run_periodic(REFRESH_TASK_NAME)
+
+    assert len(apple_store.requests) == 2
+
+
 async def test_fake_store_replaces_the_current_plan(submit_receipt, user):
     await submit_receipt("fake", f"fake:worklife:year:{user.id}")
 
