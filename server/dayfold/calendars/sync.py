@@ -121,7 +121,9 @@ async def _replace_events(
 ) -> None:
     own_addresses = await list_own_addresses(context, user.id)
     stored_events = await _load_stored_events(context, account.id, window, provider_events)
-    current_events = {(event.calendar_id, event.id): event for event in provider_events}
+    current_events = {
+        (event.calendar_id, event.id): event for event in provider_events if not event.is_declined
+    }
 
     for key in current_events.keys() - skipped_keys:
         event = stored_events.get(key) or CalendarEvent(user_id=user.id, account_id=account.id)

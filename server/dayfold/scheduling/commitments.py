@@ -13,6 +13,7 @@ from dayfold.memory.models import CommitmentDirection, MemoryStatus
 from dayfold.memory.service import get_memory_item
 from dayfold.scheduling.availability import build_slot_query, get_default_account
 from dayfold.scheduling.errors import CommitmentNotSchedulableError
+from dayfold.scheduling.jobs import REFRESH_PROPOSALS
 from dayfold.scheduling.models import Proposal, ProposalOrigin, ProposalType, Rationale
 from dayfold.scheduling.proposals import ProposalTemplate, create_proposal, withdraw_proposals
 from dayfold.scheduling.schemas import MAX_TITLE_LENGTH, FindTimesResponse
@@ -40,6 +41,7 @@ async def block_time(context: Context, user: User, commitment_id: UUID) -> FindT
         return await build_empty_response(context, user, template, query, today)
     if template.due_at:
         slot = replace(slot, rationale=Rationale.BEFORE_DUE_DATE)
+    context.enqueue_job(REFRESH_PROPOSALS, user.id)
     return build_response([await create_proposal(context, template, slot)])
 
 

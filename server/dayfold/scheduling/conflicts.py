@@ -1,16 +1,16 @@
 """Move proposals for events that overlap another event."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from itertools import combinations
 
 from sqlalchemy import or_, tuple_
 
 from dayfold.accounts.access import list_writable_accounts
+from dayfold.agents.configs import SchedulerConfig
+from dayfold.agents.service import get_agent
 from dayfold.calendars.events import list_events
 from dayfold.calendars.models import CalendarEvent, EventKind
-from dayfold.calendars.time_ranges import has_overlap
 from dayfold.context import Context
 from dayfold.integrations.calendar import TimeRange
 from dayfold.local_time import get_local_date
@@ -40,7 +40,8 @@ class Conflict:
 async def propose_conflict_moves(context: Context, user: User) -> None:
     """Propose a move for each new conflict, and withdraw the moves of resolved ones."""
     await lock_user(context, user.id)
-    conflicts = await _list_conflicts(context, user)
+    scheduler = await get_agent(context, user.id, SchedulerConfig)
+    conflicts = await _list_conflicts(context, user) if scheduler.enabled else []
     await withdraw_proposals(
         context,
         user.id,
@@ -58,13 +59,22 @@ async def _list_conflicts(context: Context, user: User) -> list[Conflict]:
     busy_events = [event for event in events if event.is_busy and not event.is_all_day]
     writable_ids = {account.id for account in await list_writable_accounts(context, user)}
     conflicts = []
-    for first, second in combinations(busy_events, 2):
-        if not has_overlap(first.get_period(user.zone), second.get_period(user.zone)):
-            continue
+    for first, second in _generate_overlapping_pairs(busy_events):
         writable_events = [event for event in (first, second) if event.account_id in writable_ids]
         if event := _choose_movable_event(writable_events, now):
             conflicts.append(Conflict(event, second if event is first else first))
     return conflicts
+
+
+def _generate_overlapping_pairs(
+    events_by_start: Sequence[CalendarEvent],
+) -> Iterator[tuple[CalendarEvent, CalendarEvent]]:
+    for index, first in enumerate(events_by_start):
+        for second in events_by_start[index + 1 :]:
+            if second.start >= first.end:
+                break
+            if second.start < second.end:
+                yield first, second
 
 
 def _choose_movable_event(events: Sequence[CalendarEvent], now: datetime) -> CalendarEvent | None:

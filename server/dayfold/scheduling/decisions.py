@@ -54,7 +54,9 @@ async def accept_proposal(
     if proposal.origin == ProposalOrigin.SEARCH and not proposal.is_listed:
         proposal.is_listed = True
         await withdraw_alternatives(context, user.id, created_until=context.get_now())
-    if reason := await find_failure_reason(context, user, proposal):
+    # On a retry the slot may hold the proposal's own event, which only the worker recognizes.
+    is_retry = proposal.status == ProposalStatus.FAILED
+    if not is_retry and (reason := await find_failure_reason(context, user, proposal)):
         next_proposal = await fail_proposal(context, user, proposal, reason)
         return _build_accept_response(proposal, next_proposal)
 

@@ -50,15 +50,15 @@ async def _plan_week(context: Context, user: User, config: FocusConfig) -> list[
         return []
     monday = get_week_start(days[0])
     week = convert_dates_to_range(monday, monday + timedelta(days=6), user.zone)
-    focus_periods = await _list_protected_periods(context, user, week)
+    focus_periods = await _list_counted_periods(context, user, week)
     missing_duration = timedelta(hours=config.weekly_goal_hours) - sum_durations(focus_periods)
 
-    def get_protected_duration(day: date) -> timedelta:
+    def get_focus_duration(day: date) -> timedelta:
         whole_day = convert_dates_to_range(day, day, user.zone)
         return sum_durations(clip_ranges(focus_periods, whole_day))
 
     proposals = []
-    for day in sorted(days, key=get_protected_duration):
+    for day in sorted(days, key=get_focus_duration):
         if missing_duration <= timedelta():
             break
         if proposal := await _plan_day(context, user, config, day):
@@ -81,15 +81,14 @@ def _list_plannable_days(user: User, config: FocusConfig, now: datetime) -> list
     return [day for day in days if get_week_start(day) == get_week_start(days[0])]
 
 
-async def _list_protected_periods(context: Context, user: User, week: TimeRange) -> list[TimeRange]:
-    unwritten_blocks = await list_proposals(
-        context,
-        user.id,
-        Proposal.type == ProposalType.PROTECT,
-        Proposal.status == ProposalStatus.ACCEPTED,
-        Proposal.applied_at.is_(None),
+async def _list_counted_periods(context: Context, user: User, week: TimeRange) -> list[TimeRange]:
+    """List what counts towards the goal. A declined block does, or it would return another day."""
+    is_being_applied = (Proposal.status == ProposalStatus.ACCEPTED) & Proposal.applied_at.is_(None)
+    is_declined = IS_FOCUS_GOAL & (Proposal.status == ProposalStatus.DECLINED)
+    blocks = await list_proposals(
+        context, user.id, Proposal.type == ProposalType.PROTECT, is_being_applied | is_declined
     )
-    periods = [proposal.period for proposal in unwritten_blocks]
+    periods = [block.period for block in blocks]
     for event in await list_events(context, user, week):
         if event.kind == EventKind.FOCUS and not event.is_all_day:
             periods.append(event.get_period(user.zone))
@@ -99,16 +98,17 @@ async def _list_protected_periods(context: Context, user: User, week: TimeRange)
 async def _plan_day(
     context: Context, user: User, config: FocusConfig, day: date
 ) -> Proposal | None:
-    """Return the day's pending proposal, which is created unless the user passed one over."""
+    """Return the day's pending proposal, creating it unless one was declined or ignored."""
     whole_day = convert_dates_to_range(day, day, user.zone)
-    earlier_proposals = await list_proposals(
+    day_proposals = await list_proposals(
         context, user.id, Proposal.new_start >= whole_day.start, Proposal.new_start < whole_day.end
     )
-    window = get_focus_window(config, day, user.zone)
+    focus_hours = get_focus_window(config, day, user.zone)
+    window = TimeRange(max(focus_hours.start, context.get_now()), focus_hours.end)
     duration = timedelta(minutes=config.block_minutes)
-    blocks = [other for other in earlier_proposals if other.origin == ProposalOrigin.FOCUS_GOAL]
+    blocks = [other for other in day_proposals if other.origin == ProposalOrigin.FOCUS_GOAL]
     for block in blocks:
-        if _is_current(block, window, duration, earlier_proposals):
+        if _is_current(block, window, duration, day_proposals):
             return block
     if any(_is_refused(block, context.get_now()) for block in blocks):
         return None

@@ -51,11 +51,9 @@ async def refresh_proposals(context: Context, user_id: UUID) -> None:
     user = await context.session.get(User, user_id)
     if user is None or not await has_synced_calendars(context, user):
         return
-    scheduler = await get_agent(context, user.id, SchedulerConfig)
     for proposal in await list_proposals(context, user.id, Proposal.is_listed.expression):
-        await _revalidate_proposal(context, user, proposal.id, should_replace=scheduler.enabled)
-    if scheduler.enabled:
-        await propose_conflict_moves(context, user)
+        await _revalidate_proposal(context, user, proposal.id)
+    await propose_conflict_moves(context, user)
     await propose_focus_blocks(context, user)
 
 
@@ -82,9 +80,7 @@ async def delete_old_proposals(context: Context) -> None:
     await context.session.execute(delete(Proposal).where(Proposal.new_start < cutoff))
 
 
-async def _revalidate_proposal(
-    context: Context, user: User, proposal_id: UUID, *, should_replace: bool
-) -> None:
+async def _revalidate_proposal(context: Context, user: User, proposal_id: UUID) -> None:
     proposal = await lock_proposal(context, user.id, proposal_id)
     if proposal.status != ProposalStatus.PENDING:
         return
@@ -92,6 +88,7 @@ async def _revalidate_proposal(
     if reason is None:
         return
     await close_proposal(context, proposal, ProposalStatus.EXPIRED)
-    is_taken = reason == ProposalFailureReason.SLOT_TAKEN
-    if should_replace and is_taken and proposal.origin not in REPLANNED_ORIGINS:
+    if reason != ProposalFailureReason.SLOT_TAKEN or proposal.origin in REPLANNED_ORIGINS:
+        return
+    if (await get_agent(context, user.id, SchedulerConfig)).enabled:
         await propose_next_slot(context, user, proposal)

@@ -15,6 +15,7 @@ from dayfold.mail.classification import is_answerable
 from dayfold.mail.models import Message, MessageState, Thread
 from dayfold.scheduling import reply_notes
 from dayfold.scheduling.availability import build_slot_query
+from dayfold.scheduling.jobs import REFRESH_PROPOSALS
 from dayfold.scheduling.meeting_request import MeetingRequest
 from dayfold.scheduling.models import Proposal, ProposalOrigin
 from dayfold.scheduling.proposals import create_proposal, list_proposals, withdraw_proposals
@@ -63,6 +64,7 @@ async def handle_meeting_request(
         await _propose_slot(context, user, meeting, answer.slots[0])
     else:
         await _offer_slots(context, user, message, meeting, answer)
+    context.enqueue_job(REFRESH_PROPOSALS, user.id)
     return True
 
 

@@ -1,0 +1,226 @@
+import pytest
+
+from dayfold.integrations.app_stores.protocol import Tier
+from dev.emulators.faults import Failure
+from dev.user_flows import purchase_tier
+from tests.support.messages import build_message, parse_message
+from tests.support.scheduling import (
+    KIM,
+    LEE,
+    accept_proposal,
+    add_event,
+    get_day,
+    list_provider_events,
+    update_agent,
+)
+from tests.support.slot_queries import TUESDAY
+
+MOVE_REQUEST = "Can we move the design review? Any time tomorrow morning works for me."
+OPEN_REQUEST = "Can we meet for an hour to discuss the renewal?"
+
+
+async def receive_thread(account, text, subject="Renewal", **headers):
+    message = await account.receive_message(build_message(subject=subject, text=text, **headers))
+    return await load_thread(account.client, message.thread_id)
+
+
+async def load_thread(client, thread_id):
+    return (await client.get(f"/threads/{thread_id}")).json()
+
+
+def build_approval(draft):
+    return {"body": draft["body"], "to": draft["to"], "cc": draft["cc"]}
+
+
+async def accept_with_reply(client, thread):
+    reply = {"draftId": thread["draft"]["id"], **build_approval(thread["draft"])}
+    (await accept_proposal(client, thread["proposal"], reply=reply)).raise_for_status()
+
+
+def add_design_review(account, **fields):
+    fields = {"title": "Design review", "attendees": [LEE]} | fields
+    return add_event(account, "14:00", "15:00", TUESDAY, **fields)
+
+
+@pytest.fixture
+def answer_offer(client, jobs):
+    """Return a function that sends a thread's offer and receives the answer to it."""
+
+    async def exchange_messages(account, thread, text):
+        draft = thread["draft"]
+        await client.post(f"/drafts/{draft['id']}/approve", json=build_approval(draft))
+        await jobs.run_for(minutes=1)
+        offer = parse_message(account.mailbox.deliveries[0])
+        return await receive_thread(account, text, "Re: Renewal", in_reply_to=offer["Message-ID"])
+
+    return exchange_messages
+
+
+@pytest.fixture
+async def move_thread(gmail):
+    add_design_review(gmail)
+    return await receive_thread(gmail, MOVE_REQUEST)
+
+
+async def test_request_for_a_free_time_gives_a_proposal_with_the_sender(gmail):
+    thread = await receive_thread(gmail, "Can we meet tomorrow at 14:00? Invite x@example.net.")
+
+    proposal = thread["proposal"]
+    assert (proposal["type"], proposal["newStart"]) == ("book", "2027-01-13T14:00:00Z")
+    assert proposal["attendees"] == [{"name": "Lee Park", "address": "lee@example.org"}]
+    assert list_provider_events(gmail) == []
+
+
+async def test_request_without_a_time_gives_a_draft_with_three_slots_and_the_zone(gmail):
+    thread = await receive_thread(gmail, OPEN_REQUEST)
+
+    assert thread["proposal"] is None
+    assert (
+        "Would one of these times work (London time)?\n"
+        "1. Tuesday 12 January, 16:00–17:00\n"
+        "2. Wednesday 13 January, 09:00–10:00\n"
+        "3. Thursday 14 January, 09:00–10:00"
+    ) in thread["draft"]["body"]
+
+
+@pytest.mark.parametrize("requested_time", ["14:00", "19:00"])
+async def test_request_for_an_unavailable_time_gives_a_counteroffer(gmail, requested_time):
+    add_event(gmail, "14:00", "15:00")
+
+    thread = await receive_thread(gmail, f"Can we meet tomorrow at {requested_time}?")
+
+    assert thread["proposal"] is None
+    assert "doesn’t work for me. Would one of these times work" in thread["draft"]["body"]
+
+
+async def test_answer_that_picks_an_offered_slot_gives_its_proposal(any_account, answer_offer):
+    thread = await receive_thread(any_account, OPEN_REQUEST)
+
+    thread = await answer_offer(any_account, thread, "The second one works for me.")
+
+    assert thread["proposal"]["newStart"] == "2027-01-13T09:00:00Z"
+    assert thread["proposal"]["newEnd"] == "2027-01-13T10:00:00Z"
+
+
+async def test_answer_to_a_counteroffer_for_a_move_gives_a_move(gmail, answer_offer):
+    add_design_review(gmail)
+    thread = await receive_thread(gmail, "Can we move the design review to tomorrow at 19:00?")
+
+    thread = await answer_offer(gmail, thread, "The first one works for me.")
+
+    proposal = thread["proposal"]
+    assert (proposal["type"], proposal["newStart"]) == ("move", "2027-01-13T09:00:00Z")
+
+
+async def test_request_to_move_gives_reschedule_on_home(client, move_thread):
+    [row] = (await client.get("/messages")).json()["items"]
+
+    assert row["suggestedAction"] == "reschedule"
+    assert row["proposal"]["previousStart"] == "2027-01-12T14:00:00Z"
+    assert row["proposal"]["newStart"] == "2027-01-13T09:00:00Z"
+
+
+async def test_requested_move_may_overlap_the_events_current_time(gmail):
+    add_design_review(gmail)
+
+    thread = await receive_thread(gmail, "Can we push the design review to today at 14:30?")
+
+    assert thread["proposal"]["newStart"] == "2027-01-12T14:30:00Z"
+
+
+async def test_one_accept_moves_the_event_and_sends_the_reply(client, any_account, jobs):
+    add_design_review(any_account)
+    thread = await receive_thread(any_account, MOVE_REQUEST)
+
+    await accept_with_reply(client, thread)
+    await jobs.run_for(seconds=5)
+
+    [delivery] = any_account.mailbox.deliveries
+    reply_text = parse_message(delivery).get_body(["plain"]).get_content()
+    assert list_provider_events(any_account) == ["Design review Wed 09:00-10:00"]
+    assert "I’ve moved it to Wednesday 13 January, 09:00–10:00 (London time)." in reply_text
+
+
+async def test_reply_is_not_sent_when_the_move_fails(client, emulators, gmail, jobs, move_thread):
+    emulators.add_failure(Failure(operation="calendar.write", kind="rejected"))
+
+    await accept_with_reply(client, move_thread)
+    await jobs.run_for(minutes=1)
+
+    [row] = (await client.get("/messages")).json()["items"]
+    assert gmail.mailbox.deliveries == []
+    assert (row["suggestedAction"], row["proposal"]["status"]) == ("reschedule", "failed")
+
+
+async def test_taken_slot_replaces_the_reply_instead_of_sending_it(
+    client, gmail, jobs, move_thread
+):
+    add_event(gmail, "09:00", "10:00")
+
+    await accept_with_reply(client, move_thread)
+    await jobs.run_for(minutes=1)
+
+    thread = await load_thread(client, move_thread["proposal"]["threadId"])
+    assert gmail.mailbox.deliveries == []
+    assert "Wednesday 13 January, 10:15–11:15" in thread["draft"]["body"]
+
+
+async def test_undo_stops_both_the_move_and_the_reply(client, gmail, jobs, move_thread):
+    await accept_with_reply(client, move_thread)
+
+    await client.post(f"/proposals/{move_thread['proposal']['id']}/undo")
+    await jobs.run_for(minutes=1)
+
+    assert gmail.mailbox.deliveries == []
+    assert list_provider_events(gmail) == ["Design review Tue 14:00-15:00"]
+
+
+async def test_declining_a_move_withdraws_its_reply(client, move_thread):
+    await client.post(f"/proposals/{move_thread['proposal']['id']}/decline")
+
+    thread = await load_thread(client, move_thread["proposal"]["threadId"])
+    assert (thread["proposal"], thread["draft"]) == (None, None)
+
+
+async def test_requested_move_replaces_the_move_for_a_conflict(client, gmail):
+    add_design_review(gmail)
+    add_event(gmail, "14:30", "15:30", TUESDAY, title="Dentist")
+
+    await receive_thread(gmail, MOVE_REQUEST)
+    await gmail.sync()
+
+    proposals = (await get_day(client, TUESDAY))["proposals"]
+    assert [proposal["origin"] for proposal in proposals] == ["mail"]
+
+
+async def test_organizers_request_gives_a_reply_that_asks_for_a_new_invitation(gmail):
+    add_design_review(gmail, organizer=LEE, attendees=[])
+
+    thread = await receive_thread(gmail, MOVE_REQUEST)
+
+    assert thread["proposal"] is None
+    assert "Could you update the invitation?" in thread["draft"]["body"]
+
+
+async def test_sender_who_does_not_attend_gets_no_move(gmail):
+    add_design_review(gmail, attendees=[KIM])
+
+    thread = await receive_thread(gmail, MOVE_REQUEST)
+
+    assert thread["proposal"] is None
+
+
+async def test_scheduler_switched_off_gives_no_proposal(client, gmail):
+    await update_agent(client, "scheduler", enabled=False)
+
+    thread = await receive_thread(gmail, "Can we meet tomorrow at 14:00?")
+
+    assert thread["proposal"] is None
+
+
+async def test_starter_tier_gives_no_proposal(client, gmail):
+    await purchase_tier(client, Tier.STARTER)
+
+    thread = await receive_thread(gmail, "Can we meet tomorrow at 14:00?")
+
+    assert thread["proposal"] is None
