@@ -3,65 +3,77 @@
 import re
 from collections.abc import Iterable
 from email import message_from_bytes, policy
+from email.header import Header
 from email.headerregistry import Address
 from email.message import EmailMessage
+from email.utils import quote
 
-from dayfold.integrations.mailbox import MailAddress, OutgoingMessage, ReplyTarget
+from dayfold.integrations.mailbox import MailAddress, OutgoingMessage
 from dayfold.text import collapse_whitespace
 
-# At the default of 78, Python encodes a long Message-ID in References, which breaks threading.
-MAX_HEADER_LINE_LENGTH = 998
+CRLF = "\r\n"
 ENCODED_WORD_PREFIX_PATTERN = re.compile(r"=\?(?=[^?]*\?[bq]\?)", re.IGNORECASE)
 MESSAGE_ID_PATTERN = re.compile(r"[!-;=?-~]+")
 LEAF_CONTENT_TYPE_PATTERN = re.compile(r"(?!multipart/|message/)([\w.+-]+)/([\w.+-]+)", re.ASCII)
 
 
 def build_mime(message: OutgoingMessage) -> bytes:
-    mime = EmailMessage()
-    mime["From"] = build_address(message.sender)
-    for header_name, recipients in (("To", message.to), ("Cc", message.cc)):
-        if recipients:
-            mime[header_name] = [build_address(recipient) for recipient in recipients]
-    mime["Subject"] = sanitize_header_text(message.subject)
-    if message.reply_target is not None:
-        add_threading_headers(mime, message.reply_target)
+    return format_headers(message).encode() + build_content(message).as_bytes(policy=policy.SMTP)
 
-    mime.set_content(message.body, cte="quoted-printable")
+
+def build_content(message: OutgoingMessage) -> EmailMessage:
+    content = EmailMessage()
+    content.set_content(message.body, cte="quoted-printable")
     for attachment in message.attachments:
         match = LEAF_CONTENT_TYPE_PATTERN.fullmatch(attachment.content_type)
         maintype, subtype = match.groups() if match else ("application", "octet-stream")
         filename = sanitize_header_text(attachment.filename)
-        mime.add_attachment(attachment.content, maintype, subtype, filename=filename)
+        content.add_attachment(attachment.content, maintype, subtype, filename=filename)
+    return content
 
-    participants = [message.sender, *message.to, *message.cc]
-    # An internationalized address has no ASCII encoding (RFC 6532).
-    needs_utf8 = not all(participant.address.isascii() for participant in participants)
-    return mime.as_bytes(
-        policy=policy.SMTP.clone(max_line_length=MAX_HEADER_LINE_LENGTH, utf8=needs_utf8)
-    )
+
+def format_headers(message: OutgoingMessage) -> str:
+    """Fold between list items.
+
+    `EmailMessage` can fold inside one, which drops a display name's quotes, so that its text
+    becomes recipients, or encodes a long Message-ID, which breaks threading.
+    """
+    headers = {
+        "From": format_address(message.sender),
+        "To": f",{CRLF} ".join(map(format_address, message.to)),
+        "Cc": f",{CRLF} ".join(map(format_address, message.cc)),
+        "Subject": encode_header_text(message.subject),
+    }
+    if target := message.reply_target:
+        parent_id = target.internet_message_id or ""
+        headers["In-Reply-To"] = format_message_ids([parent_id])
+        headers["References"] = format_message_ids([*target.references, parent_id])
+    return "".join(f"{name}: {value}{CRLF}" for name, value in headers.items() if value)
 
 
 def sanitize_header_text(text: str) -> str:
-    """Python decodes encoded words in assigned values, so one could smuggle in a line break."""
+    """Text that looks like an encoded word would be decoded, and could hold a line break."""
     return ENCODED_WORD_PREFIX_PATTERN.sub("= ?", collapse_whitespace(text))
 
 
-def build_address(participant: MailAddress) -> Address:
-    local_part, _, domain = sanitize_header_text(participant.address).rpartition("@")
-    return Address(sanitize_header_text(participant.name), local_part.strip('"'), domain)
+def encode_header_text(text: str) -> str:
+    return Header(sanitize_header_text(text)).encode(linesep=CRLF)
 
 
-def add_threading_headers(mime: EmailMessage, target: ReplyTarget) -> None:
-    parent_ids = [target.internet_message_id or ""]
-    if in_reply_to := format_message_ids(parent_ids):
-        mime["In-Reply-To"] = in_reply_to
-    if references := format_message_ids([*target.references, *parent_ids]):
-        mime["References"] = references
+def format_address(participant: MailAddress) -> str:
+    local_part, _, domain = collapse_whitespace(participant.address).rpartition("@")
+    address = Address(username=local_part.strip('"'), domain=domain).addr_spec
+    name = sanitize_header_text(participant.name)
+    if not name:
+        return address
+    phrase = f'"{quote(name)}"' if name.isascii() else encode_header_text(name)
+    return f"{phrase} <{address}>"
 
 
 def format_message_ids(message_ids: Iterable[str]) -> str:
-    bare_ids = dict.fromkeys(sanitize_header_text(value).strip("<>") for value in message_ids)
-    return " ".join(f"<{bare_id}>" for bare_id in bare_ids if MESSAGE_ID_PATTERN.fullmatch(bare_id))
+    bare_ids = dict.fromkeys(message_id.strip("<> ") for message_id in message_ids)
+    valid_ids = filter(MESSAGE_ID_PATTERN.fullmatch, bare_ids)
+    return f"{CRLF} ".join(f"<{bare_id}>" for bare_id in valid_ids)
 
 
 def has_body_text(mime: bytes, expected_text: str) -> bool:
