@@ -37,7 +37,9 @@ async def open_mailbox(
     gateway = context.integrations.providers[account.provider]
     quota_counter = RedisQuotaCounter(context.runtime, account.id)
     async with open_token_source(context, account) as token_source:
-        yield gateway.create_mailbox_client(token_source, quota_counter, workload)
+        yield gateway.create_mailbox_client(
+            token_source, quota_counter, workload, account.sync_cursor
+        )
 
 
 @asynccontextmanager
@@ -58,7 +60,7 @@ async def open_token_source(
     except ProviderAuthorizationError as error:
         locked_account = await lock_account(context, account_id)
         grant = await find_grant(context, account_id)
-        was_reconnected = grant is not None and grant.id != token_source.grant_id
+        was_reconnected = grant is not None and token_source.grant_id not in (None, grant.id)
         if locked_account is not None and not was_reconnected:
             mark_account_unusable(context, locked_account, error)
         await context.commit()

@@ -1,4 +1,4 @@
-"""Storage, refresh and key rotation of provider tokens."""
+"""Storage and refresh of provider tokens."""
 
 import asyncio
 from datetime import timedelta
@@ -9,7 +9,7 @@ from sqlalchemy import delete, select
 
 from dayfold.accounts.models import MailAccount, OAuthGrant
 from dayfold.context import Context, Runtime
-from dayfold.encryption import decrypt_text, encrypt_text, reencrypt_text
+from dayfold.encryption import decrypt_text, encrypt_text
 from dayfold.integrations.oauth import OAuthTokens
 from dayfold.integrations.provider_errors import (
     ProviderAuthorizationError,
@@ -18,7 +18,6 @@ from dayfold.integrations.provider_errors import (
 )
 
 REFRESH_MARGIN = timedelta(minutes=2)
-REENCRYPTION_BATCH_SIZE = 500
 
 logger = structlog.get_logger()
 
@@ -43,19 +42,6 @@ def store_tokens(context: Context, grant: OAuthGrant, tokens: OAuthTokens) -> No
     grant.access_token_expires_at = context.get_now() + timedelta(seconds=tokens.expires_in)
     if tokens.refresh_token is not None:
         grant.encrypted_refresh_token = encrypt_text(context.settings, tokens.refresh_token)
-
-
-async def reencrypt_grants(context: Context) -> None:
-    """Encrypt every grant with the current key, so that older keys can be retired."""
-    settings = context.settings
-    query = select(OAuthGrant).order_by(OAuthGrant.id).limit(REENCRYPTION_BATCH_SIZE)
-    batch_query = query
-    while grants := list(await context.session.scalars(batch_query.with_for_update())):
-        for grant in grants:
-            grant.encrypted_access_token = reencrypt_text(settings, grant.encrypted_access_token)
-            grant.encrypted_refresh_token = reencrypt_text(settings, grant.encrypted_refresh_token)
-        await context.commit()
-        batch_query = query.where(OAuthGrant.id > grants[-1].id)
 
 
 class StoredTokenSource:

@@ -57,7 +57,11 @@ class ApiEndpoint:
 
 
 class ProviderApi:
-    """Repeats a request only after a 401, which proves that it had no effect."""
+    """Repeats a request only after a 401, which proves that it had no effect.
+
+    An instance serves one job. After a Retry-After response it sends nothing more, so requests
+    that are already queued honour the delay too.
+    """
 
     def __init__(
         self, endpoint: ApiEndpoint, token_source: TokenSource, max_concurrency: int = 1
@@ -65,7 +69,7 @@ class ProviderApi:
         self._endpoint = endpoint
         self._token_source = token_source
         self._semaphore = asyncio.Semaphore(max_concurrency)
-        self._latest_failure: TransientProviderError | None = None
+        self._retry_after_seconds: float | None = None
 
     async def fetch(
         self, model: type[Model], method: str, path: str, **options: Unpack[RequestOptions]
@@ -84,16 +88,13 @@ class ProviderApi:
         request = self._endpoint.http_client.build_request(
             method, self._resolve_url(path), **options
         )
-        failure_when_queued = self._latest_failure
         async with self._semaphore:
-            # Requests queued behind a throttled one would violate its Retry-After.
-            failure = self._latest_failure
-            if failure is not None and failure is not failure_when_queued:
-                raise TransientProviderError(str(failure), failure.retry_after_seconds)
+            if self._retry_after_seconds is not None:
+                raise TransientProviderError("The client is throttled", self._retry_after_seconds)
             try:
                 return await self._send_authorized(request, max_bytes)
             except TransientProviderError as error:
-                self._latest_failure = error
+                self._retry_after_seconds = error.retry_after_seconds or self._retry_after_seconds
                 raise
 
     def _resolve_url(self, path: str) -> str:

@@ -20,7 +20,12 @@ class ProviderGateway(Protocol):
         """Return the granted scopes, or raise `MissingScopesError`."""
 
     def create_mailbox_client(
-        self, token_source: TokenSource, quota_counter: QuotaCounter, workload: Workload
-    ) -> MailboxClient: ...
+        self,
+        token_source: TokenSource,
+        quota_counter: QuotaCounter,
+        workload: Workload,
+        sync_cursor: str | None = None,
+    ) -> MailboxClient:
+        """The account's `sync_cursor` saves the client from looking up what it already records."""
 
     def create_calendar_client(self, token_source: TokenSource) -> CalendarClient: ...

@@ -47,7 +47,11 @@ class GoogleGateway:
         return granted_scopes
 
     def create_mailbox_client(
-        self, token_source: TokenSource, quota_counter: QuotaCounter, workload: Workload
+        self,
+        token_source: TokenSource,
+        quota_counter: QuotaCounter,
+        workload: Workload,
+        sync_cursor: str | None = None,
     ) -> MailboxClient:
         settings = self._settings
         api = ProviderApi(

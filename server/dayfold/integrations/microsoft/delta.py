@@ -19,7 +19,7 @@ CHANGE_PAGE_SIZE = 50
 
 class DeltaCursor(BaseModel):
     links: dict[MessageLocation, str]
-    # Kept here so that a sync does not look the folders up again.
+    # Kept here so that later jobs do not look the folders up again.
     folder_locations: dict[str, MessageLocation]
 
 
@@ -28,6 +28,10 @@ class DeltaPage:
     entries: list[DeltaEntry]
     link: str
     has_more: bool
+
+
+def read_folder_locations(sync_cursor: str) -> dict[str, MessageLocation]:
+    return DeltaCursor.model_validate_json(sync_cursor).folder_locations
 
 
 async def fetch_delta_page(api: ProviderApi, link: str, page_size: int) -> DeltaPage:
@@ -61,7 +65,6 @@ async def fetch_baseline(
 
 async def list_changes(api: ProviderApi, reader: MessageReader, sync_cursor: str) -> ChangePage:
     cursor = DeltaCursor.model_validate_json(sync_cursor)
-    reader.cache_folder_locations(cursor.folder_locations)
     pages = {
         location: await fetch_delta_page(api, link, CHANGE_PAGE_SIZE)
         for location, link in cursor.links.items()

@@ -5,9 +5,11 @@ import httpx2
 from dayfold.integrations.calendar import CalendarClient
 from dayfold.integrations.mailbox import MailboxClient
 from dayfold.integrations.microsoft.calendar import GraphCalendarClient
+from dayfold.integrations.microsoft.delta import read_folder_locations
 from dayfold.integrations.microsoft.drafts import DraftWriter
 from dayfold.integrations.microsoft.errors import create_graph_error
 from dayfold.integrations.microsoft.mailbox import GraphMailboxClient
+from dayfold.integrations.microsoft.messages import MessageReader
 from dayfold.integrations.microsoft.odata import build_prefer_header
 from dayfold.integrations.microsoft.settings import MicrosoftSettings
 from dayfold.integrations.oauth import OAuthClient, OAuthConfig, OAuthTokens, TokenSource
@@ -48,11 +50,16 @@ class MicrosoftGateway:
         return granted_scopes
 
     def create_mailbox_client(
-        self, token_source: TokenSource, quota_counter: QuotaCounter, workload: Workload
+        self,
+        token_source: TokenSource,
+        quota_counter: QuotaCounter,
+        workload: Workload,
+        sync_cursor: str | None = None,
     ) -> MailboxClient:
         max_concurrency = MAX_CONCURRENCY_BY_WORKLOAD[workload]
         api = ProviderApi(self._create_endpoint(), token_source, max_concurrency)
-        return GraphMailboxClient(api, DraftWriter(api, self._http_client))
+        reader = MessageReader(api, read_folder_locations(sync_cursor) if sync_cursor else None)
+        return GraphMailboxClient(api, reader, DraftWriter(api, self._http_client))
 
     def create_calendar_client(self, token_source: TokenSource) -> CalendarClient:
         endpoint = self._create_endpoint('outlook.timezone="UTC"')

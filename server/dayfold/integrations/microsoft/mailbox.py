@@ -2,8 +2,6 @@ from contextlib import suppress
 from datetime import datetime
 from functools import partial
 
-from pydantic import BaseModel
-
 from dayfold.integrations.import_cursor import SENT_QUERY, create_import_cursor, read_import_page
 from dayfold.integrations.mailbox import (
     ChangePage,
@@ -40,17 +38,12 @@ MAX_LIST_PAGE_SIZE = 500
 SMTP_ADDRESS_PREFIX = "smtp:"
 
 
-class ImportCursor(BaseModel):
-    position: str
-    folder_locations: dict[str, MessageLocation]
-
-
 class GraphMailboxClient:
     """Implements `MailboxClient`."""
 
-    def __init__(self, api: ProviderApi, draft_writer: DraftWriter) -> None:
+    def __init__(self, api: ProviderApi, reader: MessageReader, draft_writer: DraftWriter) -> None:
         self._api = api
-        self._reader = MessageReader(api)
+        self._reader = reader
         self._draft_writer = draft_writer
 
     async def fetch_profile(self) -> MailboxProfile:
@@ -82,22 +75,14 @@ class GraphMailboxClient:
 
         links = {MessageLocation.INBOX: inbox_link, MessageLocation.SENT: sent_link}
         sync_cursor = delta.DeltaCursor(links=links, folder_locations=folder_locations)
-        position = create_import_cursor(since)
-        import_cursor = ImportCursor(position=position, folder_locations=folder_locations)
         return SyncStart(
             sync_cursor=sync_cursor.model_dump_json(),
-            import_cursor=import_cursor.model_dump_json(),
+            import_cursor=create_import_cursor(since),
             import_total_count=inbox_count + len(sent_ids),
         )
 
     async def list_import_page(self, import_cursor: str) -> ImportPage:
-        cursor = ImportCursor.model_validate_json(import_cursor)
-        self._reader.cache_folder_locations(cursor.folder_locations)
-        page = await read_import_page(cursor.position, partial(run_import_query, self._api))
-        if page.next_cursor is None:
-            return page
-        cursor.position = page.next_cursor
-        return ImportPage(page.message_ids, cursor.model_dump_json())
+        return await read_import_page(import_cursor, partial(run_import_query, self._api))
 
     async def list_changes(self, sync_cursor: str) -> ChangePage:
         return await delta.list_changes(self._api, self._reader, sync_cursor)

@@ -22,12 +22,11 @@ HEADER_END_PATTERN = re.compile(rb"\r?\n\r?\n")
 
 
 class MessageReader:
-    def __init__(self, api: ProviderApi) -> None:
+    def __init__(
+        self, api: ProviderApi, folder_locations: dict[str, MessageLocation] | None
+    ) -> None:
         self._api = api
         self._lock = asyncio.Lock()
-        self._folder_locations: dict[str, MessageLocation] | None = None
-
-    def cache_folder_locations(self, folder_locations: dict[str, MessageLocation]) -> None:
         self._folder_locations = folder_locations
 
     async def get_folder_locations(self) -> dict[str, MessageLocation]:
