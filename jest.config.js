@@ -1,3 +1,36 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'uuid',
+];
+
+function defineProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+    roots: ['__tests__', 'dev', 'src'],
+    testMatch: ['**/__tests__/**/*.test.{ts,tsx}'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/react-native-skia/jestSetup.js',
+      '@shopify/flash-list/jestSetup',
+    ],
+    setupFilesAfterEnv: ['./jest.setup.js'],
+  };
+}
+
 module.exports = {
-  preset: '@react-native/jest-preset',
+  projects: ['ios', 'android'].map(defineProject),
+  // The first test of a run also pays for transforming React Native's lazily loaded modules.
+  testTimeout: 60_000,
 };
