@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineReducers } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+import { api } from '../api/generated';
+import { connectivitySlice } from './connectivitySlice';
+import { offlineCacheTransform } from './offlineCache';
+import { sessionSlice } from './sessionSlice';
+import { toastSlice } from './toastSlice';
+
+const CACHE_WRITE_INTERVAL_MS = 1_000;
+
+// By default, a read that takes over five seconds counts as empty and is then overwritten.
+const STORAGE_CONFIG = { storage: AsyncStorage, timeout: 0 };
+
+export function createRootReducer() {
+  return combineReducers({
+    api: persistReducer<ReturnType<typeof api.reducer>>(
+      {
+        ...STORAGE_CONFIG,
+        key: 'cache',
+        whitelist: ['queries'],
+        transforms: [offlineCacheTransform],
+        throttle: CACHE_WRITE_INTERVAL_MS,
+      },
+      api.reducer,
+    ),
+    connectivity: connectivitySlice.reducer,
+    session: sessionSlice.reducer,
+    toast: toastSlice.reducer,
+  });
+}
