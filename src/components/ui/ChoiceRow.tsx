@@ -1,0 +1,20 @@
+import ListRow from './ListRow';
+import RadioMark from './RadioMark';
+
+interface Props {
+  title: string;
+  detail?: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export default function ChoiceRow({ isSelected, ...rowProps }: Props) {
+  return (
+    <ListRow
+      {...rowProps}
+      role="radio"
+      aria-checked={isSelected}
+      indicator={<RadioMark isSelected={isSelected} />}
+    />
+  );
+}

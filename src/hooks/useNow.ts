@@ -1,0 +1,21 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+const MINUTE_MS = 60_000;
+
+export function useNow(intervalMs = MINUTE_MS): Date {
+  const [now, setNow] = useState(() => new Date());
+
+  useEffect(() => {
+    const updateNow = () => setNow(new Date());
+    const timer = setInterval(updateNow, intervalMs);
+    // Timers do not run in the background.
+    const subscription = AppState.addEventListener('change', updateNow);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [intervalMs]);
+
+  return now;
+}

@@ -1,0 +1,16 @@
+import type { Tone } from '../theme';
+
+const AVATAR_TONES: Tone[] = ['primary', 'info', 'secondary', 'warning', 'error'];
+
+/** Takes a display name ("Priya Nair", "Nair, Priya") or an email address. */
+export function getInitials(name: string): string {
+  const givenNameFirst = name.split('@')[0].split(',').reverse().join(' ');
+  const words = givenNameFirst.match(/[\p{L}\p{N}][^\s._]*/gu) ?? ['?'];
+  const outerWords = words.filter((_word, index) => index === 0 || index === words.length - 1);
+  return outerWords.map(word => [...word][0].toUpperCase()).join('');
+}
+
+export function getAvatarTone(name: string): Tone {
+  const checksum = [...name.toLowerCase()].reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
+  return AVATAR_TONES[checksum % AVATAR_TONES.length];
+}

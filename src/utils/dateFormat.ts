@@ -1,0 +1,120 @@
+import { tz } from '@date-fns/tz';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
+import { i18n } from '../i18n';
+
+const MONTH_FIRST_LOCALE = /-(US|CA|PH)\b/;
+const DAYS_PER_WEEK = 7;
+const RELATIVE_DAY_KEYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
+  [-1, 'yesterday'],
+  [0, 'today'],
+  [1, 'tomorrow'],
+]);
+
+/** An instant, or a `yyyy-MM-dd` date in the user's time zone. */
+type DateInput = Date | number | string;
+
+interface DateFormatOptions {
+  timeZone: string;
+  locale: string;
+  uses24HourClock: boolean;
+}
+
+export type DateFormat = ReturnType<typeof createDateFormat>;
+
+export function createDateFormat({ timeZone, locale, uses24HourClock }: DateFormatOptions) {
+  const inTimeZone = tz(timeZone);
+  const isMonthFirst = MONTH_FIRST_LOCALE.test(locale);
+  const timePattern = uses24HourClock ? 'HH:mm' : 'h:mm a';
+
+  /** A date whose getters, and date-fns functions, work in the user's time zone. */
+  function getZonedDate(value: DateInput): Date {
+    return typeof value === 'string' ? parseISO(value, { in: inTimeZone }) : inTimeZone(value);
+  }
+
+  function formatPattern(value: DateInput, pattern: string): string {
+    return format(getZonedDate(value), pattern);
+  }
+
+  /** "2027-01-12" */
+  function getLocalDate(value: DateInput): string {
+    return formatPattern(value, 'yyyy-MM-dd');
+  }
+
+  /** Calendar days from today; negative in the past. */
+  function getDayOffset(value: DateInput): number {
+    return differenceInCalendarDays(getZonedDate(value), getZonedDate(Date.now()));
+  }
+
+  /** "09:12" */
+  function formatTime(value: DateInput): string {
+    return formatPattern(value, timePattern);
+  }
+
+  /** "10:00–11:00" */
+  function formatTimeRange(start: DateInput, end: DateInput): string {
+    return `${formatTime(start)}–${formatTime(end)}`;
+  }
+
+  /** Formats an `HH:mm` setting for the device's clock. */
+  function formatClockTime(clockTime: string): string {
+    return formatTime(`2000-01-01T${clockTime}`);
+  }
+
+  /** "3 Nov", with the year unless it is the current one. */
+  function formatDayMonth(value: DateInput): string {
+    if (isSameYear(getZonedDate(value), getZonedDate(Date.now()))) {
+      return formatPattern(value, isMonthFirst ? 'MMM d' : 'd MMM');
+    }
+    return formatPattern(value, isMonthFirst ? 'MMM d, yyyy' : 'd MMM yyyy');
+  }
+
+  /** "Wed 13 Jan" */
+  function formatShortDate(value: DateInput): string {
+    return `${formatPattern(value, 'EEE')} ${formatDayMonth(value)}`;
+  }
+
+  /** "Tuesday 12 January" */
+  function formatLongDate(value: DateInput): string {
+    return formatPattern(value, isMonthFirst ? 'EEEE, MMMM d' : 'EEEE d MMMM');
+  }
+
+  /** "Yesterday", "Today", "Tomorrow" or "Wed 13 Jan" */
+  function formatRelativeDay(value: DateInput): string {
+    const key = RELATIVE_DAY_KEYS.get(getDayOffset(value));
+    return key ? i18n.t(`common.${key}`) : formatShortDate(value);
+  }
+
+  /** "Tomorrow, 14:00" or "Wed 13 Jan, 14:00" */
+  function formatDateTime(value: DateInput): string {
+    return `${formatRelativeDay(value)}, ${formatTime(value)}`;
+  }
+
+  /** "09:12" today, "Mon" within the past week, otherwise "3 Nov". */
+  function formatListTime(value: DateInput): string {
+    const ageInDays = -getDayOffset(value);
+    if (ageInDays === 0) {
+      return formatTime(value);
+    }
+    const isInPastWeek = ageInDays > 0 && ageInDays < DAYS_PER_WEEK;
+    return isInPastWeek ? formatPattern(value, 'EEE') : formatDayMonth(value);
+  }
+
+  return {
+    getZonedDate,
+    getLocalDate,
+    getDayOffset,
+    formatPattern,
+    formatTime,
+    formatTimeRange,
+    formatClockTime,
+    formatDayMonth,
+    formatShortDate,
+    formatLongDate,
+    formatRelativeDay,
+    formatDateTime,
+    formatListTime,
+  };
+}

@@ -1,0 +1,20 @@
+import { i18n } from '../i18n';
+
+const MINUTES_PER_HOUR = 60;
+
+/** "30m", "2h" or "4h 06m" */
+export function formatDuration(totalMinutes: number): string {
+  const roundedMinutes = Math.round(totalMinutes);
+  const hours = Math.floor(roundedMinutes / MINUTES_PER_HOUR);
+  const minutes = roundedMinutes % MINUTES_PER_HOUR;
+  if (hours === 0) {
+    return i18n.t('common.duration.minutes', { minutes });
+  }
+  if (minutes === 0) {
+    return i18n.t('common.duration.hours', { hours });
+  }
+  return i18n.t('common.duration.hoursAndMinutes', {
+    hours,
+    minutes: String(minutes).padStart(2, '0'),
+  });
+}
