@@ -1,0 +1,9 @@
+import type { Route } from '../route';
+
+export interface AssistantRecords {}
+
+export function createAssistantRecords(): AssistantRecords {
+  return {};
+}
+
+export const assistantRoutes: Route[] = [];

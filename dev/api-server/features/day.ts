@@ -1,0 +1,9 @@
+import type { Route } from '../route';
+
+export interface DayRecords {}
+
+export function createDayRecords(): DayRecords {
+  return {};
+}
+
+export const dayRoutes: Route[] = [];

@@ -1,0 +1,9 @@
+import type { Route } from '../route';
+
+export interface MailRecords {}
+
+export function createMailRecords(): MailRecords {
+  return {};
+}
+
+export const mailRoutes: Route[] = [];

@@ -1,0 +1,5 @@
+<!doctype html>
+<title>Returning to Dayfold</title>
+<script>
+  parent.postMessage({ oauthReturnUrl: location.href }, location.origin);
+</script>
