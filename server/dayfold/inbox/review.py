@@ -17,11 +17,18 @@ from dayfold.inbox.schemas import ReviewCard, ReviewCardKind, ThreadRow
 from dayfold.mail.models import Message, Priority, Thread
 from dayfold.memory.follow_ups import list_follow_ups
 from dayfold.memory.schemas import FollowUpResponse
+from dayfold.scheduling.models import ProposalType
 from dayfold.scheduling.schemas import ProposalResponse
 from dayfold.scheduling.views import list_pending_proposals
 
 MAX_CARD_COUNT = 50
 MAX_REQUEST_TEXT_LENGTH = 2_000
+
+# A lower rank comes first.
+MAIL_RANKS = {Priority.HIGH: 0, Priority.NORMAL: 2, Priority.LOW: 5}
+MEETING_RANK = 1
+FOLLOW_UP_RANK = 3
+FOCUS_BLOCK_RANK = 4
 
 
 async def list_review_cards(context: Context, scope: InboxScope) -> list[ReviewCard]:
@@ -109,13 +116,10 @@ def _build_proposal_card(proposal: ProposalResponse) -> ReviewCard:
     )
 
 
-def _get_rank(card: ReviewCard) -> tuple[bool, ...]:
-    """Order high-priority mail, proposals (which expire), drafts, follow-ups, then low priority."""
-    is_follow_up = card.kind is ReviewCardKind.FOLLOW_UP
-    priority = card.thread.priority if card.thread and not is_follow_up else Priority.NORMAL
-    return (
-        priority is not Priority.HIGH,
-        card.kind is not ReviewCardKind.PROPOSAL,
-        priority is Priority.LOW,
-        is_follow_up,
-    )
+def _get_rank(card: ReviewCard) -> int:
+    if card.kind is ReviewCardKind.FOLLOW_UP:
+        return FOLLOW_UP_RANK
+    if card.thread is not None:
+        return MAIL_RANKS[card.thread.priority]
+    is_focus_block = card.proposal is not None and card.proposal.type is ProposalType.PROTECT
+    return FOCUS_BLOCK_RANK if is_focus_block else MEETING_RANK

@@ -4,8 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from dayfold.drafts.approval_mode import ApprovalMode
-from dayfold.drafts.schemas import DraftResponse, ReplyDefaults
+from dayfold.drafts.schemas import ApprovalMode, DraftResponse, ReplyDefaults
 from dayfold.mail.addresses import Participant
 from dayfold.mail.models import MessageState, Priority
 from dayfold.mail.schemas import MessageResponse

@@ -3,13 +3,13 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import select, update
 
 from dayfold.context import Context
 from dayfold.integrations.mailbox import MessageLocation
 from dayfold.integrations.mailbox import MessageState as ProviderState
-from dayfold.mail.models import Message, MessageState
-from dayfold.mail.threads import match_answered, refresh_threads
+from dayfold.mail.models import Message, MessageState, Thread
+from dayfold.mail.threads import clear_snoozes, match_answered, refresh_threads
 from dayfold.sync.downloads import queue_downloads
 
 CHUNK_SIZE = 200
@@ -33,34 +33,40 @@ async def mark_answered_messages(context: Context, thread_ids: Collection[UUID])
 
 
 async def _apply_chunk(context: Context, account_id: UUID, states: Sequence[ProviderState]) -> None:
-    unmatched_states = {state.message_id: state for state in states}
+    unknown_states = {state.message_id: state for state in states}
     messages = await context.session.scalars(
         select(Message)
-        .where(Message.account_id == account_id, Message.provider_message_id.in_(unmatched_states))
+        .where(Message.account_id == account_id, Message.provider_message_id.in_(unknown_states))
         .order_by(Message.id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
-    deleted_ids = []
-    thread_ids = set()
-    for message in messages:
-        state = unmatched_states.pop(message.provider_message_id)
-        if state.location is MessageLocation.DELETED:
-            deleted_ids.append(message.id)
-        elif not message.is_outgoing:
-            _update_message(message, state)
-        thread_ids.add(message.thread_id)
-
+    changes = [(message, unknown_states.pop(message.provider_message_id)) for message in messages]
+    if changes:
+        await _apply_changes(context, changes)
     new_ids = [
-        state.message_id
-        for state in unmatched_states.values()
-        if state.location in SYNCED_LOCATIONS
+        state.message_id for state in unknown_states.values() if state.location in SYNCED_LOCATIONS
     ]
     await queue_downloads(context, account_id, new_ids, is_import=False)
-    if thread_ids:
-        await context.session.execute(delete(Message).where(Message.id.in_(deleted_ids)))
-        await mark_answered_messages(context, thread_ids)
-        await refresh_threads(context, thread_ids)
+
+
+async def _apply_changes(context: Context, changes: list[tuple[Message, ProviderState]]) -> None:
+    thread_ids = {message.thread_id for message, _ in changes}
+    archived_thread_ids = {
+        message.thread_id
+        for message, state in changes
+        if state.location is MessageLocation.ARCHIVE and message.state is not MessageState.ARCHIVED
+    }
+    for message, state in changes:
+        if state.location is MessageLocation.DELETED:
+            await context.session.delete(message)
+        elif not message.is_outgoing:
+            _update_message(message, state)
+    await mark_answered_messages(context, thread_ids)
+    # A running snooze remains as a reminder. One that has ended must not keep the thread on Home.
+    is_awake = Thread.snoozed_until.is_(None)
+    await clear_snoozes(context, Thread.id.in_(archived_thread_ids) & is_awake)
+    await refresh_threads(context, thread_ids)
 
 
 def _update_message(message: Message, state: ProviderState) -> None:

@@ -1,0 +1,45 @@
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import func, select
+
+from dayfold.integrations.providers import Provider
+from tests.support.messages import build_message
+
+
+@pytest.fixture(params=list(Provider))
+def provider(request):
+    return request.param
+
+
+@pytest.fixture
+def mailbox(emulators, provider):
+    """An emulated mailbox that is not connected yet."""
+    return emulators.create_mailbox(provider, "mia@example.com")
+
+
+@pytest.fixture
+async def synced(connect_mailbox, mailbox):
+    """`mailbox`, connected and past its empty first import."""
+    connected = await connect_mailbox(mailbox.provider, mailbox.address)
+    await connected.sync()
+    return connected
+
+
+@pytest.fixture
+def add_newsletters(mailbox, clock):
+    """Return a function that adds "Issue 1" to "Issue <count>", a minute apart."""
+
+    def add(count):
+        for number in range(1, count + 1):
+            raw = build_message(subject=f"Issue {number}", headers={"Precedence": "bulk"})
+            mailbox.add_message(
+                raw, received_at=clock.get_now() - timedelta(minutes=count - number)
+            )
+
+    return add
+
+
+@pytest.fixture
+def count_rows(context):
+    return lambda model: context.session.scalar(select(func.count()).select_from(model))

@@ -1,0 +1,111 @@
+import asyncio
+
+from dayfold.mail.jobs import SYNC_MAILBOX
+from dayfold.mail.models import Message
+from dayfold.sync.lease import acquire_lease
+from dev.emulators.faults import Failure, Faults
+from tests.support.home import list_items, list_subjects
+from tests.support.messages import build_message
+
+RATE_LIMIT = {"operation": "mail.get", "kind": "rate_limit", "count": 1, "retry_after_seconds": 30}
+
+
+async def test_no_mail_is_requested_before_retry_after(synced, emulators, jobs, count_rows):
+    emulators.add_failure(Failure(**RATE_LIMIT))
+    await synced.receive_message(build_message())
+
+    await jobs.run_for(seconds=29)
+    await synced.sync()
+
+    assert await count_rows(Message) == 0
+
+
+async def test_sync_resumes_at_retry_after(synced, emulators, jobs, count_rows):
+    emulators.add_failure(Failure(**RATE_LIMIT))
+    await synced.receive_message(build_message())
+
+    await jobs.run_for(seconds=30)
+
+    assert await count_rows(Message) == 1
+
+
+async def test_throttled_import_that_loses_its_job_stores_every_message_once(
+    mailbox, add_newsletters, connect_mailbox, emulators, jobs, clock, count_rows
+):
+    add_newsletters(30)
+    emulators.set_faults(Faults(max_concurrent_requests=5, provider_latency_ms=1))
+    emulators.add_failure(Failure(**RATE_LIMIT, skip_count=22))
+    await connect_mailbox(mailbox.provider, mailbox.address)
+    await jobs.run_due()
+
+    jobs.clear()
+    clock.advance(seconds=60)
+    await jobs.run_periodic("poll_mailboxes")
+
+    assert await count_rows(Message) == 30
+
+
+async def test_message_that_the_provider_fails_to_return_is_fetched_later(
+    synced, emulators, jobs, client
+):
+    emulators.add_failure(Failure(operation="mail.get", kind="server_error", count=1))
+    await synced.receive_message(build_message(subject="Demo"))
+
+    await jobs.run_for(seconds=15)
+
+    assert await list_subjects(client) == ["Demo"]
+
+
+async def test_over_limit_message_does_not_stop_the_sync(synced, client):
+    parts = b"Content-Type: multipart/mixed; boundary=b\n\n" + b"--b\n\nHello\n" * 600
+    synced.mailbox.add_message(b"Subject: Complex\n" + parts)
+
+    await synced.receive_message(build_message(subject="Simple"))
+
+    assert sorted(await list_subjects(client)) == ["Complex", "Simple"]
+
+
+async def test_revoked_token_expires_the_account_and_makes_its_rows_read_only(synced, client):
+    await synced.receive_message(build_message())
+
+    synced.mailbox.revoke_tokens()
+    await synced.sync()
+
+    assert synced.account.status == "expired"
+    assert [row["isReadOnly"] for row in await list_items(client)] == [True]
+
+
+async def test_token_endpoint_outage_is_retried_without_expiry(synced, emulators, jobs, client):
+    synced.mailbox.expire_access_tokens()
+    emulators.add_failure(Failure(operation="token", kind="server_error", count=1))
+    await synced.receive_message(build_message(subject="Demo"))
+
+    await jobs.run_for(seconds=15)
+
+    assert await list_subjects(client) == ["Demo"]
+
+
+async def test_concurrent_jobs_store_a_message_once(synced, jobs, count_rows):
+    synced.mailbox.add_message(build_message())
+
+    await asyncio.gather(*(jobs.run_job(SYNC_MAILBOX, synced.account.id) for _ in range(3)))
+
+    assert await count_rows(Message) == 1
+
+
+async def test_request_during_a_run_causes_another_run(synced, jobs, emulators):
+    emulators.set_faults(Faults(provider_latency_ms=50))
+
+    await asyncio.gather(*(jobs.run_job(SYNC_MAILBOX, synced.account.id) for _ in range(2)))
+
+    assert [request.job for request in jobs.requests] == [SYNC_MAILBOX]
+
+
+async def test_poll_takes_over_the_lease_of_a_killed_worker(synced, context, clock, jobs, client):
+    acquire_lease(context, synced.account)
+    await synced.receive_message(build_message(subject="Demo"))
+
+    clock.advance(seconds=120)
+    await jobs.run_periodic("poll_mailboxes")
+
+    assert await list_subjects(client) == ["Demo"]
