@@ -100,9 +100,10 @@ class ProviderApi:
     def _resolve_url(self, path: str) -> str:
         """`path` is relative to the base URL, or an absolute link from an earlier response."""
         base_url = self._endpoint.base_url
-        if httpx2.URL(path).is_relative_url:
+        url = httpx2.URL(path)
+        if url.is_relative_url:
             return base_url + path
-        if not path.startswith(f"{base_url}/"):
+        if not str(url).startswith(f"{base_url}/"):
             raise ProviderError(f"A response links outside base_url={base_url}")
         return path
 
