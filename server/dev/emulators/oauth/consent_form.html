@@ -11,7 +11,7 @@
     autofocus
   />
   <p id="address-error" class="error" role="alert">$error</p>
-  <p id="address-hint">Any address works. No real account is contacted.</p>
+  <p id="address-hint">Make one up. No real account is contacted.</p>
   <h2>Dayfold will be able to</h2>
   <ul>
     $permissions
