@@ -255,6 +255,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("summary", sa.Text(), nullable=True),
         sa.Column("sample_count", sa.Integer(), nullable=False),
+        sa.Column("sample_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("new_sample_count", sa.Integer(), nullable=False),
         sa.Column("refresh_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=True),
