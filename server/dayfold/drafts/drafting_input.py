@@ -7,7 +7,7 @@ from dayfold.agents.configs import DraftingConfig, DraftLength
 from dayfold.context import Context
 from dayfold.drafts.drafting_task import DraftInput, ThreadEntry
 from dayfold.drafts.errors import PrivateSenderError
-from dayfold.drafts.models import Draft
+from dayfold.drafts.models import Draft, DraftStatus
 from dayfold.drafts.reply_defaults import AUTOMATIC_CATEGORIES
 from dayfold.drafts.style.profile import load_draft_style
 from dayfold.mail.models import Message
@@ -33,44 +33,59 @@ async def build_draft_input(
     context: Context, user: User, draft: Draft, config: DraftingConfig, instruction: str | None
 ) -> DraftInput:
     """Raises `PrivateSenderError` if the draft answers or addresses a private sender."""
-    messages = await _list_readable_messages(context, draft)
+    all_messages = await _list_messages(context, draft)
+    messages = await _exclude_private_messages(context, draft, all_messages)
+    current_text = None
+    if instruction:
+        current_text = _get_revisable_text(draft, config.signature, messages != all_messages)
     addresses = draft.recipient_addresses
     style = await load_draft_style(context, user.id, addresses)
     memory = await list_shared_memory(context, user.id, addresses) if addresses else []
-    current_text = draft.body.strip().removesuffix(config.signature.strip()).strip()
     return DraftInput(
         kind=draft.kind,
         user_name=user.name or draft.from_address,
         today=_format_date(context.get_now(), user),
         recipients=[recipient.display_name for recipient in draft.to[:MAX_LISTED_NAME_COUNT]],
         subject=draft.subject,
-        thread=_build_thread_entries(messages, user),
+        thread=_build_thread_entries(messages[-MAX_MESSAGE_COUNT:], user),
         memory=[_describe_memory_item(item, user) for item in memory[:MAX_MEMORY_ITEM_COUNT]],
         scheduling_note=draft.scheduling_note,
         style=style.summary,
         samples=style.samples,
         length=LENGTH_DESCRIPTIONS[config.length],
-        has_signature=bool(config.signature.strip()),
-        current_text=current_text if instruction and current_text else None,
+        has_signature=bool(config.signature),
+        current_text=current_text,
         user_instruction=instruction,
     )
 
 
-async def _list_readable_messages(context: Context, draft: Draft) -> list[Message]:
-    messages: list[Message] = []
+async def _list_messages(context: Context, draft: Draft) -> list[Message]:
     if draft.thread_id is not None:
         messages = await list_thread_messages(context, draft.thread_id)
-        messages = [each for each in messages if each.category not in AUTOMATIC_CATEGORIES]
-    elif draft.source_message_id is not None:
-        messages = [await context.session.get_one(Message, draft.source_message_id)]
+        return [each for each in messages if each.category not in AUTOMATIC_CATEGORIES]
+    if draft.source_message_id is not None:
+        return [await context.session.get_one(Message, draft.source_message_id)]
+    return []
 
+
+async def _exclude_private_messages(
+    context: Context, draft: Draft, messages: Sequence[Message]
+) -> list[Message]:
     private_filter = await load_private_sender_filter(context, draft.user_id)
     private_ids = {each.id for each in messages if private_filter.is_private_message(each)}
-    if draft.source_message_id in private_ids or private_filter.is_private(
-        [*draft.recipient_addresses, draft.source_sender_address or ""]
-    ):
+    addresses = [*draft.recipient_addresses, draft.source_sender_address or ""]
+    if draft.source_message_id in private_ids or private_filter.is_private(addresses):
         raise PrivateSenderError(f"draft {draft.id} involves a private sender")
-    return [each for each in messages if each.id not in private_ids][-MAX_MESSAGE_COUNT:]
+    return [each for each in messages if each.id not in private_ids]
+
+
+def _get_revisable_text(draft: Draft, signature: str, has_private_messages: bool) -> str | None:
+    # Text that the AI wrote before a sender became private may repeat that sender's message.
+    if has_private_messages and draft.model_version is not None:
+        if draft.status is DraftStatus.PROPOSED:
+            return None
+        raise PrivateSenderError(f"draft {draft.id} is edited and may repeat a private message")
+    return draft.body.strip().removesuffix(signature).strip() or None
 
 
 def _build_thread_entries(messages: Sequence[Message], user: User) -> list[ThreadEntry]:
@@ -78,13 +93,14 @@ def _build_thread_entries(messages: Sequence[Message], user: User) -> list[Threa
     for message in messages:
         is_last = message is messages[-1]
         max_length = MAX_LAST_MESSAGE_LENGTH if is_last else MAX_EARLIER_MESSAGE_LENGTH
+        filenames = [each.filename for each in message.attachments if each.filename]
         entries.append(
             ThreadEntry(
                 sender=message.sender.display_name,
                 is_from_user=message.is_outgoing,
                 date=_format_date(message.received_at, user),
                 text=message.text[:max_length],
-                attachments=[each.filename for each in message.attachments[:MAX_LISTED_NAME_COUNT]],
+                attachments=filenames[:MAX_LISTED_NAME_COUNT],
             )
         )
     return entries

@@ -10,7 +10,7 @@ from dayfold.context import Context
 from dayfold.drafts.editing import withdraw_matching_drafts
 from dayfold.drafts.generation import queue_draft
 from dayfold.drafts.jobs import PREPARE_FOLLOW_UPS
-from dayfold.drafts.models import Draft, DraftKind, DraftStatus
+from dayfold.drafts.models import Draft, DraftKind
 from dayfold.drafts.reply_defaults import find_reply_source
 from dayfold.drafts.store import list_source_drafts
 from dayfold.mail.classification import is_answerable
@@ -47,6 +47,5 @@ async def _queue_follow_up(context: Context, user: User, thread_id: UUID) -> Non
     source = find_reply_source(await list_thread_messages(context, thread_id))
     if source is None or not (source.is_outgoing or is_answerable(source)):
         return
-    earlier_drafts = await list_source_drafts(context, source.id, DraftKind.FOLLOW_UP)
-    if all(draft.status is DraftStatus.WITHDRAWN for draft in earlier_drafts):
+    if not await list_source_drafts(context, source.id, DraftKind.FOLLOW_UP):
         await queue_draft(context, user, source, DraftKind.FOLLOW_UP)

@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dayfold.database import Base, PydanticJson, Record, define_foreign_key
@@ -158,6 +159,7 @@ class StyleProfile(Base):
     )
     summary: Mapped[str | None]
     sample_count: Mapped[int] = mapped_column(default=0)
+    sample_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     new_sample_count: Mapped[int] = mapped_column(default=0)
     refresh_due_at: Mapped[datetime | None] = mapped_column(index=True)
     updated_at: Mapped[datetime | None]

@@ -44,9 +44,13 @@ async def has_active_draft(context: Context, thread_id: UUID) -> bool:
 
 
 async def list_source_drafts(context: Context, message_id: UUID, kind: DraftKind) -> list[Draft]:
-    """List the drafts of `kind` ever made for `message_id`, discarded ones included."""
+    """List the drafts of `kind` for `message_id` that the server did not withdraw."""
     drafts = await context.session.scalars(
-        select(Draft).where(Draft.source_message_id == message_id, Draft.kind == kind)
+        select(Draft).where(
+            Draft.source_message_id == message_id,
+            Draft.kind == kind,
+            Draft.status != DraftStatus.WITHDRAWN,
+        )
     )
     return list(drafts)
 

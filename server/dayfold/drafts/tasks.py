@@ -1,7 +1,7 @@
 from functools import partial
 
 from dayfold.drafts.follow_ups import prepare_follow_ups, request_follow_up_preparation
-from dayfold.drafts.generation import generate_queued_draft, requeue_stalled_drafts
+from dayfold.drafts.generation_job import generate_queued_draft, requeue_stalled_drafts
 from dayfold.drafts.jobs import (
     GENERATE_BACKLOG_DRAFT,
     GENERATE_DRAFT,

@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import or_, select
 
 from dayfold.agents.configs import DraftingConfig
 from dayfold.agents.service import get_agent
@@ -48,27 +48,22 @@ async def get_draft_response(context: Context, user: User, draft: Draft) -> Draf
     return response
 
 
-async def load_drafts(
-    context: Context, user: User, draft_ids: Collection[UUID]
-) -> dict[UUID, DraftResponse]:
-    drafts = await context.session.scalars(
-        select(Draft).where(Draft.user_id == user.id, Draft.id.in_(draft_ids))
-    )
-    responses = await build_draft_responses(context, user, drafts.all())
-    return {response.id: response for response in responses}
-
-
 async def load_active_drafts(
     context: Context, user: User, thread_ids: Collection[UUID]
 ) -> dict[UUID, DraftResponse]:
     """Return the active draft of each thread that has one, by thread ID."""
-    return await _load_thread_drafts(context, user, Draft.thread_id.in_(thread_ids))
-
-
-async def list_proposed_drafts(context: Context, user: User) -> list[DraftResponse]:
-    """List the replies and follow-ups that wait for approval."""
-    drafts = await _load_thread_drafts(context, user, Draft.thread_id.is_not(None))
-    return [draft for draft in drafts.values() if draft.approval_mode]
+    # Two devices can each type a reply offline. The newest is active, and the other is kept.
+    drafts = await context.session.scalars(
+        select(Draft)
+        .where(
+            Draft.user_id == user.id,
+            Draft.status.in_(ACTIVE_STATUSES),
+            Draft.thread_id.in_(thread_ids),
+        )
+        .order_by(Draft.sequence_number)
+    )
+    responses = await build_draft_responses(context, user, drafts.all())
+    return {response.thread_id: response for response in responses if response.thread_id}
 
 
 async def list_saved_drafts(context: Context, user: User) -> list[DraftResponse]:
@@ -84,16 +79,3 @@ async def list_saved_drafts(context: Context, user: User) -> list[DraftResponse]
         .limit(MAX_SAVED_DRAFT_COUNT)
     )
     return await build_draft_responses(context, user, drafts.all())
-
-
-async def _load_thread_drafts(
-    context: Context, user: User, thread_filter: ColumnElement[bool]
-) -> dict[UUID, DraftResponse]:
-    # Two devices can each type a reply offline. The newest is active, and the other is kept.
-    drafts = await context.session.scalars(
-        select(Draft)
-        .where(Draft.user_id == user.id, Draft.status.in_(ACTIVE_STATUSES), thread_filter)
-        .order_by(Draft.sequence_number)
-    )
-    responses = await build_draft_responses(context, user, drafts.all())
-    return {response.thread_id: response for response in responses if response.thread_id}

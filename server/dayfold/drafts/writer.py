@@ -81,7 +81,7 @@ async def _cancel_generation(
 def _store_answer(
     context: Context, draft: Draft, draft_input: DraftInput, answer: DraftAnswer, signature: str
 ) -> None:
-    draft.body = f"{remove_unstorable_characters(answer.body)}\n{signature.strip()}".strip()
+    draft.body = f"{remove_unstorable_characters(answer.body)}\n{signature}".strip()
     if draft.kind is DraftKind.NEW and not draft.subject:
         draft.subject = collapse_whitespace(remove_unstorable_characters(answer.subject or ""))
     draft.confidence = answer.confidence

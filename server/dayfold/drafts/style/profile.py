@@ -34,36 +34,27 @@ class DraftStyle:
     samples: list[str]
 
 
-async def list_usable_samples(context: Context, user_id: UUID) -> list[StyleSample]:
-    """List the samples that involve no private sender, newest first."""
-    private_filter = await load_private_sender_filter(context, user_id)
-    rows = await context.session.execute(
-        select(StyleSample, Message)
-        .outerjoin(Message, Message.id == StyleSample.message_id)
-        .where(StyleSample.user_id == user_id)
-        .order_by(StyleSample.written_at.desc(), StyleSample.id)
-    )
-    return [
-        sample
-        for sample, message in rows
-        if not private_filter.is_private_text(sample.text)
-        and not (message and private_filter.is_private_message(message))
-    ]
-
-
-async def find_profile(context: Context, user_id: UUID, sample_count: int) -> StyleProfile | None:
-    """Return None while `sample_count` is too low for a profile to apply."""
-    if sample_count < MIN_SAMPLE_COUNT:
-        return None
-    return await context.session.get(StyleProfile, user_id, populate_existing=True)
+async def load_usable_style(
+    context: Context, user_id: UUID
+) -> tuple[StyleProfile | None, list[StyleSample]]:
+    """Return the profile, if it applies, and the samples that involve no private sender."""
+    samples, private_ids = await _partition_samples(context, user_id)
+    profile = await context.session.get(StyleProfile, user_id, populate_existing=True)
+    if profile is None or len(samples) < MIN_SAMPLE_COUNT:
+        return None, samples
+    if private_ids.isdisjoint(profile.sample_ids):
+        return profile, samples
+    # The summary may quote a greeting or sign-off from mail that has become private.
+    if profile.refresh_due_at is None:
+        await request_profile_refresh(context, user_id)
+    return None, samples
 
 
 async def load_draft_style(
     context: Context, user_id: UUID, recipient_addresses: Collection[str]
 ) -> DraftStyle:
     """Return the profile, and the latest samples that went to all of `recipient_addresses`."""
-    samples = await list_usable_samples(context, user_id)
-    profile = await find_profile(context, user_id, len(samples))
+    profile, samples = await load_usable_style(context, user_id)
     shared_texts = [
         shorten_sample(sample.text, MAX_PROMPT_SAMPLE_LENGTH)
         for sample in samples
@@ -106,7 +97,8 @@ async def refresh_profile(context: Context, user_id: UUID) -> None:
     )
     if profile is None:
         return
-    texts = [sample.text for sample in await list_usable_samples(context, user_id)]
+    samples, _ = await _partition_samples(context, user_id)
+    texts = [sample.text for sample in samples]
     await context.commit()
 
     try:
@@ -118,6 +110,7 @@ async def refresh_profile(context: Context, user_id: UUID) -> None:
     await context.session.refresh(profile, with_for_update=True)
     profile.summary = summary
     profile.sample_count = len(texts)
+    profile.sample_ids = [sample.id for sample in samples]
     profile.new_sample_count = 0 if summary else len(texts)
     profile.updated_at = context.get_now()
     if profile.refresh_due_at == retry_at:
@@ -131,6 +124,27 @@ async def requeue_due_refreshes(context: Context) -> None:
     )
     for user_id in user_ids:
         context.enqueue_job(REFRESH_STYLE_PROFILE, user_id)
+
+
+async def _partition_samples(
+    context: Context, user_id: UUID
+) -> tuple[list[StyleSample], set[UUID]]:
+    """Return the samples that involve no private sender, newest first, and the others' IDs."""
+    private_filter = await load_private_sender_filter(context, user_id)
+    rows = await context.session.execute(
+        select(StyleSample, Message)
+        .outerjoin(Message, Message.id == StyleSample.message_id)
+        .where(StyleSample.user_id == user_id)
+        .order_by(StyleSample.written_at.desc(), StyleSample.id)
+    )
+    samples, private_ids = [], set()
+    for sample, message in rows:
+        is_private_message = message and private_filter.is_private_message(message)
+        if is_private_message or private_filter.is_private_text(sample.text):
+            private_ids.add(sample.id)
+        else:
+            samples.append(sample)
+    return samples, private_ids
 
 
 async def _summarize_style(context: Context, texts: list[str]) -> str | None:

@@ -12,8 +12,7 @@ from dayfold.drafts.models import StyleSample
 from dayfold.drafts.style.profile import (
     MIN_SAMPLE_COUNT,
     count_new_samples,
-    find_profile,
-    list_usable_samples,
+    load_usable_style,
     request_profile_refresh,
 )
 from dayfold.drafts.style.schemas import (
@@ -28,8 +27,7 @@ MAX_SAMPLE_COUNT = 50
 
 
 async def load_style_profile(context: Context, user_id: UUID) -> StyleProfileResponse:
-    samples = await list_usable_samples(context, user_id)
-    profile = await find_profile(context, user_id, len(samples))
+    profile, samples = await load_usable_style(context, user_id)
     return StyleProfileResponse(
         summary=profile.summary if profile else None,
         updated_at=profile.updated_at if profile else None,

@@ -13,9 +13,13 @@ from dayfold.drafts.schemas import InstructionPreset
 from dayfold.drafts.style.task import STYLE_TASK, StyleInput
 from dev.emulators.ai.draft_phrases import ENGLISH, GERMAN, DraftPhrases, select_phrases
 from dev.emulators.ai.responder import Responder
+from dev.emulators.ai.sentences import (
+    capitalize_first_letter,
+    remove_subject_prefix,
+    split_sentences,
+)
 from dev.emulators.ai.style import build_style_answer
 
-SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=[.!?])\s+|\n{2,}")
 GERMAN_GREETING_PATTERN = re.compile(r"“(?:Hallo|Liebe)")
 # Turns "Ask Kim to send the slides" into a sentence addressed to Kim.
 INSTRUCTION_TEMPLATES = {
@@ -51,7 +55,7 @@ def find_request(draft_input: DraftInput) -> str:
     """Return the first question of the last message, or else its first two sentences."""
     if not draft_input.thread:
         return ""
-    sentences = SENTENCE_BOUNDARY_PATTERN.split(draft_input.thread[-1].text.strip())
+    sentences = split_sentences(draft_input.thread[-1].text)
     return next((each for each in sentences if each.endswith("?")), " ".join(sentences[:2]))
 
 
@@ -78,7 +82,7 @@ def build_main_sentence(draft_input: DraftInput, phrases: DraftPhrases, request:
     if draft_input.scheduling_note:
         return draft_input.scheduling_note
     if draft_input.kind is DraftKind.FOLLOW_UP:
-        return phrases.follow_up.format(subject=draft_input.subject.removeprefix("Re: "))
+        return phrases.follow_up.format(subject=remove_subject_prefix(draft_input.subject))
     if draft_input.kind is DraftKind.FORWARD:
         return phrases.forward
     for pattern, answer in phrases.answers_by_pattern.items():
@@ -136,10 +140,6 @@ def get_first_name(display_name: str) -> str:
     """Accepts "Kim Lee", "Lee, Kim" and "kim.lee@example.org"."""
     given_names = display_name.rpartition(",")[2].strip()
     return capitalize_first_letter(re.split(r"[\s.@]", given_names)[0])
-
-
-def capitalize_first_letter(text: str) -> str:
-    return text[:1].upper() + text[1:]
 
 
 RESPONDERS: list[Responder[Any, Any]] = [
