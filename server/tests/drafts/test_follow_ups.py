@@ -1,0 +1,57 @@
+import pytest
+
+from dev.emulators.mailbox import Folder
+from tests.drafts.support import get_thread_draft, update_agent
+from tests.support.messages import build_message
+
+
+@pytest.fixture
+async def thread_id(account, clock):
+    """A thread whose question from the user has been unanswered for four days."""
+    raw = build_message(
+        sender="mia@example.com", to="lee@example.org", text="Could you send the budget?"
+    )
+    message = await account.receive_message(raw, folder=Folder.SENT)
+    clock.advance(days=4)
+    return message.thread_id
+
+
+async def test_a_due_follow_up_gets_a_draft(client, jobs, thread_id):
+    await jobs.run_periodic("request_follow_up_drafts")
+
+    draft = await get_thread_draft(client, thread_id)
+    assert (draft["kind"], draft["status"]) == ("follow_up", "proposed")
+
+
+@pytest.mark.parametrize("agent_key", ["followUp", "drafting"])
+async def test_a_disabled_agent_prepares_no_follow_up(client, jobs, thread_id, agent_key):
+    await update_agent(client, agent_key, enabled=False)
+
+    await jobs.run_periodic("request_follow_up_drafts")
+
+    assert await get_thread_draft(client, thread_id) is None
+
+
+@pytest.mark.parametrize("tier", ["none"])
+async def test_the_free_tier_prepares_no_follow_up(client, jobs, thread_id):
+    await jobs.run_periodic("request_follow_up_drafts")
+
+    assert await get_thread_draft(client, thread_id) is None
+
+
+async def test_a_discarded_follow_up_is_not_prepared_again(client, jobs, thread_id):
+    await jobs.run_periodic("request_follow_up_drafts")
+    await client.delete(f"/drafts/{(await get_thread_draft(client, thread_id))['id']}")
+
+    await jobs.run_periodic("request_follow_up_drafts")
+
+    assert await get_thread_draft(client, thread_id) is None
+
+
+async def test_a_follow_up_that_is_no_longer_due_is_withdrawn(client, jobs, thread_id):
+    await jobs.run_periodic("request_follow_up_drafts")
+    await update_agent(client, "followUp", config={"daysBeforeFollowUp": 10})
+
+    await jobs.run_periodic("request_follow_up_drafts")
+
+    assert await get_thread_draft(client, thread_id) is None
