@@ -4,9 +4,9 @@ from collections.abc import Mapping
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select, true
 
-from dayfold.accounts.access import list_accounts
+from dayfold.accounts.models import MailAccount
 from dayfold.briefs.models import Brief, BriefMatter
 from dayfold.briefs.schemas import MatterAction, MatterItem
 from dayfold.context import Context
@@ -24,20 +24,13 @@ RECENT_MAIL_AGE = timedelta(hours=48)
 
 async def select_matter_thread_ids(context: Context, user_id: UUID) -> list[UUID]:
     """Select the high-priority threads on Home, then recent normal ones that need a reply."""
-    account_ids = [account.id for account in await list_accounts(context, user_id)]
-    newest_on_home = (
-        select(Thread.id)
-        .where(Thread.account_id.in_(account_ids), Thread.home_at.is_not(None))
-        .order_by(Thread.home_at.desc(), Thread.id.desc())
-        .limit(MAX_MATTER_COUNT)
-    )
-    high_ids = await context.session.scalars(newest_on_home.where(Thread.priority == Priority.HIGH))
-    normal_ids = await context.session.scalars(
-        newest_on_home.where(
-            Thread.priority == Priority.NORMAL,
-            Thread.needs_reply,
-            Thread.home_at >= context.get_now() - RECENT_MAIL_AGE,
-        )
+    high_ids = await _list_newest_thread_ids(context, user_id, Thread.priority == Priority.HIGH)
+    normal_ids = await _list_newest_thread_ids(
+        context,
+        user_id,
+        (Thread.priority == Priority.NORMAL)
+        & Thread.needs_reply
+        & (Thread.home_at >= context.get_now() - RECENT_MAIL_AGE),
     )
     return [*high_ids, *normal_ids][:MAX_MATTER_COUNT]
 
@@ -78,6 +71,27 @@ async def list_matters(
         for thread, message in rows
     ]
     return sorted(items, key=lambda item: (item.is_done, thread_ids.index(item.thread_id)))
+
+
+async def _list_newest_thread_ids(
+    context: Context, user_id: UUID, condition: ColumnElement[bool]
+) -> list[UUID]:
+    # ix_threads_home is ordered per account, so a lateral join avoids sorting every thread.
+    newest = (
+        select(Thread.id, Thread.home_at)
+        .where(Thread.account_id == MailAccount.id, Thread.home_at.is_not(None), condition)
+        .order_by(Thread.home_at.desc(), Thread.id.desc())
+        .limit(MAX_MATTER_COUNT)
+        .lateral()
+    )
+    thread_ids = await context.session.scalars(
+        select(newest.c.id)
+        .join_from(MailAccount, newest, true())
+        .where(MailAccount.user_id == user_id)
+        .order_by(newest.c.home_at.desc(), newest.c.id.desc())
+        .limit(MAX_MATTER_COUNT)
+    )
+    return list(thread_ids)
 
 
 def _get_action(draft: DraftResponse | None, proposal: ProposalResponse | None) -> MatterAction:
