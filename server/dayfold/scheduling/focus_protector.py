@@ -1,6 +1,7 @@
 """Focus Protector: proposes blocks, at most one a day, until the weekly goal is covered."""
 
 from datetime import date, datetime, timedelta
+from itertools import groupby
 
 from dayfold.agents.configs import FocusConfig
 from dayfold.agents.service import get_agent
@@ -39,15 +40,18 @@ async def propose_focus_blocks(context: Context, user: User) -> None:
     """Keep or add the proposals that the goal needs, and withdraw the others."""
     await lock_user(context, user.id)
     agent = await get_agent(context, user.id, FocusConfig)
-    proposals = await _plan_week(context, user, agent.config) if agent.enabled else []
+    proposals = []
+    if agent.enabled:
+        days = _list_plannable_days(user, agent.config, context.get_now())
+        for _, week_days in groupby(days, key=get_week_start):
+            proposals += await _plan_week(context, user, agent.config, list(week_days))
     is_unplanned = Proposal.id.not_in([proposal.id for proposal in proposals])
     await withdraw_proposals(context, user.id, IS_FOCUS_GOAL, is_unplanned)
 
 
-async def _plan_week(context: Context, user: User, config: FocusConfig) -> list[Proposal]:
-    days = _list_plannable_days(user, config, context.get_now())
-    if not days:
-        return []
+async def _plan_week(
+    context: Context, user: User, config: FocusConfig, days: list[date]
+) -> list[Proposal]:
     monday = get_week_start(days[0])
     week = convert_dates_to_range(monday, monday + timedelta(days=6), user.zone)
     focus_periods = await _list_counted_periods(context, user, week)
@@ -68,7 +72,7 @@ async def _plan_week(context: Context, user: User, config: FocusConfig) -> list[
 
 
 def _list_plannable_days(user: User, config: FocusConfig, now: datetime) -> list[date]:
-    """List this week's working days with focus hours ahead or, if there is none, next week's."""
+    """List this week's working days with focus hours ahead, and from the last one next week's."""
     schedule = get_work_schedule(user)
     today = get_local_date(now, user.zone)
     earliest_end = now + timedelta(minutes=config.block_minutes)
@@ -78,7 +82,8 @@ def _list_plannable_days(user: User, config: FocusConfig, now: datetime) -> list
         if schedule.get_working_hours(day)
         and get_focus_window(config, day, user.zone).end > earliest_end
     ]
-    return [day for day in days if get_week_start(day) == get_week_start(days[0])]
+    week_starts = {get_week_start(day) for day in days[:2]}
+    return [day for day in days if get_week_start(day) in week_starts]
 
 
 async def _list_counted_periods(context: Context, user: User, week: TimeRange) -> list[TimeRange]:

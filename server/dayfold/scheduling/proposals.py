@@ -114,7 +114,7 @@ async def withdraw_proposals(
 
 
 def publish_proposal_change(context: Context, proposal: Proposal) -> None:
-    for topic in (Topic.DAY, Topic.INBOX, Topic.BRIEF, Topic.AGENTS):
+    for topic in (Topic.DAY, Topic.INBOX, Topic.BRIEF):
         context.publish_change(proposal.user_id, topic)
     if proposal.thread_id:
         context.publish_change(proposal.user_id, Topic.THREAD, proposal.thread_id)

@@ -9,7 +9,7 @@ from tests.support.scheduling import (
     list_week_proposals,
     update_agent,
 )
-from tests.support.slot_queries import SATURDAY, TUESDAY, build_instant
+from tests.support.slot_queries import FRIDAY, SATURDAY, TUESDAY, build_instant
 
 NEXT_MONDAY = 18
 
@@ -95,8 +95,9 @@ async def test_block_is_planned_again_around_a_requested_meeting(client, gmail, 
     ]
 
 
-async def test_next_week_is_planned_at_the_weekend(client, clock, plan_focus):
-    clock.set_now(build_instant("10:00", SATURDAY))
+@pytest.mark.parametrize("today", [FRIDAY, SATURDAY])
+async def test_next_week_is_planned_from_the_last_working_day(client, clock, plan_focus, today):
+    clock.set_now(build_instant("10:00", today))
 
     await plan_focus()
 
