@@ -1,6 +1,10 @@
 import { useState, type SyntheticEvent } from 'react';
 import type { HtmlMessageViewProps } from '../../../src/services/nativeComponents';
-import { buildMessageDocument } from '../../../src/utils/messageDocument';
+import { buildLayoutScript, buildMessageDocument } from '../../../src/utils/messageDocument';
+
+// The sandbox runs no script, so the phone's layout script runs in this window instead.
+// eslint-disable-next-line no-new-func
+const runLayoutScript = new Function('window', 'document', 'host', buildLayoutScript('host'));
 
 export default function HtmlMessageView({
   html,
@@ -10,9 +14,11 @@ export default function HtmlMessageView({
   const [height, setHeight] = useState(0);
 
   function handleLoad(event: SyntheticEvent<HTMLIFrameElement>) {
-    const content = event.currentTarget.contentDocument;
-    setHeight(content?.documentElement.scrollHeight ?? 0);
-    content?.querySelectorAll('a').forEach(link =>
+    const { contentWindow, contentDocument } = event.currentTarget;
+    runLayoutScript(contentWindow, contentDocument, {
+      postMessage: (data: string) => setHeight(Number(data)),
+    });
+    contentDocument?.querySelectorAll('a').forEach(link =>
       link.addEventListener('click', click => {
         click.preventDefault();
         onOpenLink(link.href);
