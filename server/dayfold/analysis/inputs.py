@@ -159,7 +159,9 @@ async def _load_excerpts(
 
 
 def _build_excerpt(message: Message, user: User, max_text_length: int) -> MessageExcerpt:
-    filenames = [entry.filename for entry in message.attachments if not entry.is_inline]
+    filenames = [
+        entry.filename for entry in message.attachments if entry.filename and not entry.is_inline
+    ]
     return MessageExcerpt(
         sender=_format_participant(message.sender),
         is_from_user=message.is_outgoing,
