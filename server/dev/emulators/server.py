@@ -15,6 +15,8 @@ from dev.emulators.persistence import MailboxStore, load_signing_key
 from dev.emulators.smtp import start_smtp_server
 from dev.emulators.state import Emulators
 from dev.http_server import allow_preview_origins
+from dev.sample_data.answers import load_prepared_answers
+from dev.sample_data.mailboxes import populate_mailbox
 from dev.stack import LOOPBACK_HOST, load_stack
 
 
@@ -29,8 +31,10 @@ def create_server_application() -> FastAPI:
     stack.state_directory.mkdir(parents=True, exist_ok=True)
     controller = StackController(stack)
     store = MailboxStore(stack.state_directory, controller.clock)
-    emulators = Emulators(controller.clock, load_signing_key(stack.state_directory))
+    signing_key = load_signing_key(stack.state_directory)
+    emulators = Emulators(controller.clock, signing_key, populate_mailbox)
     emulators.mailboxes = store.mailboxes
+    emulators.ai.prepared_answers = load_prepared_answers()
 
     @asynccontextmanager
     async def run_background_services(app: FastAPI) -> AsyncIterator[None]:

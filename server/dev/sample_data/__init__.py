@@ -1,0 +1,1 @@
+"""Sample mail, calendars and history. content/README.md describes the data files."""
