@@ -7,6 +7,7 @@ const NATIVE_ONLY_MODULES = [
   'react-native-device-info',
   'react-native-haptic-feedback',
   'react-native-keychain',
+  'react-native-localize',
   'react-native-notify-kit',
   'react-native-webview',
   '**/services/native/*',
