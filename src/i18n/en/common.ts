@@ -15,7 +15,7 @@ export const common = {
   today: 'Today',
   tomorrow: 'Tomorrow',
   loading: 'Loading',
-  notificationChannel: 'Briefs and alerts',
+  notificationChannel: 'Daily brief and sending alerts',
   loadFailed: 'This didn’t load',
   refreshFailed: 'Couldn’t refresh. This may be out of date.',
   invalidEmailAddress: 'Enter an email address like name@example.com.',
