@@ -5,6 +5,8 @@ import { getStackPorts } from './dev/ports';
 // Stack 1 keeps the tests apart from `npm run dev`. The servers and test workers inherit it.
 process.env.DAYFOLD_STACK ??= '1';
 
+const CLOCK_TESTS = '**/*.clock.spec.ts';
+
 const ports = getStackPorts(Number(process.env.DAYFOLD_STACK));
 const previewUrl = `http://127.0.0.1:${ports.preview}`;
 const executablePath =
@@ -12,8 +14,13 @@ const executablePath =
 
 export default defineConfig({
   testDir: 'e2e',
-  // The emulators' clock and faults are global.
-  workers: 1,
+  outputDir: `test-results/stack-${process.env.DAYFOLD_STACK}`,
+  workers: 2,
+  projects: [
+    { name: 'features', testIgnore: CLOCK_TESTS, fullyParallel: true },
+    // The clock is shared by the whole stack, so these tests run serially, after the others.
+    { name: 'clock', testMatch: CLOCK_TESTS, dependencies: ['features'], workers: 1 },
+  ],
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -30,11 +37,13 @@ export default defineConfig({
       command: 'npm run db:reset && npm run dev:server',
       url: `http://127.0.0.1:${ports.api}/health`,
       gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+      reuseExistingServer: !process.env.CI,
       timeout: 180_000,
     },
     {
       command: 'npm run preview:build && npm run preview:serve',
       url: previewUrl,
+      reuseExistingServer: !process.env.CI,
       timeout: 180_000,
     },
   ],

@@ -1,0 +1,6 @@
+export { expect } from '@playwright/test';
+export { answerConsent, openApp } from './app';
+export { control } from './clients';
+export { test } from './fixtures';
+export { getMailbox, type TestMessage } from './mailbox';
+export { createEmailAddress, createUser, type TestUser } from './users';
