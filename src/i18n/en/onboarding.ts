@@ -1,1 +1,53 @@
-export const onboarding = {};
+export const onboarding = {
+  welcome: {
+    headline: 'Your mail, sorted.',
+    accentHeadline: 'Your day, back.',
+    message: 'Dayfold ranks your inbox, drafts replies in your voice and guards your calendar.',
+    or: 'or',
+    continueWith: {
+      apple: 'Continue with Apple',
+      google: 'Continue with Google',
+      microsoft: 'Continue with Microsoft',
+    },
+    dataResidency: 'AI processing stays in the EU',
+  },
+  emailForm: { label: 'Email address', submit: 'Email me a code' },
+  verifyEmail: {
+    title: 'Confirm your email',
+    message: 'We need to check that this address is yours. You only do this once.',
+  },
+  code: {
+    title: 'Check your email',
+    message: 'Enter the six-digit code we sent to',
+    label: 'Six-digit code',
+    lifetime: 'It works for {{minutes}} minutes.',
+    verifying: 'Checking your code…',
+    resendIn: 'Resend in 0:{{seconds}}',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way',
+  },
+  connect: {
+    title: 'Connect your mail',
+    message: 'One inbox and one calendar, whichever accounts you use.',
+    approvalPromise: 'Nothing is sent until you approve it.',
+    aiDisclosure: 'An AI service in the EU reads your mail to sort it and draft replies.',
+    deletionPromise: 'Disconnect or delete your data at any time.',
+    details: 'Details',
+    detailsTitle: 'How AI handles your mail',
+    consent: 'By connecting an account, you agree to this.',
+    finish: 'Go to my inbox',
+    signedInAs: 'Signed in as {{email}}',
+  },
+  connection: {
+    connect: 'Connect',
+    connectProvider: 'Connect {{provider}}',
+    connected: '{{address}} is connected',
+    outlookTitle: 'Sign in to Outlook',
+    retry: 'Try again',
+    blockedByTeam: 'Not allowed by your team',
+  },
+  providers: {
+    gmail: { name: 'Gmail', detail: 'Mail and Google Calendar' },
+    outlook: { name: 'Outlook', detail: 'Mail and Outlook Calendar' },
+  },
+};

@@ -1,1 +1,44 @@
-export const customerErrors = {};
+export const customerErrors = {
+  account_expired: 'This account is signed out. Reconnect it first.',
+  account_paused: 'This account is paused. See Accounts in Settings.',
+  admin_approval_required:
+    'Your organisation’s administrator has to approve Dayfold first. Ask them, then try again.',
+  already_in_team: 'You’re already in a team. Leave it first.',
+  already_team_member: 'This person is already in your team.',
+  authorization_expired: 'That took too long. Please start again.',
+  authorization_failed: 'The account couldn’t be connected. Please try again.',
+  auto_send_forbidden: 'Your team doesn’t allow auto-send.',
+  consent_denied: 'You didn’t allow access, so nothing was connected.',
+  expired_code: 'This code no longer works. Send a new one.',
+  identity_provider_not_configured: 'This sign-in option isn’t available. Use your email instead.',
+  identity_provider_unavailable:
+    'This sign-in option isn’t answering. Try again or use your email.',
+  incorrect_code: 'That code isn’t right. Check it and try again.',
+  invalid_holiday_region: 'Dayfold has no holidays for that region.',
+  invalid_receipt: 'The store couldn’t confirm this purchase.',
+  invalid_return_url: 'This version of Dayfold can’t sign in. Please update the app.',
+  invalid_time_zone: 'Dayfold doesn’t know that time zone.',
+  invalid_working_hours: 'Your day has to end after it starts.',
+  mail_unavailable: 'The email couldn’t be sent. Try again shortly.',
+  mailbox_unavailable: 'That account has no mailbox. Try another one.',
+  missing_scopes: 'Dayfold needs both your mail and your calendar. Try again and tick every box.',
+  ownership_transfer_required: 'You own a team. Make someone else the owner or dissolve it first.',
+  payment_pending: 'Your payment is waiting for approval. Your plan starts once it goes through.',
+  policy_provider: 'Your team doesn’t allow accounts from this provider.',
+  provider_unavailable: 'Your mail provider isn’t answering. Try again shortly.',
+  purchase_owned_by_another_user:
+    'This subscription belongs to another Dayfold account. Sign in with that one to use it.',
+  sign_in_denied: 'You didn’t allow the sign-in. Try again or use your email.',
+  sign_in_failed: 'The sign-in didn’t work. Try again or use your email.',
+  store_unavailable:
+    'The store isn’t answering. Your purchase is safe, and Dayfold will keep trying to confirm it.',
+  style_sample_limit: 'You’ve reached the limit. Remove a sample to add another.',
+  team_full: 'Your team is full. Remove a member or an invitation first.',
+  team_policies_changed:
+    'The team’s policies have just changed. Take another look before you join.',
+  team_role_required: 'Your role in the team doesn’t allow that.',
+  tier_limit_accounts: 'Your plan has no room for another account.',
+  tier_limit_drafts: 'You’ve used this month’s free drafts.',
+  tier_limit_scheduling: 'Scheduling comes with Work-Life Balance.',
+  tier_limit_teams: 'Teams come with Work-Life Balance.',
+};
