@@ -3,6 +3,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import { api } from '../api/generated';
 import { connectivitySlice } from './connectivitySlice';
+import { notificationSlice } from './notificationSlice';
 import { offlineCacheTransform } from './offlineCache';
 import { sessionSlice } from './sessionSlice';
 import { toastSlice } from './toastSlice';
@@ -25,6 +26,7 @@ export function createRootReducer() {
       api.reducer,
     ),
     connectivity: connectivitySlice.reducer,
+    notifications: notificationSlice.reducer,
     session: sessionSlice.reducer,
     toast: toastSlice.reducer,
   });

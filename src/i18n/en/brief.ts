@@ -1,1 +1,64 @@
-export const brief = {};
+export const brief = {
+  greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+  subtitle: '{{date}} · made at {{time}}',
+  review_one: 'Review 1 decision',
+  review_other: 'Review {{count}} decisions',
+  update: 'Update',
+  updateLabel: 'Update the brief',
+  createNow: 'Create it now',
+  changeTime: 'Change the time',
+  expired: 'This brief is from {{date}}. Today’s comes when you’re back online.',
+  scheduled: {
+    title: 'Your brief comes at {{time}}',
+    message: 'It covers what matters, what’s waiting and what comes next.',
+  },
+  preparing: {
+    title: 'Getting your brief ready',
+    message: 'Dayfold is still sorting your latest mail. Your brief appears here when that’s done.',
+  },
+  summary: {
+    matters_zero: 'No email needs you right now',
+    matters_one: 'One email matters today',
+    matters_other: '{{count}} emails matter today',
+    waiting_zero: '{{matters}}.',
+    waiting_one: '{{matters}} and one thing is waiting.',
+    waiting_other: '{{matters}} and {{count}} things are waiting.',
+    freeTime: '{{workload}} You’re free from {{start}} to {{end}}.',
+  },
+  matters: {
+    title: 'Matters',
+    empty: 'Nothing in your inbox needs you right now.',
+    done: 'Done',
+    action: {
+      approve_draft: 'draft ready',
+      reschedule: 'new time ready',
+      book: 'time found',
+    },
+  },
+  waiting: {
+    title: 'Waiting',
+    empty: 'No late promises and no unanswered questions.',
+    owedByUser: 'You owe {{name}} · {{due}}',
+    owedToUser: '{{name}} · {{due}}',
+    question: 'You asked {{name}} · sent {{day}}',
+    doneLabel: 'Done: {{content}}',
+  },
+  next: {
+    title: 'Next',
+    empty: 'Nothing else planned for today or tomorrow.',
+    untitled: '(No title)',
+    allDay: 'All day',
+    attendees: '{{count}} people',
+    join: 'Join',
+    joinLabel: 'Join {{title}}',
+  },
+  alert: {
+    title: 'Your daily brief is ready',
+    body: 'See what matters, what’s waiting and what comes next.',
+    undetermined: { message: 'Get an alert when your brief is ready.', action: 'Turn on' },
+    denied: {
+      message: 'Notifications are off, so there’s no daily alert.',
+      action: 'Open settings',
+    },
+  },
+};

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import type { MemoryItemResponse } from '../api/generated';
+import { useDateFormat } from './useDateFormat';
+
+const DAYS_PER_WEEK = 7;
+
+export function isOverdue({ dueAt, status }: MemoryItemResponse): boolean {
+  return status === 'open' && dueAt !== null && Date.parse(dueAt) < Date.now();
+}
+
+export function useCommitmentText() {
+  const { t } = useTranslation();
+  const { getDayOffset, formatRelativeDay, formatPattern, formatDayMonth } = useDateFormat();
+
+  /** For the middle of a sentence: "yesterday", "Friday" within a week, otherwise "3 Nov". */
+  function formatDay(value: string): string {
+    const dayCount = Math.abs(getDayOffset(value));
+    if (dayCount <= 1) {
+      return formatRelativeDay(value).toLowerCase();
+    }
+    return dayCount < DAYS_PER_WEEK ? formatPattern(value, 'EEEE') : formatDayMonth(value);
+  }
+
+  /** "due Friday", "was due yesterday" or "no due date" */
+  function getDueText({ dueAt }: MemoryItemResponse): string {
+    if (dueAt === null) {
+      return t('memory.due.none');
+    }
+    const isPast = Date.parse(dueAt) < Date.now();
+    return t(isPast ? 'memory.due.past' : 'memory.due.future', { day: formatDay(dueAt) });
+  }
+
+  /** "Due Friday", "Late" or "2 days late" */
+  function getDueLabel(dueAt: string): string {
+    if (Date.parse(dueAt) >= Date.now()) {
+      return t('memory.due.label', { day: formatDay(dueAt) });
+    }
+    return t('memory.due.late', { count: Math.abs(getDayOffset(dueAt)) });
+  }
+
+  return { formatDay, getDueText, getDueLabel };
+}

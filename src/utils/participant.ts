@@ -1,0 +1,13 @@
+import type { Participant } from '../api/generated';
+
+const HONORIFIC = /^(dr|prof|mr|mrs|ms|mx)\.?\s+/i;
+
+export function getDisplayName({ name, address }: Participant): string {
+  return name || address;
+}
+
+/** "Priya" for "Priya Nair", "Nair, Priya" and "Dr Priya Nair". */
+export function getFirstName(participant: Participant): string {
+  const givenNameFirst = getDisplayName(participant).split(',').reverse().join(' ').trim();
+  return givenNameFirst.replace(HONORIFIC, '').split(/\s/)[0];
+}
