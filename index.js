@@ -1,9 +1,6 @@
-/**
- * @format
- */
+import './src/services/native/polyfills';
+import { createNativeServices } from './src/services/native/createNativeServices';
+import { registerApp } from './src/services/native/registerApp';
+import NativeBuildSettings from './specs/NativeBuildSettings';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp(createNativeServices(NativeBuildSettings.getApiUrl()));
