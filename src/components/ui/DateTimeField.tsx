@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useServices } from '../../services/ServicesContext';
@@ -10,21 +10,36 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
+const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+
 interface Props {
   mode: 'date' | 'time';
   label: string;
   /** `yyyy-MM-dd` in date mode and `HH:mm` in time mode. */
-  value: string;
+  value: string | null;
+  /** Shown while `value` is null. */
+  placeholder?: string;
   onChange: (value: string) => void;
   minimumDate?: string;
   error?: string;
+  trailing?: ReactNode;
 }
 
-export default function DateTimeField({ mode, label, value, onChange, minimumDate, error }: Props) {
+export default function DateTimeField({
+  mode,
+  label,
+  value,
+  placeholder,
+  onChange,
+  minimumDate,
+  error,
+  trailing,
+}: Props) {
   const { DateTimePicker } = useServices().components;
-  const { formatRelativeDay, formatClockTime } = useDateFormat();
+  const { formatRelativeDay, formatClockTime, formatPattern } = useDateFormat();
   const [isOpen, setIsOpen] = useState(false);
-  const formattedValue = mode === 'date' ? formatRelativeDay(value) : formatClockTime(value);
+  const formatValue = mode === 'date' ? formatRelativeDay : formatClockTime;
+  const formattedValue = value === null ? placeholder : formatValue(value);
 
   function handleConfirm(selectedValue: string) {
     setIsOpen(false);
@@ -38,11 +53,12 @@ export default function DateTimeField({ mode, label, value, onChange, minimumDat
         <Label color="labelTertiary">{label}</Label>
         <Text weight="medium">{formattedValue}</Text>
       </Trigger>
+      {trailing}
       {isOpen && (
         <DateTimePicker
           mode={mode}
           title={label}
-          value={value}
+          value={value ?? formatPattern(Date.now(), VALUE_PATTERNS[mode])}
           minimumDate={minimumDate}
           onConfirm={handleConfirm}
           onCancel={() => setIsOpen(false)}
