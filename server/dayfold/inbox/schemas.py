@@ -82,6 +82,9 @@ class InboxSummary(ApiModel):
     latest_low_priority_at: datetime | None
     review_count: int
     snoozed_count: int
+    conflict_proposals: list[ProposalResponse] = Field(
+        description="Moves that resolve overlapping events, which have no row"
+    )
     unsent_draft_count: int = Field(
         description="Unsent new messages and forwards, which have no row"
     )

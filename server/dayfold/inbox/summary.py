@@ -12,6 +12,8 @@ from dayfold.inbox.review import list_review_cards
 from dayfold.inbox.rows import InboxScope
 from dayfold.inbox.schemas import InboxSummary
 from dayfold.mail.models import Priority, Thread
+from dayfold.scheduling.models import Proposal, ProposalOrigin
+from dayfold.scheduling.views import list_pending_proposals
 
 # Keeps the cost of a count independent of the size of the mailbox.
 MAX_COUNT = 1_000
@@ -20,7 +22,7 @@ MAX_COUNT = 1_000
 async def get_summary(context: Context, scope: InboxScope, account_id: UUID | None) -> InboxSummary:
     """`account_id` filters the counts of Home's rows. The others cover every account."""
     account_ids = scope.list_account_ids(account_id)
-    archivable_account_ids = scope.writable_account_ids.intersection(account_ids)
+    writable_account_ids = scope.writable_account_ids.intersection(account_ids)
     is_listed = Thread.account_id.in_(account_ids)
     is_high, is_low = Thread.priority == Priority.HIGH, Thread.priority == Priority.LOW
     result = await context.session.execute(
@@ -35,9 +37,9 @@ async def get_summary(context: Context, scope: InboxScope, account_id: UUID | No
                 "older_high_priority_count"
             ),
             _count_rows(
-                Thread.account_id.in_(archivable_account_ids), is_low, Thread.home_at.is_not(None)
+                Thread.account_id.in_(writable_account_ids), is_low, Thread.home_at.is_not(None)
             ).label("low_priority_count"),
-            _select_latest_time(archivable_account_ids, is_low).label("latest_low_priority_at"),
+            _select_latest_time(writable_account_ids, is_low).label("latest_low_priority_at"),
             _count_rows(Thread.user_id == scope.user.id, Thread.snoozed_until.is_not(None)).label(
                 "snoozed_count"
             ),
@@ -49,7 +51,17 @@ async def get_summary(context: Context, scope: InboxScope, account_id: UUID | No
         )
     )
     review_cards = await list_review_cards(context, scope)
-    return InboxSummary(**result.mappings().one(), review_count=len(review_cards))
+    conflict_proposals = await list_pending_proposals(
+        context,
+        scope.user.id,
+        Proposal.origin == ProposalOrigin.CONFLICT,
+        Proposal.account_id.in_(writable_account_ids),
+    )
+    return InboxSummary(
+        **result.mappings().one(),
+        review_count=len(review_cards),
+        conflict_proposals=conflict_proposals,
+    )
 
 
 def _count_rows(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:

@@ -13,7 +13,7 @@ MAX_NAME_LENGTH = 200
 _ENTRY_PATTERN = re.compile(
     r"""(?:"(?:[^"\\]|\\.){0,500}"|\((?:[^()\\]|\\.){0,500}\)|=\?[^?\s]+\?.\?[^?\s]*\?=|[^,;\n])+"""
 )
-_GROUP_NAME_PATTERN = re.compile(r'^[^"<@]*:(?=[^<]*$)')
+_GROUP_NAME_PATTERN = re.compile(r'^[^"<@:]*:')
 _ANGLE_ADDRESS_PATTERN = re.compile(r"<\s*(?:mailto:)?([^<>()\s@]+@[^<>()\s@]+)\s*>\s*$")
 
 
@@ -45,7 +45,7 @@ def parse_participant(entry: str) -> Participant:
     if match := _ANGLE_ADDRESS_PATTERN.search(entry):
         name, address = re.sub(r"\\(.)", r"\1", entry[: match.start()]), match[1]
     else:
-        mailbox = _GROUP_NAME_PATTERN.sub("", entry).strip()
+        mailbox = _GROUP_NAME_PATTERN.sub("", entry).strip()[:MAX_ADDRESS_LENGTH]
         name, address = getaddresses([mailbox])[0] if "(" in mailbox else ("", mailbox)
     return Participant(
         name=decode_header_value(name).strip("\"' ")[:MAX_NAME_LENGTH],

@@ -12,7 +12,7 @@ _ENCODED_WORD_PATTERN = re.compile(r"=\?([^?\s*]+)(?:\*[^?\s]*)?\?([bBqQ])\?([^?
 _ENCODED_WORD_RUN_PATTERN = re.compile(
     rf"{_ENCODED_WORD_PATTERN.pattern}(?:\s*{_ENCODED_WORD_PATTERN.pattern})*"
 )
-_INVALID_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\ud800-\udfff]")
+_INVALID_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]")
 
 
 def decode_bytes(content: bytes, charset: str | None) -> str:

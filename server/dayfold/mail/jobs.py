@@ -1,3 +1,3 @@
-from dayfold.jobs import Job, Queue
+from dayfold.jobs import Job
 
-SYNC_MAILBOX = Job("sync_mailbox", queue=Queue.DEFAULT, timeout_seconds=120)
+SYNC_MAILBOX = Job("sync_mailbox")

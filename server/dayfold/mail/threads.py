@@ -46,7 +46,7 @@ async def get_thread(context: Context, user_id: UUID, thread_id: UUID) -> Thread
         select(Thread).where(Thread.id == thread_id, Thread.user_id == user_id)
     )
     if thread is None:
-        raise ThreadNotFoundError(f"thread {thread_id} does not exist")
+        raise ThreadNotFoundError(f"Thread {thread_id} does not exist")
     return thread
 
 

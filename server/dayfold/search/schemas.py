@@ -31,5 +31,5 @@ class SearchResult(ApiModel):
 class SearchResponse(Page[SearchResult]):
     people: list[Participant] = Field(description="Empty after the first page")
     searchable_since: datetime | None = Field(
-        description="Earlier mail is found only in part; null without an account"
+        description="How far back the copy of the inboxes reaches; null without an account"
     )

@@ -1,4 +1,4 @@
-"""One bounded step of downloading, storing and handing on an account's queued messages."""
+"""The steps that run under a lease. Each downloads and stores one bounded batch."""
 
 from dayfold.accounts.models import MailAccount
 from dayfold.analysis.service import request_analysis
@@ -7,7 +7,7 @@ from dayfold.context import Context
 from dayfold.drafts.reconciliation import handle_new_messages
 from dayfold.integrations.mailbox import MailboxClient
 from dayfold.mail.threads import refresh_threads
-from dayfold.sync.changes import queue_import_page
+from dayfold.sync.changes import pull_changes, queue_import_page
 from dayfold.sync.downloads import (
     DownloadBatch,
     fetch_batch,
@@ -16,6 +16,7 @@ from dayfold.sync.downloads import (
     record_batch_outcome,
 )
 from dayfold.sync.lease import Lease, lock_leased_account
+from dayfold.sync.models import PendingDownload
 from dayfold.sync.states import apply_states
 from dayfold.sync.storage import store_messages
 from dayfold.teams.policies import get_retention_cutoff
@@ -25,7 +26,32 @@ NEW_MAIL_BATCH_SIZE = 10
 BACKLOG_BATCH_SIZE = 25
 
 
-async def continue_import(context: Context, lease: Lease, mailbox: MailboxClient) -> None:
+async def sync_new_mail(context: Context, lease: Lease, mailbox: MailboxClient) -> None:
+    await pull_changes(context, lease, mailbox)
+    account = await context.session.get_one(MailAccount, lease.account_id)
+    # The user waits for the import's first page. The rest keeps to the import's share of the quota.
+    is_first_page = account.last_sync_at is None
+    if is_first_page:
+        await _continue_import(context, lease, mailbox)
+    downloads = await list_due_downloads(
+        context, account.id, NEW_MAIL_BATCH_SIZE, include_import=is_first_page
+    )
+    await _process_batch(context, lease, mailbox, downloads, is_backlog=False)
+
+
+async def sync_backlog_batch(context: Context, lease: Lease, mailbox: MailboxClient) -> None:
+    await _continue_import(context, lease, mailbox)
+    downloads = await list_due_downloads(context, lease.account_id, BACKLOG_BATCH_SIZE)
+    await _process_batch(context, lease, mailbox, downloads, is_backlog=True)
+
+
+async def has_backlog(context: Context, account: MailAccount) -> bool:
+    if account.import_cursor is not None:
+        return True
+    return bool(await list_due_downloads(context, account.id, limit=1))
+
+
+async def _continue_import(context: Context, lease: Lease, mailbox: MailboxClient) -> None:
     """Queue the next page of the import, once the earlier downloads are done."""
     account = await context.session.get_one(MailAccount, lease.account_id)
     due_downloads = await list_due_downloads(context, account.id, limit=1)
@@ -34,12 +60,15 @@ async def continue_import(context: Context, lease: Lease, mailbox: MailboxClient
         await queue_import_page(context, lease, mailbox, account.import_cursor)
 
 
-async def process_batch(
-    context: Context, lease: Lease, mailbox: MailboxClient, *, is_backlog: bool
+async def _process_batch(
+    context: Context,
+    lease: Lease,
+    mailbox: MailboxClient,
+    downloads: list[PendingDownload],
+    *,
+    is_backlog: bool,
 ) -> None:
-    """Store the next queued messages. What arrived before a provider error is kept."""
-    batch_size = BACKLOG_BATCH_SIZE if is_backlog else NEW_MAIL_BATCH_SIZE
-    downloads = await list_due_downloads(context, lease.account_id, batch_size)
+    """Fetch and store `downloads`. What arrived before a provider error is kept."""
     message_ids = [download.provider_message_id for download in downloads]
     stored_ids = await find_stored_ids(context, lease.account_id, message_ids)
     await context.commit()
@@ -54,12 +83,6 @@ async def process_batch(
     await context.commit()
     if batch.errors:
         raise next(iter(batch.errors.values()))
-
-
-async def has_backlog(context: Context, account: MailAccount) -> bool:
-    if account.import_cursor is not None:
-        return True
-    return bool(await list_due_downloads(context, account.id, limit=1))
 
 
 async def _store_retained_messages(

@@ -59,16 +59,18 @@ async def queue_downloads(
 
 
 async def list_due_downloads(
-    context: Context, account_id: UUID, limit: int
+    context: Context, account_id: UUID, limit: int, *, include_import: bool = True
 ) -> list[PendingDownload]:
     is_due = PendingDownload.retry_at.is_(None) | (PendingDownload.retry_at <= context.get_now())
-    downloads = await context.session.scalars(
+    query = (
         select(PendingDownload)
         .where(PendingDownload.account_id == account_id, is_due)
         .order_by(PendingDownload.sequence_number.desc())
         .limit(limit)
     )
-    return list(downloads)
+    if not include_import:
+        query = query.where(~PendingDownload.is_import)
+    return list(await context.session.scalars(query))
 
 
 async def find_stored_ids(

@@ -19,8 +19,7 @@ from dayfold.integrations.mailbox import MailboxClient
 from dayfold.integrations.provider_errors import ProviderError, TransientProviderError
 from dayfold.integrations.quota import Workload
 from dayfold.mail.jobs import SYNC_MAILBOX
-from dayfold.sync.batches import continue_import, has_backlog, process_batch
-from dayfold.sync.changes import pull_changes
+from dayfold.sync.batches import has_backlog, sync_backlog_batch, sync_new_mail
 from dayfold.sync.jobs import SYNC_BACKLOG
 from dayfold.sync.lease import Lease, LeaseLostError, acquire_lease, release_lease
 
@@ -39,7 +38,7 @@ async def sync_mailbox(context: Context, account_id: UUID) -> None:
     if not await is_account_writable(context, account):
         return
     if lease := acquire_lease(context, account):
-        await _run_step(context, account, lease, Workload.SYNC, _sync_changes)
+        await _run_step(context, account, lease, Workload.SYNC, sync_new_mail)
     else:
         account.is_sync_requested = True
 
@@ -49,18 +48,7 @@ async def sync_backlog(context: Context, account_id: UUID) -> None:
     if account is None or not await is_account_writable(context, account):
         return
     if await has_backlog(context, account) and (lease := acquire_lease(context, account)):
-        await _run_step(context, account, lease, Workload.IMPORT, _sync_backlog_batch)
-
-
-async def _sync_changes(context: Context, lease: Lease, mailbox: MailboxClient) -> None:
-    await pull_changes(context, lease, mailbox)
-    await continue_import(context, lease, mailbox)
-    await process_batch(context, lease, mailbox, is_backlog=False)
-
-
-async def _sync_backlog_batch(context: Context, lease: Lease, mailbox: MailboxClient) -> None:
-    await continue_import(context, lease, mailbox)
-    await process_batch(context, lease, mailbox, is_backlog=True)
+        await _run_step(context, account, lease, Workload.IMPORT, sync_backlog_batch)
 
 
 async def _run_step(

@@ -46,15 +46,19 @@ async def store_messages(
     context.session.add_all(messages)
     await context.session.flush()
 
-    replied_thread_ids = [
-        message.thread_id
-        for message, download in zip(messages, downloads, strict=True)
-        if not download.request.is_import and message.category is not MessageCategory.AUTO_REPLY
-    ]
     await record_contacts(context, account, messages)
     await mark_answered_messages(context, thread_ids.values())
-    await clear_snoozes(context, Thread.id.in_(replied_thread_ids))
+    pairs = zip(messages, downloads, strict=True)
+    await _end_snoozes(context, [message for message, each in pairs if not each.request.is_import])
     return messages
+
+
+async def _end_snoozes(context: Context, messages: Sequence[Message]) -> None:
+    """An incoming reply ends a snooze. The user's own only takes a woken thread off Home."""
+    replies = [each for each in messages if each.category is not MessageCategory.AUTO_REPLY]
+    has_reply = Thread.id.in_([reply.thread_id for reply in replies])
+    has_incoming_reply = Thread.id.in_([each.thread_id for each in replies if not each.is_outgoing])
+    await clear_snoozes(context, has_incoming_reply | (has_reply & Thread.snoozed_until.is_(None)))
 
 
 async def _create_threads(

@@ -135,6 +135,7 @@ async def test_summary_counts_each_kind_of_thread(client, gmail):
         "latestLowPriorityAt": "2027-01-12T07:00:00Z",
         "reviewCount": 1,
         "snoozedCount": 1,
+        "conflictProposals": [],
         "unsentDraftCount": 0,
     }
 

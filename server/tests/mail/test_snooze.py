@@ -88,3 +88,14 @@ async def test_snooze_beyond_a_year_is_refused(client, message):
     response = await snooze_thread(client, message, until="2029-01-01T00:00:00Z")
 
     assert response.json()["code"] == "invalid_snooze_time"
+
+
+async def test_users_own_sent_copy_does_not_end_the_snooze(client, gmail, message):
+    await snooze_thread(client, message)
+    reply = build_message(
+        sender="mia@example.com", subject="Re: Demo", in_reply_to=message.internet_message_id
+    )
+
+    await gmail.receive_message(reply, folder=Folder.SENT)
+
+    assert await list_subjects(client, "/threads/snoozed") == ["Demo"]

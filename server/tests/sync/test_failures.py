@@ -1,9 +1,14 @@
 import asyncio
 
+from sqlalchemy import delete
+
+from dayfold.billing.models import Subscription
+from dayfold.integrations.providers import Provider
 from dayfold.mail.jobs import SYNC_MAILBOX
 from dayfold.mail.models import Message
 from dayfold.sync.lease import acquire_lease
 from dev.emulators.faults import Failure, Faults
+from dev.user_flows import purchase_tier
 from tests.support.home import list_items, list_subjects
 from tests.support.messages import build_message
 
@@ -106,6 +111,32 @@ async def test_poll_takes_over_the_lease_of_a_killed_worker(synced, context, clo
     await synced.receive_message(build_message(subject="Demo"))
 
     clock.advance(seconds=120)
+    await jobs.run_periodic("poll_mailboxes")
+
+    assert await list_subjects(client) == ["Demo"]
+
+
+async def test_paused_account_is_not_synced(connect_mailbox, client, context, jobs, count_rows):
+    await purchase_tier(client, "starter")
+    await connect_mailbox(Provider.GMAIL, "mia@example.com")
+    outlook = await connect_mailbox(Provider.OUTLOOK, "mia@work.example")
+    await context.session.execute(delete(Subscription))
+    await context.commit()
+    outlook.mailbox.add_message(build_message())
+
+    await jobs.run_periodic("poll_mailboxes")
+
+    assert await count_rows(Message) == 0
+
+
+async def test_gmail_keeps_syncing_after_outlook_expires(connect_mailbox, client, jobs):
+    await purchase_tier(client, "starter")
+    outlook = await connect_mailbox(Provider.OUTLOOK, "mia@work.example")
+    gmail = await connect_mailbox(Provider.GMAIL, "mia@example.com")
+    outlook.mailbox.revoke_tokens()
+    await outlook.sync()
+    gmail.mailbox.add_message(build_message(subject="Demo"))
+
     await jobs.run_periodic("poll_mailboxes")
 
     assert await list_subjects(client) == ["Demo"]

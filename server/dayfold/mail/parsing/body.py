@@ -18,8 +18,10 @@ from dayfold.mail.parsing.parts import (
 )
 from dayfold.mail.parsing.quotes import SplitText, split_quoted_text
 
+MAX_SECTION_COUNT = 30
 MAX_TEXT_LENGTH = 200_000
 MAX_HTML_LENGTH = 1_000_000
+MAX_HTML_TAG_COUNT = 15_000
 
 # Zero-width padding after a newsletter's preview text, and invisible Unicode tag characters.
 _INVISIBLE_PATTERN = re.compile(
@@ -38,11 +40,13 @@ class MessageBody:
 
 
 def parse_body(mime: MimePart, headers: MessageHeaders) -> MessageBody:
-    sections = list_body_sections(mime)
+    all_sections = list_body_sections(mime)
+    sections = all_sections[:MAX_SECTION_COUNT]
     files = list(iterate_files(mime))
     is_bulk = headers.category == MessageCategory.BULK
     source_html = _join_html(sections)
-    document = parse_html(source_html[:MAX_HTML_LENGTH]) if source_html else None
+    html = _truncate_html(source_html)
+    document = parse_html(html) if html else None
     is_shown_as_html = (
         document is not None
         and (is_bulk or not headers.reference_ids)
@@ -52,7 +56,9 @@ def parse_body(mime: MimePart, headers: MessageHeaders) -> MessageBody:
     full_text = _join_text(sections, include_urls=not is_shown_as_html)
     text, quoted_text = _split_text(full_text[:MAX_TEXT_LENGTH], headers)
     sanitized = sanitize_html(document, files) if is_shown_as_html else None
-    is_truncated = len(full_text) > MAX_TEXT_LENGTH or len(source_html) > MAX_HTML_LENGTH
+    is_truncated = (
+        len(full_text) > MAX_TEXT_LENGTH or html != source_html or sections != all_sections
+    )
     return MessageBody(
         text=text,
         quoted_text=quoted_text,
@@ -72,6 +78,10 @@ def _join_html(sections: list[BodySection]) -> str:
     )
 
 
+def _truncate_html(html: str) -> str:
+    return "<".join(html[:MAX_HTML_LENGTH].split("<")[: MAX_HTML_TAG_COUNT + 1])
+
+
 def _join_text(sections: list[BodySection], *, include_urls: bool) -> str:
     texts = [_get_section_text(section, include_urls=include_urls) for section in sections]
     text = _INVISIBLE_PATTERN.sub("", clean_text("\n\n".join(texts)))
@@ -81,7 +91,7 @@ def _join_text(sections: list[BodySection], *, include_urls: bool) -> str:
 def _get_section_text(section: BodySection, *, include_urls: bool) -> str:
     if section.text.strip() or not section.html:
         return section.text
-    document = parse_html(section.html[:MAX_HTML_LENGTH])
+    document = parse_html(_truncate_html(section.html))
     return extract_visible_text(document, include_urls=include_urls)
 
 

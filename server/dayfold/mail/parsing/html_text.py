@@ -10,6 +10,8 @@ from inscriptis.html_engine import Inscriptis
 from inscriptis.model.config import ParserConfig
 from lxml.html import HtmlElement
 
+from dayfold.mail.decoding import clean_text
+
 # In the worst case, inlining copies the whole style sheet to every element.
 MAX_INLINED_CSS_LENGTH = 50_000_000
 MAX_INLINED_HTML_LENGTH = 2_000_000
@@ -36,7 +38,9 @@ def parse_html(html: str) -> HtmlElement:
         link_tags="remove",
         keep_uninlined_css="none",
     )
-    return lxml.html.document_fromstring(inlined_html[:MAX_INLINED_HTML_LENGTH])
+    # Without `huge_tree`, the parser silently drops elements nested more than 256 deep.
+    parser = lxml.html.HTMLParser(huge_tree=True)
+    return lxml.html.document_fromstring(clean_text(inlined_html[:MAX_INLINED_HTML_LENGTH]), parser)
 
 
 def extract_visible_text(document: HtmlElement, *, include_urls: bool) -> str:

@@ -13,6 +13,7 @@ from dayfold.text import collapse_whitespace
 MAX_MIME_DEPTH = 30
 MAX_PART_COUNT = 500
 MAX_HEADER_LENGTH = 50_000
+MAX_PARAMETER_COUNT = 50
 MAX_FILENAME_LENGTH = 255
 
 
@@ -42,6 +43,9 @@ class _UnstructuredPolicy(Compat32):
     message_factory = _LimitedPart
 
     def header_fetch_parse(self, name: str, value: str) -> str:
+        if name.lower().startswith("content-"):
+            # The standard library takes quadratic time in the number of semicolons.
+            value = ";".join(value.split(";")[:MAX_PARAMETER_COUNT])
         content = value[:MAX_HEADER_LENGTH].encode(errors="surrogateescape")
         return collapse_whitespace(decode_bytes(content, charset=None))
 

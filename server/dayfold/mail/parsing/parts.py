@@ -56,8 +56,11 @@ def list_body_sections(part: MimePart) -> list[BodySection]:
 
 
 def iterate_files(part: MimePart) -> Iterator[AttachmentContent]:
-    """Yield attachments and inline images at any depth, in a stable order."""
-    if _is_file(part):
+    """Yield attachments and inline images at any depth, in a stable order.
+
+    An embedded message is one file, even if it has no name and its text is part of the body.
+    """
+    if _is_file(part) or part.get_content_type() == "message/rfc822":
         yield AttachmentContent(
             declared_filename=get_filename(part) or None,
             content_type=part.get_content_type(),

@@ -5,7 +5,8 @@ from typing import NamedTuple
 
 import quotequail
 
-# quotequail's patterns take quadratic time in the length of a line.
+# quotequail takes quadratic time in the number of lines and in the length of a line.
+MAX_SCANNED_LINE_COUNT = 1_000
 MAX_SCANNED_LINE_LENGTH = 5_000
 
 _LIST_TAG = r"(?:\[[^\]]*\]\s*)*"
@@ -29,11 +30,13 @@ def split_quoted_text(text: str, *, subject: str, has_parent: bool) -> SplitText
     # quotequail labels Outlook replies as forwards, so only the subject tells them apart.
     if _FORWARD_SUBJECT_PATTERN.match(subject):
         return whole
-    if any(len(line) > MAX_SCANNED_LINE_LENGTH for line in text.split("\n")):
+    lines = text.split("\n")
+    if any(len(line) > MAX_SCANNED_LINE_LENGTH for line in lines):
         return whole
-    parts = quotequail.unwrap(text) or {}
+    parts = quotequail.unwrap("\n".join(lines[:MAX_SCANNED_LINE_COUNT])) or {}
     top, bottom = parts.get("text_top", ""), parts.get("text_bottom", "")
-    if not top and not bottom:
+    is_bottom_incomplete = bottom and len(lines) > MAX_SCANNED_LINE_COUNT
+    if is_bottom_incomplete or not (top or bottom):
         return whole
     # Outside a reply, lines such as "From: London" and "To: Leeds" are content.
     is_reply = has_parent or _REPLY_SUBJECT_PATTERN.match(subject)

@@ -92,3 +92,15 @@ def test_arbitrary_bytes_give_storable_text(header, body):
     message = parse_message(b"Content-Type: text/html\nSubject: " + header + b"\n\n" + body)
 
     assert b"\x00" not in f"{message.headers.subject}{message.body.text}".encode()
+
+
+def test_unparsable_message_keeps_its_headers_and_gets_a_notice():
+    message = parse_message(build_message(subject="Deep", html="<div>" * 2000 + "Hello"))
+
+    assert (message.headers.subject, message.body.notice) == ("Deep", "unparsable")
+
+
+def test_embedded_message_is_readable_in_the_body():
+    raw = nest_parts(1, "Content-Type: message/rfc822\n\nSubject: Größe\n\nGrüße".encode())
+
+    assert parse_message(raw).body.text == "Subject: Größe\n\nGrüße"
