@@ -43,6 +43,7 @@ class SampleMessage(Definition):
     sender: str
     to: list[str] = [OWNER_KEY]
     cc: list[str] = []
+    subject: str | None = None
     sent: MessageAge | MessageDate
     is_read: bool = True
     text: str

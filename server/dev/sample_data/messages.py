@@ -43,12 +43,13 @@ class ThreadWriter:
     def add_thread(self, thread: SampleThread) -> None:
         parent = None
         for sample in thread.messages:
-            parent = self._add_message(sample, thread.subject, parent)
+            default_subject = f"Re: {thread.subject}" if parent else thread.subject
+            parent = self._add_message(sample, sample.subject or default_subject, parent)
 
     def _add_message(
         self, sample: SampleMessage, subject: str, parent: ParentMessage | None
     ) -> ParentMessage:
-        message = self._create_message(sample, f"Re: {subject}" if parent else subject)
+        message = self._create_message(sample, subject)
         text = self._expand_variables(sample.text, sample)
         references = [message["Message-ID"]]
         if parent:
