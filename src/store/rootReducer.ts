@@ -5,6 +5,7 @@ import { api } from '../api/generated';
 import { connectivitySlice } from './connectivitySlice';
 import { notificationSlice } from './notificationSlice';
 import { offlineCacheTransform } from './offlineCache';
+import { queueSlice } from './queue/queueSlice';
 import { sessionSlice } from './sessionSlice';
 import { toastSlice } from './toastSlice';
 
@@ -27,6 +28,7 @@ export function createRootReducer() {
     ),
     connectivity: connectivitySlice.reducer,
     notifications: notificationSlice.reducer,
+    queue: persistReducer({ ...STORAGE_CONFIG, key: 'queue' }, queueSlice.reducer),
     session: sessionSlice.reducer,
     toast: toastSlice.reducer,
   });

@@ -14,6 +14,7 @@ import { createHttpClient } from '../api/httpClient';
 import type { Services } from '../services/types';
 import { appStateChanged } from './connectivitySlice';
 import { offlineCacheMiddleware } from './offlineCache';
+import { addQueueRunner } from './queue/runner';
 import { createRootReducer } from './rootReducer';
 import { addSyncListeners } from './syncListeners';
 
@@ -49,6 +50,7 @@ export function createStore(services: Services) {
   const persistor = persistStore(store);
 
   addSyncListeners(listeners.startListening);
+  addQueueRunner(listeners.startListening);
   listeners.startListening({
     matcher: isAnyOf(appStateChanged, api.util.resetApiState),
     effect: () => persistor.flush(),
