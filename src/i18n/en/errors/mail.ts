@@ -1,1 +1,20 @@
-export const mailErrors = {};
+export const mailErrors = {
+  attachment_not_found: 'This attachment is no longer available.',
+  draft_already_sent: 'This draft has already been sent.',
+  draft_discarded: 'This draft was discarded.',
+  draft_empty: 'Write something before sending.',
+  draft_has_placeholder: 'Fill in the highlighted part before sending.',
+  draft_instruction_required: 'Say what the message should be about.',
+  draft_not_answerable: 'This email doesn’t expect a reply, so there’s no draft for it.',
+  draft_not_found: 'This draft is no longer available.',
+  draft_private_sender: 'You keep this sender private from the AI, so write this one yourself.',
+  draft_unavailable: 'The draft couldn’t be written. Try again in a moment.',
+  invalid_recipient: 'One of the addresses isn’t valid.',
+  invalid_snooze_time: 'Choose a time within the next year.',
+  message_not_found: 'This email is no longer available.',
+  recipient_required: 'Add at least one recipient.',
+  send_outcome_unknown: 'This may already have been sent. Check your Sent folder.',
+  thread_not_found: 'This conversation is no longer available.',
+  too_many_recipients: 'A message can go to at most 100 people.',
+  undo_too_late: 'It has already been sent.',
+};

@@ -1,0 +1,29 @@
+import styled from 'styled-components/native';
+import { MIN_TARGET_SIZE } from '../../theme';
+import { Icon, Text, Touchable, type IconComponent } from '../ui';
+
+interface Props {
+  icon: IconComponent;
+  label: string;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+export default function EditorAction({ icon, label, isDisabled, onPress }: Props) {
+  return (
+    <Target disabled={isDisabled} onPress={() => onPress()}>
+      <Icon icon={icon} size={18} color="labelSecondary" />
+      <Text variant="caption" weight="medium" color="labelSecondary" maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+    </Target>
+  );
+}
+
+const Target = styled(Touchable)`
+  align-items: center;
+  justify-content: center;
+  gap: 2px;
+  min-width: ${MIN_TARGET_SIZE}px;
+  min-height: ${MIN_TARGET_SIZE}px;
+`;
