@@ -17,6 +17,7 @@ export { default as Dot } from './Dot';
 export { default as EmptyState } from './EmptyState';
 export { default as ErrorBoundary } from './ErrorBoundary';
 export { default as ErrorState } from './ErrorState';
+export { default as ExpandableListCard } from './ExpandableListCard';
 export { default as Field } from './Field';
 export { default as FilterPill } from './FilterPill';
 export { default as Icon, type IconComponent } from './Icon';

@@ -10,6 +10,7 @@ export const common = {
   retry: 'Retry',
   save: 'Save',
   settings: 'Settings',
+  showAll: 'Show all {{count}}',
   undo: 'Undo',
   yesterday: 'Yesterday',
   today: 'Today',
