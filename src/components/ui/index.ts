@@ -14,6 +14,7 @@ export { default as DateTimeField } from './DateTimeField';
 export { default as DiscardChangesDialog } from './DiscardChangesDialog';
 export { default as Divider } from './Divider';
 export { default as Dot } from './Dot';
+export { default as EmptyCard } from './EmptyCard';
 export { default as EmptyState } from './EmptyState';
 export { default as ErrorBoundary } from './ErrorBoundary';
 export { default as ErrorState } from './ErrorState';
