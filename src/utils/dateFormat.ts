@@ -1,6 +1,8 @@
 import { tz } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { i18n } from '../i18n';
@@ -81,6 +83,19 @@ export function createDateFormat({ timeZone, locale, uses24HourClock }: DateForm
     return formatPattern(value, isMonthFirst ? 'EEEE, MMMM d' : 'EEEE d MMMM');
   }
 
+  /** "11–17 January" or "28 December – 3 January" */
+  function formatWeek(weekStart: DateInput): string {
+    const start = getZonedDate(weekStart);
+    const end = addDays(start, DAYS_PER_WEEK - 1);
+    const pattern = isMonthFirst ? 'MMMM d' : 'd MMMM';
+    if (!isSameMonth(start, end)) {
+      return `${format(start, pattern)} – ${format(end, pattern)}`;
+    }
+    return isMonthFirst
+      ? `${format(start, pattern)}–${format(end, 'd')}`
+      : `${format(start, 'd')}–${format(end, pattern)}`;
+  }
+
   /** "Yesterday", "Today", "Tomorrow" or "Wed 13 Jan" */
   function formatRelativeDay(value: DateInput): string {
     const key = RELATIVE_DAY_KEYS.get(getDayOffset(value));
@@ -113,6 +128,7 @@ export function createDateFormat({ timeZone, locale, uses24HourClock }: DateForm
     formatDayMonth,
     formatShortDate,
     formatLongDate,
+    formatWeek,
     formatRelativeDay,
     formatDateTime,
     formatListTime,

@@ -18,3 +18,8 @@ export function formatDuration(totalMinutes: number): string {
     minutes: String(minutes).padStart(2, '0'),
   });
 }
+
+/** Rounds to one decimal place. */
+export function convertToHours(minutes: number): number {
+  return Math.round((minutes / MINUTES_PER_HOUR) * 10) / 10;
+}
