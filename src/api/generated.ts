@@ -655,6 +655,16 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["day", "inbox", "thread", "brief"],
       }),
+      restoreProposal: build.mutation<
+        RestoreProposalApiResponse,
+        RestoreProposalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/proposals/${encodeURIComponent(String(queryArg.proposalId))}/restore`,
+          method: "POST",
+        }),
+        invalidatesTags: ["day", "inbox", "thread", "brief"],
+      }),
       askOrganizer: build.mutation<AskOrganizerApiResponse, AskOrganizerApiArg>(
         {
           query: (queryArg) => ({
@@ -1121,6 +1131,11 @@ export type DeclineProposalApiResponse =
 export type DeclineProposalApiArg = {
   proposalId: string;
 };
+export type RestoreProposalApiResponse =
+  /** status 200 Successful Response */ ProposalResponse;
+export type RestoreProposalApiArg = {
+  proposalId: string;
+};
 export type AskOrganizerApiResponse =
   /** status 200 Successful Response */ DraftResponse;
 export type AskOrganizerApiArg = {
@@ -1581,6 +1596,8 @@ export type PersonResponse = {
   facts: MemoryItemResponse[];
   /** Open ones first, then done ones */
   commitments: MemoryItemResponse[];
+  /** The memory items that are due a follow-up */
+  followUpIds: string[];
 };
 export type CommitmentSummaryResponse = {
   openCount: number;
@@ -2021,6 +2038,8 @@ export type InboxSummary = {
   latestLowPriorityAt: string | null;
   reviewCount: number;
   snoozedCount: number;
+  /** Moves that resolve overlapping events, which have no row */
+  conflictProposals: ProposalResponse[];
   /** Unsent new messages and forwards, which have no row */
   unsentDraftCount: number;
 };
@@ -2161,7 +2180,7 @@ export type SearchResponse = {
   nextCursor: string | null;
   /** Empty after the first page */
   people: Participant[];
-  /** Earlier mail is found only in part; null without an account */
+  /** How far back the copy of the inboxes reaches; null without an account */
   searchableSince: string | null;
 };
 export type PrivacyDetailsResponse = {
@@ -2279,6 +2298,7 @@ export const {
   useAcceptProposalMutation,
   useUndoAcceptMutation,
   useDeclineProposalMutation,
+  useRestoreProposalMutation,
   useAskOrganizerMutation,
   useBlockTimeMutation,
   useGetBriefQuery,

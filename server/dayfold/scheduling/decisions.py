@@ -1,4 +1,4 @@
-"""Accept, Undo and Decline."""
+"""Accept and Decline, and the Undo of each."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -21,7 +21,7 @@ from dayfold.scheduling.proposals import (
     lock_proposal,
     publish_proposal_change,
 )
-from dayfold.scheduling.replies import cancel_reply
+from dayfold.scheduling.replies import cancel_reply, request_reply
 from dayfold.scheduling.schemas import (
     AcceptProposalRequest,
     AcceptProposalResponse,
@@ -87,6 +87,19 @@ async def decline_proposal(context: Context, user_id: UUID, proposal_id: UUID) -
         raise ProposalAlreadyAcceptedError(f"Proposal {proposal_id} is already accepted")
     if proposal.status in (ProposalStatus.PENDING, ProposalStatus.FAILED):
         await close_proposal(context, proposal, ProposalStatus.DECLINED)
+    return proposal
+
+
+async def restore_proposal(context: Context, user: User, proposal_id: UUID) -> Proposal:
+    """Undo Decline. The reply that was withdrawn with the proposal is drafted again."""
+    proposal = await lock_proposal(context, user.id, proposal_id)
+    if proposal.status == ProposalStatus.DECLINED:
+        proposal.status = (
+            ProposalStatus.FAILED if proposal.failure_reason else ProposalStatus.PENDING
+        )
+        proposal.is_listed = True
+        publish_proposal_change(context, proposal)
+        await request_reply(context, user, proposal)
     return proposal
 
 

@@ -104,6 +104,14 @@ async def test_declined_proposal_leaves_day(client, listed_proposal):
     assert (await get_day(client))["proposals"] == []
 
 
+async def test_restored_proposal_returns_to_day(client, listed_proposal):
+    await client.post(f"/proposals/{listed_proposal['id']}/decline")
+
+    await client.post(f"/proposals/{listed_proposal['id']}/restore")
+
+    assert [proposal["status"] for proposal in (await get_day(client))["proposals"]] == ["pending"]
+
+
 async def test_proposal_leaves_day_when_its_start_passes(client, clock, listed_proposal):
     clock.set_now(build_instant("09:00", WEDNESDAY))
 
