@@ -15,10 +15,13 @@ from dayfold.mail.addresses import parse_address_list
 
 MAX_RECIPIENT_COUNT = 100
 BARE_ADDRESS_PATTERN = re.compile(r'[^"<@]+@.+')
+# A single-line text field replaces pasted line breaks with spaces.
+UNSEPARATED_ENTRY_PATTERN = re.compile(r"(?<=>)[ \t]+(?=[^\s,;(])")
 
 
 def parse_recipients(text: str) -> ParsedRecipientsResponse:
-    lines = [_insert_missing_separators(line) for line in text.splitlines()]
+    separated_text = UNSEPARATED_ENTRY_PATTERN.sub("\n", text)
+    lines = [_insert_missing_separators(line) for line in separated_text.splitlines()]
     entries = parse_address_list("\n".join(lines))
     _check_recipient_count(len(entries))
     invalid_entries = [entry.address for entry in entries if not is_valid_address(entry.address)]

@@ -112,6 +112,12 @@ async def test_a_pasted_list_is_split_into_recipients_and_invalid_entries(client
     }
 
 
+def test_named_addresses_separated_by_spaces_are_all_recipients():
+    parsed = parse_recipients("Jan Roth <jan@example.org> Kim Ito <kim@example.org>")
+
+    assert [each.name for each in parsed.recipients] == ["Jan Roth", "Kim Ito"]
+
+
 def test_addresses_separated_by_spaces_are_all_recipients():
     parsed = parse_recipients("jan@example.org kim@example.org\tlee@example.org")
 
