@@ -1,0 +1,61 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import styled from 'styled-components/native';
+import { getColor, radius, spacing } from '../../theme';
+
+type ListProp =
+  'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'onEndReached';
+
+interface Props<Item> extends Pick<FlashListProps<Item>, ListProp> {
+  ref?: Ref<FlashListRef<Item>>;
+  items: Item[];
+  getKey: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+}
+
+/** A `ListCard` for hundreds of rows. It scrolls itself. */
+export default function VirtualListCard<Item>({
+  items,
+  getKey,
+  renderRow,
+  ...listProps
+}: Props<Item>) {
+  return (
+    <FlashList
+      {...listProps}
+      data={items}
+      keyExtractor={getKey}
+      contentContainerStyle={styles.content}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      renderItem={({ item, index }) => (
+        <Cell
+          $topRadius={index === 0 ? radius.card : 0}
+          $bottomRadius={index === items.length - 1 ? radius.card : 0}
+        >
+          <CellContent $isFirst={index === 0}>{renderRow(item)}</CellContent>
+        </Cell>
+      )}
+    />
+  );
+}
+
+const Cell = styled.View<{ $topRadius: number; $bottomRadius: number }>`
+  overflow: hidden;
+  border-top-left-radius: ${({ $topRadius }) => $topRadius}px;
+  border-top-right-radius: ${({ $topRadius }) => $topRadius}px;
+  border-bottom-left-radius: ${({ $bottomRadius }) => $bottomRadius}px;
+  border-bottom-right-radius: ${({ $bottomRadius }) => $bottomRadius}px;
+  background-color: ${getColor('card')};
+`;
+
+// The offset clips the separator above the first row.
+const CellContent = styled.View<{ $isFirst: boolean }>`
+  margin-top: ${({ $isFirst }) => ($isFirst ? -1 : 0)}px;
+`;
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});
