@@ -1,0 +1,88 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRegenerateDraftMutation } from '../api/generated';
+import { i18n } from '../i18n';
+import { useAppDispatch } from '../store/hooks';
+import type { DraftContent } from '../store/queue/draftActions';
+import { flushDraft } from '../store/queue/flushDraft';
+import { findPlaceholder } from '../utils/placeholders';
+import { useParticipantInput } from './useParticipantInput';
+import { useSavedDraftActions } from './useSavedDraftActions';
+import { useToast } from './useToast';
+
+export type ComposeEditorState = ReturnType<typeof useComposeEditor>;
+
+/** A queued send reports a refusal only later, so the editor names these mistakes itself. */
+function findMistake({ to, subject, body }: DraftContent, isForward: boolean) {
+  if (to.length === 0) {
+    return { field: 'to', message: i18n.t('errors.recipient_required') } as const;
+  }
+  if (!isForward && !body.trim()) {
+    return { field: 'body', message: i18n.t('errors.draft_empty') } as const;
+  }
+  const label = findPlaceholder(`${subject}\n${body}`)?.label;
+  if (label) {
+    return { field: 'body', message: i18n.t('thread.editor.fillIn', { label }) } as const;
+  }
+  return undefined;
+}
+
+export function useComposeEditor(initialContent: DraftContent, isForward: boolean) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { showToast } = useToast();
+  const { saveDraft } = useSavedDraftActions();
+  const [regenerateDraft, { isLoading: isWriting }] = useRegenerateDraftMutation();
+  const [content, setContent] = useState(initialContent);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  // The user can keep typing while the server parses recipients or writes the text.
+  const latestContent = useRef(content);
+  const toInput = useParticipantInput(content.to, to => updateContent({ to }));
+  const ccInput = useParticipantInput(content.cc, cc => updateContent({ cc }));
+
+  function updateContent(changes: Partial<DraftContent>): void {
+    latestContent.current = { ...latestContent.current, ...changes };
+    setContent(latestContent.current);
+    saveDraft(latestContent.current);
+  }
+
+  /** Resolves to the content with the recipients that were still being typed, if it is valid. */
+  async function validateContent(): Promise<DraftContent | null> {
+    const [to, cc] = await Promise.all([toInput.commitText(), ccInput.commitText()]);
+    const completeContent = to && cc && { ...latestContent.current, to, cc };
+    setWasSubmitted(true);
+    return completeContent && !findMistake(completeContent, isForward) ? completeContent : null;
+  }
+
+  async function generateBody(instruction: string): Promise<void> {
+    const { draftId, body: previousBody } = content;
+    saveDraft(content);
+    await dispatch(flushDraft(draftId));
+    const { body, subject } = await regenerateDraft({
+      draftId,
+      regenerateDraftRequest: { instruction },
+    }).unwrap();
+    if (latestContent.current.body !== previousBody) {
+      return;
+    }
+    updateContent({ body, subject: latestContent.current.subject || subject });
+    if (previousBody.trim()) {
+      const action = {
+        label: t('common.undo'),
+        onPress: () => updateContent({ body: previousBody }),
+      };
+      showToast({ message: t('compose.assistant.replaced'), action });
+    }
+  }
+
+  return {
+    content,
+    toInput,
+    ccInput,
+    isWriting,
+    mistake: wasSubmitted ? findMistake(content, isForward) : undefined,
+    updateContent,
+    validateContent,
+    generateBody,
+  };
+}

@@ -1,0 +1,102 @@
+import type { DraftResponse, DraftStatus } from '../api/generated';
+import type { DraftContent } from '../store/queue/draftActions';
+import type { QueuedAction } from '../store/queue/types';
+import { getActionFailureReason, getUnsentReason } from './draftStatus';
+
+export type SendStatus = 'queued' | 'sending' | 'failed' | 'held' | 'unknown';
+
+const SEND_STATUSES: Partial<Record<DraftStatus, SendStatus>> = {
+  approved: 'sending',
+  sending: 'sending',
+  failed: 'failed',
+  held: 'held',
+  unknown: 'unknown',
+};
+
+export interface SavedDraft {
+  content: DraftContent;
+  /** Epoch milliseconds. */
+  updatedAt: number;
+  /** Undefined while the draft exists only on this device. */
+  serverDraft?: DraftResponse;
+  /** Undefined until the user sends the draft. */
+  sendStatus?: SendStatus;
+  unsentReason?: string | null;
+  /** The queued action that sends the draft. */
+  sendActionId?: string;
+}
+
+export function isEmptyContent({ to, cc, subject, body }: DraftContent): boolean {
+  return to.length + cc.length === 0 && !subject?.trim() && !body.trim();
+}
+
+function convertServerDraft(serverDraft: DraftResponse): SavedDraft {
+  const { id, kind, accountId, threadId, to, cc, subject, body } = serverDraft;
+  const origin = kind === 'new' ? { kind, accountId } : undefined;
+  return {
+    content: { draftId: id, threadId, to, cc, subject, body, origin },
+    updatedAt: Date.parse(serverDraft.updatedAt),
+    serverDraft,
+    sendStatus: SEND_STATUSES[serverDraft.status],
+    unsentReason: getUnsentReason(serverDraft),
+  };
+}
+
+function applyEdit(
+  draft: SavedDraft | undefined,
+  { payload, createdAt }: QueuedAction<'saveDraft' | 'sendDraft'>,
+): SavedDraft {
+  const edit = { content: { ...draft?.content, ...payload }, updatedAt: createdAt };
+  // An edit does not remove the warning that the message may have been delivered.
+  return draft?.sendStatus === 'unknown'
+    ? { ...draft, ...edit }
+    : { serverDraft: draft?.serverDraft, ...edit };
+}
+
+function applySend(draft: SavedDraft, action: QueuedAction): SavedDraft | undefined {
+  switch (action.status) {
+    case 'pending':
+      return { ...draft, sendStatus: 'queued', unsentReason: null, sendActionId: action.id };
+    case 'failed':
+      return {
+        ...draft,
+        sendStatus: 'failed',
+        unsentReason: getActionFailureReason(action),
+        sendActionId: action.id,
+      };
+    case 'completed':
+      return draft.serverDraft && { ...draft, sendStatus: 'sending', unsentReason: null };
+  }
+}
+
+function applyAction(draft: SavedDraft | undefined, action: QueuedAction): SavedDraft | undefined {
+  switch (action.type) {
+    case 'saveDraft':
+      return applyEdit(draft, action);
+    case 'sendDraft':
+      return applySend(applyEdit(draft, action), action);
+    case 'acceptProposal':
+      return draft && applySend(draft, action);
+    case 'discardDraft':
+      return undefined;
+    default:
+      return draft;
+  }
+}
+
+/** The server's drafts with the queued `actions` applied, latest edit first. */
+export function buildSavedDrafts(
+  serverDrafts: DraftResponse[],
+  actions: QueuedAction[],
+): SavedDraft[] {
+  const draftsById = new Map<string, SavedDraft | undefined>(
+    serverDrafts.map(serverDraft => [serverDraft.id, convertServerDraft(serverDraft)]),
+  );
+  for (const action of actions) {
+    draftsById.set(action.subjectId, applyAction(draftsById.get(action.subjectId), action));
+  }
+  return [...draftsById.values()]
+    .filter(draft => draft !== undefined)
+    .filter(draft => !isEmptyContent(draft.content))
+    .sort((a, b) => b.updatedAt - a.updatedAt);
+}
