@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useOfflineSubscriptions } from '../hooks/useOfflineSubscriptions';
 import { BriefRoute, InsightsRoute } from './routes/assistantRoutes';
 import { DayRoute } from './routes/dayRoutes';
 import { HomeRoute } from './routes/mailRoutes';
@@ -14,6 +15,7 @@ function renderTabBar(props: BottomTabBarProps) {
 
 export default function TabNavigator() {
   useNotificationLinks();
+  useOfflineSubscriptions();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>

@@ -1,9 +1,13 @@
 import type { AppThunk } from '../store';
 import type { DraftActionPayloads } from './draftActions';
+import type { FollowUpActionPayloads } from './followUpActions';
 import type { ProposalActionPayloads } from './proposalActions';
 import type { ThreadActionPayloads } from './threadActions';
 
-export type ActionPayloads = DraftActionPayloads & ProposalActionPayloads & ThreadActionPayloads;
+export type ActionPayloads = DraftActionPayloads &
+  FollowUpActionPayloads &
+  ProposalActionPayloads &
+  ThreadActionPayloads;
 
 export type QueuedActionType = keyof ActionPayloads;
 
@@ -33,7 +37,10 @@ export type QueuedAction<Type extends QueuedActionType = QueuedActionType> = New
   ActionMetadata;
 
 export interface ActionHandler<Payload> {
-  /** The record that the action changes. A new action removes the failed ones of its subject. */
+  /**
+   * The record that the action changes. A new action replaces its subject's failed actions, and
+   * pending ones of the same type.
+   */
   getSubjectId(payload: Payload): string;
   /** Rejects with an `ApiError`. */
   sendRequest(payload: Payload, metadata: ActionMetadata): AppThunk<Promise<unknown>>;
@@ -45,7 +52,7 @@ export interface ActionHandler<Payload> {
   ignoredErrorCodes?: string[];
   /** Keeps a failed action for Retry and Discard. By default it is removed, which rolls it back. */
   isKeptOnFailure?: boolean;
-  /** Delays the action, and lets a later one of the same type and subject replace it. */
+  /** Delays the action, so that a later one can replace it. */
   debounceMs?: number;
 }
 

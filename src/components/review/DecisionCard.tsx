@@ -1,0 +1,32 @@
+import styled from 'styled-components/native';
+import type { ReviewCard } from '../../api/generated';
+import { radius, spacing } from '../../theme';
+import { getReply } from '../../utils/reviewCards';
+import { Card } from '../ui';
+import DecisionEffects from './DecisionEffects';
+import MailRequest from './MailRequest';
+import ProposalRequest from './ProposalRequest';
+import ReplyPreview from './ReplyPreview';
+
+interface Props {
+  card: ReviewCard;
+}
+
+export default function DecisionCard({ card }: Props) {
+  const { thread, proposal, followUp, requestText } = card;
+  const reply = getReply(card);
+
+  return (
+    <Container $gap="lg">
+      {thread && <MailRequest thread={thread} text={requestText} followUp={followUp} />}
+      {!thread && proposal && <ProposalRequest proposal={proposal} />}
+      {reply && <ReplyPreview reply={reply} />}
+      <DecisionEffects card={card} />
+    </Container>
+  );
+}
+
+const Container = styled(Card)`
+  padding: ${spacing.xl}px;
+  border-radius: ${radius.editor}px;
+`;

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import Animated, { FadeInRight } from 'react-native-reanimated';
+import type { ReviewCard } from '../../api/generated';
+import { useReviewDeck } from '../../hooks/useReviewDeck';
+import { spacing, TRANSITION_DURATION_MS } from '../../theme';
+import { getContentKey } from '../../utils/reviewCards';
+import { OfflineBanner, Screen, StackHeader, TextButton } from '../ui';
+import DecisionButtons from './DecisionButtons';
+import DecisionCard from './DecisionCard';
+import DeckProgress from './DeckProgress';
+import DoubleTapGuard from './DoubleTapGuard';
+import ReviewSummary from './ReviewSummary';
+
+// Lets the end of a long card scroll clear of the Undo toast.
+const TOAST_CLEARANCE = 76;
+
+interface Props {
+  cards: ReviewCard[];
+  isSettled: boolean;
+  isFocused: boolean;
+  onClose: () => void;
+  onEditReply: (threadId: string) => void;
+}
+
+export default function ReviewDeck({ cards, isSettled, isFocused, onClose, onEditReply }: Props) {
+  const { t } = useTranslation();
+  const deck = useReviewDeck(cards, { isSettled, isFocused });
+  const { card, position, cardCount } = deck;
+
+  if (!card) {
+    return (
+      <ReviewSummary
+        outcomes={deck.outcomes}
+        hadCards={cardCount > 0}
+        remainingCount={cards.length}
+        onReviewRemaining={deck.startPass}
+        onClose={onClose}
+      />
+    );
+  }
+
+  const skipButton = (
+    <TextButton
+      label={t('review.skip')}
+      variant="body"
+      color="labelSecondary"
+      onPress={() => deck.recordOutcome(card, 'skipped')}
+    />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <StackHeader
+          title={t('review.position', { position, total: cardCount })}
+          onClose={onClose}
+          actions={skipButton}
+        />
+      }
+      footer={
+        <DoubleTapGuard key={getContentKey(card)}>
+          <DecisionButtons
+            card={card}
+            outdatedReason={deck.outdatedReason}
+            onRefresh={deck.refreshCard}
+            onDecide={deck.recordOutcome}
+            onEditReply={onEditReply}
+          />
+        </DoubleTapGuard>
+      }
+    >
+      <DeckProgress position={position} cardCount={cardCount} />
+      <ScrollView key={card.id} contentContainerStyle={styles.content}>
+        <OfflineBanner message={t('review.offline')} />
+        <Animated.View entering={FadeInRight.duration(TRANSITION_DURATION_MS)}>
+          <DecisionCard card={card} />
+        </Animated.View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: TOAST_CLEARANCE },
+});
