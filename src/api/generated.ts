@@ -576,19 +576,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["drafts", "inbox", "thread"],
       }),
-      approveDraft: build.mutation<ApproveDraftApiResponse, ApproveDraftApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/drafts/${encodeURIComponent(String(queryArg.draftId))}/approve`,
-            method: "POST",
-            body: queryArg.approveDraftRequest,
-            headers: {
-              "Idempotency-Key": queryArg["Idempotency-Key"],
-            },
-          }),
-          invalidatesTags: ["drafts", "inbox", "thread"],
-        },
-      ),
       undoSend: build.mutation<UndoSendApiResponse, UndoSendApiArg>({
         query: (queryArg) => ({
           url: `/drafts/${encodeURIComponent(String(queryArg.draftId))}/undo`,
@@ -607,6 +594,19 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["recipients"],
       }),
+      approveDraft: build.mutation<ApproveDraftApiResponse, ApproveDraftApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/drafts/${encodeURIComponent(String(queryArg.draftId))}/approve`,
+            method: "POST",
+            body: queryArg.approveDraftRequest,
+            headers: {
+              "Idempotency-Key": queryArg["Idempotency-Key"],
+            },
+          }),
+          invalidatesTags: ["drafts", "inbox", "thread"],
+        },
+      ),
       getDay: build.query<GetDayApiResponse, GetDayApiArg>({
         query: (queryArg) => ({
           url: `/day`,
@@ -1087,13 +1087,6 @@ export type RegenerateDraftApiArg = {
   draftId: string;
   regenerateDraftRequest: RegenerateDraftRequest;
 };
-export type ApproveDraftApiResponse =
-  /** status 200 Successful Response */ DraftResponse;
-export type ApproveDraftApiArg = {
-  draftId: string;
-  "Idempotency-Key"?: string | null;
-  approveDraftRequest: ApproveDraftRequest;
-};
 export type UndoSendApiResponse =
   /** status 200 Successful Response */ DraftResponse;
 export type UndoSendApiArg = {
@@ -1103,6 +1096,13 @@ export type ParseRecipientsApiResponse =
   /** status 200 Successful Response */ ParsedRecipientsResponse;
 export type ParseRecipientsApiArg = {
   parseRecipientsRequest: ParseRecipientsRequest;
+};
+export type ApproveDraftApiResponse =
+  /** status 200 Successful Response */ DraftResponse;
+export type ApproveDraftApiArg = {
+  draftId: string;
+  "Idempotency-Key"?: string | null;
+  approveDraftRequest: ApproveDraftRequest;
 };
 export type GetDayApiResponse =
   /** status 200 Successful Response */ DayResponse;
@@ -1727,6 +1727,13 @@ export type RegenerateDraftRequest = {
   preset?: InstructionPreset | null;
   instruction?: string | null;
 };
+export type ParsedRecipientsResponse = {
+  recipients: Participant[];
+  invalidEntries: string[];
+};
+export type ParseRecipientsRequest = {
+  text: string;
+};
 export type ApproveDraftRequest = {
   body: string;
   to: RecipientInput[];
@@ -1739,13 +1746,6 @@ export type ApproveDraftRequest = {
   /** When the user tapped, for an action that was queued. */
   approvedAt?: string | null;
   sendAnyway?: boolean;
-};
-export type ParsedRecipientsResponse = {
-  recipients: Participant[];
-  invalidEntries: string[];
-};
-export type ParseRecipientsRequest = {
-  text: string;
 };
 export type TimeRangeResponse = {
   start: string;
@@ -2289,9 +2289,9 @@ export const {
   useDiscardDraftMutation,
   useGenerateReplyMutation,
   useRegenerateDraftMutation,
-  useApproveDraftMutation,
   useUndoSendMutation,
   useParseRecipientsMutation,
+  useApproveDraftMutation,
   useGetDayQuery,
   useLazyGetDayQuery,
   useFindTimesMutation,

@@ -27,7 +27,7 @@ async def get_person(
     context: RequestContext,
 ) -> PersonResponse:
     normalized_address = remove_unstorable_characters(address).strip().lower()
-    return await views.get_person(context, user.id, normalized_address)
+    return await views.get_person(context, user, normalized_address)
 
 
 @router.get("/commitments")

@@ -56,6 +56,7 @@ class PersonResponse(ApiModel):
     private_rule: SenderRuleResponse | None
     facts: list[MemoryItemResponse]
     commitments: list[MemoryItemResponse] = Field(description="Open ones first, then done ones")
+    follow_up_ids: list[UUID] = Field(description="The memory items that are due a follow-up")
 
 
 class CommitmentSummaryResponse(ApiModel):

@@ -11,6 +11,7 @@ from dayfold.context import Context
 from dayfold.mail.addresses import Participant
 from dayfold.mail.models import Contact, Message
 from dayfold.memory.counterparts import find_thread_counterpart
+from dayfold.memory.follow_ups import list_follow_ups
 from dayfold.memory.models import MemoryItem, MemoryKind
 from dayfold.memory.queries import select_items, select_open_items
 from dayfold.memory.schemas import (
@@ -51,26 +52,28 @@ async def load_thread_memories(
     }
 
 
-async def get_person(context: Context, user_id: UUID, address: str) -> PersonResponse:
+async def get_person(context: Context, user: User, address: str) -> PersonResponse:
     name = await context.session.scalar(
         select(Contact.name)
-        .where(Contact.user_id == user_id, Contact.address == address, Contact.name != "")
+        .where(Contact.user_id == user.id, Contact.address == address, Contact.name != "")
         .order_by(Contact.latest_message_at.desc())
         .limit(1)
     )
     items = await _list_latest_items(
         context,
-        select_items(user_id, MemoryKind.PERSON, MemoryKind.COMMITMENT).where(
+        select_items(user.id, MemoryKind.PERSON, MemoryKind.COMMITMENT).where(
             MemoryItem.person_address == address
         ),
     )
+    follow_ups = await list_follow_ups(context, user)
     return PersonResponse(
         name=name or "",
         address=address,
-        priority_rule=_find_rule(await load_priority_rules(context, user_id), address),
-        private_rule=_find_rule(await load_private_sender_filter(context, user_id), address),
+        priority_rule=_find_rule(await load_priority_rules(context, user.id), address),
+        private_rule=_find_rule(await load_private_sender_filter(context, user.id), address),
         facts=_build_responses(items, MemoryKind.PERSON),
         commitments=_build_responses(items, MemoryKind.COMMITMENT),
+        follow_up_ids=[item.id for item in follow_ups if item.person.address == address],
     )
 
 

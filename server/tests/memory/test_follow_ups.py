@@ -79,3 +79,14 @@ async def test_only_an_overdue_commitment_to_the_user_is_offered(gmail, client, 
     clock.advance(days=1)
 
     assert [item["content"] for item in await list_follow_ups(client)] == ["Send the budget"]
+
+
+async def test_a_person_lists_only_the_overdue_commitment_as_a_follow_up(gmail, client, clock):
+    await Conversation(gmail, "Budget").receive_message("I'll send the budget today.")
+    await Conversation(gmail, "Order").receive_message("I'll send the order on Friday.")
+    clock.advance(days=1)
+
+    person = await get_json(client, "/people/lee@example.org")
+
+    contents = {item["id"]: item["content"] for item in person["commitments"]}
+    assert [contents[item_id] for item_id in person["followUpIds"]] == ["Send the budget"]
