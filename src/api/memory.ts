@@ -21,6 +21,7 @@ export const { useUpdateMemoryItemMutation } = api.enhanceEndpoints({
         const briefUpdate = updateQueryData('getBrief', undefined, brief => {
           brief.waiting = brief.waiting.filter(item => !isItem(item) || status === 'open');
         });
+        const listUpdate = updateQueryData('listOpenCommitments', undefined, applyStatus);
         const personUpdates = selectCachedArgsForQuery(state, 'getPerson')
           .filter(args => getPerson.select(args)(state).data?.commitments.some(isItem))
           .map(args =>
@@ -35,7 +36,7 @@ export const { useUpdateMemoryItemMutation } = api.enhanceEndpoints({
               memory.commitments = applyStatus(memory.commitments);
             }),
           );
-        const updates = [briefUpdate, ...personUpdates, ...threadUpdates];
+        const updates = [briefUpdate, listUpdate, ...personUpdates, ...threadUpdates];
         undoOnFailure(
           queryFulfilled,
           updates.map(update => dispatch(update)),

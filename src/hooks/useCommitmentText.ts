@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { MemoryItemResponse } from '../api/generated';
+import { getFirstName } from '../utils/participant';
 import { useDateFormat } from './useDateFormat';
 
 const DAYS_PER_WEEK = 7;
@@ -30,6 +31,13 @@ export function useCommitmentText() {
     return t(isPast ? 'memory.due.past' : 'memory.due.future', { day: formatDay(dueAt) });
   }
 
+  /** "You owe Priya · due Friday" or "Marta · was due yesterday" */
+  function describeCommitment(commitment: MemoryItemResponse): string {
+    const name = getFirstName(commitment.person);
+    const owner = commitment.direction === 'owed_by_user' ? t('memory.owedByUser', { name }) : name;
+    return `${owner} · ${getDueText(commitment)}`;
+  }
+
   /** "Due Friday", "Late" or "2 days late" */
   function getDueLabel(dueAt: string): string {
     if (Date.parse(dueAt) >= Date.now()) {
@@ -38,5 +46,5 @@ export function useCommitmentText() {
     return t('memory.due.late', { count: Math.abs(getDayOffset(dueAt)) });
   }
 
-  return { formatDay, getDueText, getDueLabel };
+  return { formatDay, getDueText, describeCommitment, getDueLabel };
 }

@@ -14,6 +14,7 @@ export const linking: LinkingOptions<RootParamList> = {
       Thread: 'threads/:threadId',
       Review: 'review',
       SavedDrafts: 'drafts',
+      Person: 'people/:address',
       Agents: 'agents',
       Settings: 'settings',
       Accounts: 'accounts',

@@ -6,8 +6,6 @@ export const brief = {
   update: 'Update',
   updateLabel: 'Update the brief',
   createNow: 'Create it now',
-  changeTime: 'Change the time',
-  expired: 'This brief is from {{date}}. Today’s comes when you’re back online.',
   scheduled: {
     title: 'Your brief comes at {{time}}',
     message: 'It covers what matters, what’s waiting and what comes next.',
@@ -28,7 +26,7 @@ export const brief = {
   matters: {
     title: 'Matters',
     empty: 'Nothing in your inbox needs you right now.',
-    done: 'Done',
+    done: 'done',
     action: {
       approve_draft: 'draft ready',
       reschedule: 'new time ready',
@@ -38,9 +36,7 @@ export const brief = {
   waiting: {
     title: 'Waiting',
     empty: 'No late promises and no unanswered questions.',
-    owedByUser: 'You owe {{name}} · {{due}}',
-    owedToUser: '{{name}} · {{due}}',
-    question: 'You asked {{name}} · sent {{day}}',
+    question: 'No answer from {{name}} since {{day}}',
     doneLabel: 'Done: {{content}}',
   },
   next: {

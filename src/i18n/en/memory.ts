@@ -6,6 +6,7 @@ export const memory = {
   blockTime: 'Block time',
   blockTimeLabel: 'Block time: {{content}}',
   noSubject: '(No subject)',
+  owedByUser: 'You owe {{name}}',
   due: {
     none: 'no due date',
     future: 'due {{day}}',
@@ -24,7 +25,6 @@ export const memory = {
     owedToUser: '{{name}} owes: {{content}}',
   },
   item: {
-    options: 'Options for “{{content}}”',
     openSource: 'Open the email',
     editNote: 'Edit note',
     editCommitment: 'Edit promise',
@@ -43,22 +43,19 @@ export const memory = {
     you: 'You',
     openCommitments: 'Open promises',
     doneCommitments: 'Kept promises',
-    showAll: 'Show all {{count}}',
     facts: 'What Dayfold remembers',
     factSource: 'From “{{subject}}”, {{date}}',
-    noFacts: 'Nothing yet. Facts and promises from your emails with {{name}} will show up here.',
+    noFacts: 'Nothing yet. What {{name}} mentions in emails will show up here.',
     noFactsWhilePrivate: 'Nothing. Dayfold takes no notes on private senders.',
     threads: 'Recent',
     noThreads: 'No emails with {{name}} yet.',
-    threadsFailed: 'Recent emails didn’t load.',
     inheritedRule: 'Set for {{pattern}}',
   },
   rules: {
-    confirmRemoval: 'Remove {{pattern}}?',
-    remove: 'Remove',
     high: {
       title: 'Always high priority',
       remove: 'Stop ranking high',
+      confirmRemoval: 'Stop ranking high?',
       added: '{{pattern}} is now always high priority',
       removed: '{{pattern}} is no longer always high priority',
       removalEffect: 'Mail from {{pattern}} will be ranked as usual.',
@@ -66,6 +63,7 @@ export const memory = {
     low: {
       title: 'Always low priority',
       remove: 'Stop ranking low',
+      confirmRemoval: 'Stop ranking low?',
       added: '{{pattern}} is now always low priority',
       removed: '{{pattern}} is no longer always low priority',
       removalEffect: 'Mail from {{pattern}} will be ranked as usual.',
@@ -73,6 +71,7 @@ export const memory = {
     private: {
       title: 'Keep private from the AI',
       remove: 'Stop keeping private',
+      confirmRemoval: 'Stop keeping private?',
       added: 'The AI won’t see mail with {{pattern}} from now on',
       removed: '{{pattern}} is no longer private',
       removalEffect: 'The AI service will read your mail with {{pattern}}.',

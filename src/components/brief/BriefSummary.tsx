@@ -1,0 +1,60 @@
+import Layers from 'lucide-react-native/icons/layers';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { useGetInboxSummaryQuery, type BriefResponse } from '../../api/generated';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { getSummarySegments } from '../../utils/briefSummary';
+import { Button, Card, Row, Text } from '../ui';
+
+interface Props {
+  brief: BriefResponse;
+  isUpdating: boolean;
+  onUpdate: () => void;
+  onOpenReview: () => void;
+}
+
+export default function BriefSummary({ brief, isUpdating, onUpdate, onOpenReview }: Props) {
+  const { t } = useTranslation();
+  const segments = getSummarySegments(brief, useDateFormat());
+  const reviewCount = useGetInboxSummaryQuery({}).data?.reviewCount ?? 0;
+
+  return (
+    <Card $color="primaryTint" $gap="md">
+      <Sentence variant="cardTitle" weight="medium">
+        {segments.map(({ text, isEmphasized }, index) =>
+          isEmphasized ? (
+            <Sentence key={index} variant="cardTitle" color="primary">
+              {text}
+            </Sentence>
+          ) : (
+            text
+          ),
+        )}
+      </Sentence>
+      {(reviewCount > 0 || brief.isOutdated) && (
+        <Row $gap="sm" $wrap>
+          {reviewCount > 0 && (
+            <Button
+              label={t('brief.review', { count: reviewCount })}
+              icon={Layers}
+              onPress={onOpenReview}
+            />
+          )}
+          {brief.isOutdated && (
+            <Button
+              label={t('brief.update')}
+              accessibilityLabel={t('brief.updateLabel')}
+              variant="card"
+              isBusy={isUpdating}
+              onPress={onUpdate}
+            />
+          )}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const Sentence = styled(Text)`
+  line-height: 24px;
+`;

@@ -1,0 +1,35 @@
+import Check from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import type { MatterItem } from '../../api/generated';
+import { getDisplayName, getFirstName } from '../../utils/participant';
+import { Avatar, IconTile, ListRow } from '../ui';
+
+const AVATAR_SIZE = 36;
+
+interface Props {
+  matter: MatterItem;
+  onOpenThread: (threadId: string) => void;
+}
+
+export default function MatterRow({ matter, onOpenThread }: Props) {
+  const { t } = useTranslation();
+  const { action, isDone, reason, sender } = matter;
+  const actionText = action === 'open' ? null : t(`brief.matters.action.${action}`);
+  const statusTexts = isDone ? [t('brief.matters.done')] : [reason, actionText];
+
+  return (
+    <ListRow
+      title={matter.title || t('memory.noSubject')}
+      titleColor={isDone ? 'labelTertiary' : 'label'}
+      detail={[getFirstName(sender), ...statusTexts].filter(Boolean).join(' · ')}
+      leading={
+        isDone ? (
+          <IconTile icon={Check} size={AVATAR_SIZE} isRound />
+        ) : (
+          <Avatar name={getDisplayName(sender)} size={AVATAR_SIZE} />
+        )
+      }
+      onPress={() => onOpenThread(matter.threadId)}
+    />
+  );
+}
