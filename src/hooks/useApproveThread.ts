@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import type { ThreadRow } from '../api/generated';
 import type { DraftApproval } from '../store/queue/draftActions';
+import { getReplyProposal } from '../utils/draftApproval';
 import { useMailActions } from './useMailActions';
 import { useProposalActions } from './useProposalActions';
 
@@ -11,8 +12,9 @@ export function useApproveThread() {
 
   return useCallback(
     (thread: ThreadRow, reply?: DraftApproval, options?: { onUndone?: () => void }): void => {
-      if (thread.proposal) {
-        acceptProposal(thread.proposal, { ...options, reply });
+      const proposal = getReplyProposal(thread);
+      if (proposal) {
+        acceptProposal(proposal, { ...options, reply });
       } else if (reply) {
         const isAutoSend = thread.approvalMode === 'auto_send' && reply.body === thread.draft?.body;
         sendDraft(reply, { ...options, isAutoSend });

@@ -4,7 +4,7 @@ import type { ThreadRow } from '../api/generated';
 import { useServices } from '../services/ServicesContext';
 import { selectIsOffline } from '../store/connectivitySlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import type { DraftApproval } from '../store/queue/draftActions';
+import type { DraftApproval, DraftContent } from '../store/queue/draftActions';
 import { enqueueAction, enqueueActionWithUndo } from '../store/queue/thunks';
 import { showToast } from '../store/toastSlice';
 import { getFirstName } from '../utils/participant';
@@ -49,6 +49,15 @@ export function useMailActions() {
       );
     }
 
+    function unsnoozeThread({ threadId }: ThreadRow): void {
+      dispatch(enqueueAction({ type: 'unsnoozeThread', payload: { threadId } }));
+      dispatch(showToast({ message: t('inbox.snoozed.unsnoozed') }));
+    }
+
+    function discardDraft({ draftId, threadId }: DraftContent): void {
+      dispatch(enqueueAction({ type: 'discardDraft', payload: { draftId, threadId } }));
+    }
+
     function sendDraft(approval: DraftApproval, { isAutoSend, onUndone }: SendOptions = {}): void {
       const action = { type: 'sendDraft', payload: approval } as const;
       const name = getFirstName([...approval.to, ...approval.cc][0]);
@@ -63,6 +72,6 @@ export function useMailActions() {
       }
     }
 
-    return { archiveThread, snoozeThread, sendDraft };
+    return { archiveThread, snoozeThread, unsnoozeThread, discardDraft, sendDraft };
   }, [dispatch, formatDateTime, haptics, isOffline, t]);
 }

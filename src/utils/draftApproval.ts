@@ -1,5 +1,10 @@
-import type { DraftResponse, ThreadRow } from '../api/generated';
+import type { DraftResponse, ProposalResponse, ThreadRow } from '../api/generated';
 import type { DraftApproval } from '../store/queue/draftActions';
+
+/** The proposal that the reply announces. An unsent reply predates any pending proposal. */
+export function getReplyProposal(thread: ThreadRow): ProposalResponse | null {
+  return thread.suggestedAction === 'resolve_send' ? null : thread.proposal;
+}
 
 /** The approval of `draft` exactly as it is shown with `thread`. */
 export function buildApproval(thread: ThreadRow, draft: DraftResponse): DraftApproval {

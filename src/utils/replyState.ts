@@ -72,9 +72,10 @@ export function getReplyState(
   isQueueBlocked: boolean,
 ): ReplyState {
   const serverState = getServerReplyState(thread);
-  switch (action?.type) {
-    case undefined:
-      return serverState;
+  if (!action) {
+    return serverState;
+  }
+  switch (action.type) {
     case 'discardDraft':
       return action.payload.draftId === thread.draft?.id ? NO_REPLY : serverState;
     case 'saveDraft':

@@ -9,6 +9,7 @@ export const inbox = {
   olderHighPriority_one: '1 older email is high priority',
   olderHighPriority_other: '{{count}} older emails are high priority',
   archiveLowPriority: 'Archive all low priority',
+  lowPriorityQueued: 'Archived low-priority mail',
   lowPriorityArchived_one: 'Archived 1 low-priority email',
   lowPriorityArchived_other: 'Archived {{count}} low-priority emails',
   snoozedCount: 'Snoozed {{count}}',
@@ -34,7 +35,6 @@ export const inbox = {
   unsent: { failed: 'Not sent', held: 'Held', unknown: 'May have been sent' },
   actions: {
     approve: 'Approve draft',
-    finish: 'Finish draft',
     reschedule: 'Reschedule',
     book: 'Book',
     archive: 'Archive',
@@ -50,8 +50,10 @@ export const inbox = {
     signedOut: '{{label}} account signed out.',
     notSyncing: '{{label}} account isn’t syncing.',
     reconnect: 'Reconnect',
-    tier_limit: '{{label}} account is paused on your plan.',
-    team_policy: '{{label}} account is paused by your team.',
+    paused: {
+      tier_limit: '{{label}} account is paused on your plan.',
+      team_policy: '{{label}} account is paused by your team.',
+    },
     manage: 'Manage',
     unsentMessages_one: 'One message needs your attention.',
     unsentMessages_other: '{{count}} messages need your attention.',
@@ -78,7 +80,6 @@ export const inbox = {
   },
   snoozed: {
     title: 'Snoozed',
-    detail: '{{name}}\n{{time}}',
     unsnooze: 'Unsnooze',
     unsnoozed: 'Moved back to your inbox',
     footnote: 'A new reply brings an email back early.',

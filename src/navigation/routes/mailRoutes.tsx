@@ -1,6 +1,10 @@
-import EmptyScreen, { EmptyTabScreen } from '../EmptyScreen';
+import { useCallback } from 'react';
+import type { ThreadResponse } from '../../api/generated';
+import HomeScreen, { type HomeDestination } from '../../screens/HomeScreen';
+import SnoozedScreen from '../../screens/SnoozedScreen';
+import ThreadScreen from '../../screens/ThreadScreen';
 import { Stack } from '../stack';
-import type { TabRouteProps } from '../types';
+import type { RouteProps, TabRouteProps } from '../types';
 
 export type MailTabParamList = {
   Home: undefined;
@@ -12,12 +16,65 @@ export type MailParamList = {
 };
 
 export function HomeRoute({ navigation }: TabRouteProps<'Home'>) {
-  return <EmptyTabScreen title="Inbox" onOpenSettings={() => navigation.navigate('Settings')} />;
+  const handleOpen = useCallback(
+    (destination: HomeDestination) => navigation.navigate(destination),
+    [navigation],
+  );
+  const handleOpenThread = useCallback(
+    (params: MailParamList['Thread']) => navigation.navigate('Thread', params),
+    [navigation],
+  );
+
+  return <HomeScreen onOpen={handleOpen} onOpenThread={handleOpenThread} />;
+}
+
+function ThreadRoute({ navigation, route }: RouteProps<'Thread'>) {
+  const { threadId, isEditing } = route.params;
+
+  function handleSent() {
+    const previousRoute = navigation.getState().routes.at(-2)?.name;
+    if (previousRoute === 'Review' || previousRoute === 'SavedDrafts') {
+      navigation.goBack();
+    } else {
+      navigation.popTo('Tabs', { screen: 'Home' });
+    }
+  }
+
+  function handleFindTime({ accountId, subject, replyDefaults }: ThreadResponse) {
+    const attendees = replyDefaults?.replyOptions.reply.to;
+    navigation.navigate('FindTime', { accountId, attendees, title: subject });
+  }
+
+  function handleForward({ latestMessageId }: ThreadResponse) {
+    navigation.navigate('Compose', { forward: { threadId, messageId: latestMessageId } });
+  }
+
+  return (
+    <ThreadScreen
+      key={threadId}
+      threadId={threadId}
+      isEditing={isEditing}
+      onBack={navigation.goBack}
+      onSent={handleSent}
+      onFindTime={handleFindTime}
+      onForward={handleForward}
+      onOpenPerson={address => navigation.push('Person', { address })}
+    />
+  );
+}
+
+function SnoozedRoute({ navigation }: RouteProps<'Snoozed'>) {
+  return (
+    <SnoozedScreen
+      onBack={navigation.goBack}
+      onOpenThread={threadId => navigation.navigate('Thread', { threadId })}
+    />
+  );
 }
 
 export const mailRoutes = (
   <>
-    <Stack.Screen name="Thread" component={EmptyScreen} />
-    <Stack.Screen name="Snoozed" component={EmptyScreen} />
+    <Stack.Screen name="Thread" component={ThreadRoute} />
+    <Stack.Screen name="Snoozed" component={SnoozedRoute} />
   </>
 );

@@ -9,15 +9,20 @@ export interface QueueState {
   actions: QueuedAction[];
 }
 
+type Completion = Pick<ActionMetadata, 'id' | 'completedAt'>;
+
 const initialState: QueueState = { actions: [] };
+
+function hasSameSubject(action: ActionMetadata, other: ActionMetadata): boolean {
+  return action.userId === other.userId && action.subjectId === other.subjectId;
+}
 
 function isSuperseded(action: QueuedAction, newAction: QueuedAction): boolean {
   if (action.completedAt !== null) {
     return newAction.createdAt - action.completedAt > COMPLETED_ACTION_LIFETIME_MS;
   }
-  const isSameSubject =
-    action.userId === newAction.userId && action.subjectId === newAction.subjectId;
-  return isSameSubject && (action.status === 'failed' || action.type === newAction.type);
+  const isReplaceable = action.status === 'failed' || action.type === newAction.type;
+  return isReplaceable && hasSameSubject(action, newAction);
 }
 
 export const queueSlice = createSlice({
@@ -40,6 +45,16 @@ export const queueSlice = createSlice({
         Object.assign(action, payload);
       }
     },
+    actionCompleted(state, { payload }: PayloadAction<Completion>) {
+      const index = state.actions.findIndex(({ id }) => id === payload.id);
+      if (index === -1) {
+        return;
+      }
+      const action = Object.assign(state.actions[index], payload, { status: 'completed' });
+      state.actions = state.actions.filter(
+        other => other.status !== 'failed' || !hasSameSubject(other, action),
+      );
+    },
     actionRemoved(state, { payload: actionId }: PayloadAction<string>) {
       state.actions = state.actions.filter(({ id }) => id !== actionId);
     },
@@ -51,4 +66,4 @@ export const queueSlice = createSlice({
   },
 });
 
-export const { actionAdded, actionUpdated, actionRemoved } = queueSlice.actions;
+export const { actionAdded, actionUpdated, actionCompleted, actionRemoved } = queueSlice.actions;

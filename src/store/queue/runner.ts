@@ -4,7 +4,7 @@ import { selectSessionStatus } from '../sessionSlice';
 import type { AppThunk, RootState, StartListening } from '../store';
 import { showToast } from '../toastSlice';
 import { getActionHandler } from './handlers';
-import { actionRemoved, actionUpdated } from './queueSlice';
+import { actionCompleted, actionRemoved, actionUpdated } from './queueSlice';
 import { selectNextAction } from './selectors';
 import type { QueuedAction } from './types';
 
@@ -62,7 +62,7 @@ function runAction(action: QueuedAction): AppThunk<Promise<void>> {
 }
 
 function completeAction({ id }: QueuedAction) {
-  return actionUpdated({ id, status: 'completed', completedAt: Date.now() });
+  return actionCompleted({ id, completedAt: Date.now() });
 }
 
 function isTransientError({ status }: ApiError): boolean {

@@ -1,4 +1,4 @@
-import { api } from '../../api/generated';
+import { api, type ArchiveLowPriorityRequest } from '../../api/generated';
 import { i18n } from '../../i18n';
 import type { ActionHandlers } from './types';
 
@@ -10,6 +10,7 @@ interface SeenThread {
 
 export interface ThreadActionPayloads {
   archiveThread: SeenThread & { messageIds: string[] };
+  archiveLowPriority: ArchiveLowPriorityRequest;
   unarchiveMessages: { messageIds: string[] };
   snoozeThread: SeenThread & { until: string };
   unsnoozeThread: { threadId: string };
@@ -29,6 +30,14 @@ export const threadActionHandlers: ActionHandlers<ThreadActionPayloads> = {
     getFailureMessage: () => i18n.t('queue.failures.archive'),
     getUndoAction: ({ messageIds }) => ({ type: 'unarchiveMessages', payload: { messageIds } }),
     ignoredErrorCodes: ['message_not_found'],
+  },
+  archiveLowPriority: {
+    getSubjectId: ({ accountId }) => accountId ?? 'inbox',
+    sendRequest: archiveLowPriorityRequest => dispatch =>
+      dispatch(
+        api.endpoints.archiveLowPriority.initiate({ archiveLowPriorityRequest }, { track: false }),
+      ).unwrap(),
+    getFailureMessage: () => i18n.t('queue.failures.archive'),
   },
   unarchiveMessages: {
     getSubjectId: ({ messageIds }) => messageIds[0],

@@ -1,0 +1,67 @@
+import Search from 'lucide-react-native/icons/search';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { useTranslation } from 'react-i18next';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import type { Inbox } from '../../hooks/useInbox';
+import { useNow } from '../../hooks/useNow';
+import { selectIsOffline } from '../../store/connectivitySlice';
+import { useAppSelector } from '../../store/hooks';
+import { IconButton, TabHeader } from '../ui';
+
+const MINUTES_PER_HOUR = 60;
+
+interface Props {
+  inbox: Inbox;
+  onOpen: (destination: 'Search' | 'Compose' | 'Agents' | 'Settings') => void;
+}
+
+function useInboxStatus({ threads, query, summaryQuery, isImporting }: Inbox): string | undefined {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { formatListTime } = useDateFormat();
+  const isOffline = useAppSelector(selectIsOffline);
+  const updatedAt = query.fulfilledTimeStamp;
+  const count = summaryQuery.data?.needsYouCount;
+
+  if (isOffline || query.isError) {
+    if (!updatedAt) {
+      return undefined;
+    }
+    const ageInMinutes = Math.max(0, differenceInMinutes(now, updatedAt));
+    return ageInMinutes < MINUTES_PER_HOUR
+      ? t('inbox.status.updatedMinutesAgo', { count: ageInMinutes })
+      : t('inbox.status.updatedAt', { time: formatListTime(updatedAt) });
+  }
+  if (!threads || isImporting || count === undefined) {
+    return t('inbox.status.sorting');
+  }
+  return count > 0 && threads.length > 0
+    ? t('inbox.status.needsYou', { count })
+    : t('inbox.status.upToDate');
+}
+
+export default function InboxHeader({ inbox, onOpen }: Props) {
+  const { t } = useTranslation();
+  const status = useInboxStatus(inbox);
+
+  return (
+    <TabHeader
+      title={t('inbox.title')}
+      subtitle={status}
+      actions={
+        <>
+          <IconButton icon={Search} label={t('inbox.search')} onPress={() => onOpen('Search')} />
+          <IconButton
+            icon={SquarePen}
+            label={t('inbox.compose')}
+            onPress={() => onOpen('Compose')}
+          />
+          <IconButton icon={Sparkles} label={t('inbox.agents')} onPress={() => onOpen('Agents')} />
+        </>
+      }
+      onOpenSettings={() => onOpen('Settings')}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import Layers from 'lucide-react-native/icons/layers';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useAccounts } from '../../hooks/useAccounts';
+import type { Inbox } from '../../hooks/useInbox';
+import { getAccountTone } from '../../theme';
+import { Button, FilterPill, Row } from '../ui';
+
+interface Props {
+  inbox: Inbox;
+  onOpenReview: () => void;
+}
+
+export default function InboxToolbar({ inbox, onOpenReview }: Props) {
+  const { accountId, threads, summaryQuery, selectAccount } = inbox;
+  const { t } = useTranslation();
+  const accounts = useAccounts();
+  const reviewCount = summaryQuery.data?.reviewCount ?? 0;
+  const canFilter = accounts.length > 1 && (accountId !== undefined || Boolean(threads?.length));
+
+  if (!canFilter && reviewCount === 0) {
+    return null;
+  }
+  return (
+    <Row $gap="sm">
+      {canFilter && (
+        <ScrollView
+          horizontal
+          alwaysBounceHorizontal={false}
+          showsHorizontalScrollIndicator={false}
+        >
+          <Row role="radiogroup" $gap="sm">
+            <FilterPill
+              label={t('inbox.allAccounts')}
+              isSelected={accountId === undefined}
+              onPress={() => selectAccount(undefined)}
+            />
+            {accounts.map(({ id, label, colorIndex }) => (
+              <FilterPill
+                key={id}
+                label={label}
+                dotTone={getAccountTone(colorIndex)}
+                isSelected={id === accountId}
+                onPress={() => selectAccount(id)}
+              />
+            ))}
+          </Row>
+        </ScrollView>
+      )}
+      {reviewCount > 0 && (
+        <Button
+          size="small"
+          variant="tinted"
+          icon={Layers}
+          label={t('inbox.review', { count: reviewCount })}
+          onPress={onOpenReview}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,88 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Archive from 'lucide-react-native/icons/archive';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Swipeable, {
+  SwipeDirection,
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import styled from 'styled-components/native';
+import { getColor, getTint, spacing, type Tone } from '../../theme';
+import { Icon, Row, Text } from '../ui';
+
+const TRIGGER_DISTANCE = 96;
+
+const PANELS = {
+  snooze: { icon: AlarmClock, tone: 'warning', justify: 'flex-start' },
+  archive: { icon: Archive, tone: 'primary', justify: 'flex-end' },
+} as const;
+
+interface Props {
+  /** The row closes when its cell is recycled for another thread. */
+  threadId: string;
+  isEnabled: boolean;
+  onArchive: () => void;
+  onSnooze: () => void;
+  children: ReactNode;
+}
+
+function ActionPanel({ action }: { action: keyof typeof PANELS }) {
+  const { t } = useTranslation();
+  const { icon, tone, justify } = PANELS[action];
+
+  return (
+    <Panel aria-hidden $fill $gap="sm" $justify={justify} $tone={tone}>
+      <Icon icon={icon} color={tone} />
+      <Text weight="semibold" color={tone}>
+        {t(`inbox.actions.${action}`)}
+      </Text>
+    </Panel>
+  );
+}
+
+const SNOOZE_PANEL = <ActionPanel action="snooze" />;
+const ARCHIVE_PANEL = <ActionPanel action="archive" />;
+
+export default function SwipeActions({
+  threadId,
+  isEnabled,
+  onArchive,
+  onSnooze,
+  children,
+}: Props) {
+  const swipeable = useRef<SwipeableMethods>(null);
+
+  useEffect(() => {
+    if (isEnabled) {
+      swipeable.current?.reset();
+    }
+  }, [isEnabled, threadId]);
+
+  function handleSwipe(direction: SwipeDirection) {
+    if (direction === SwipeDirection.LEFT) {
+      onArchive();
+    } else {
+      swipeable.current?.close();
+      onSnooze();
+    }
+  }
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      enabled={isEnabled}
+      leftThreshold={TRIGGER_DISTANCE}
+      rightThreshold={TRIGGER_DISTANCE}
+      renderLeftActions={() => SNOOZE_PANEL}
+      renderRightActions={() => ARCHIVE_PANEL}
+      onSwipeableWillOpen={handleSwipe}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const Panel = styled(Row)<{ $tone: Tone }>`
+  padding: 0 ${spacing.xl}px;
+  background-color: ${({ $tone }) => getColor(getTint($tone))};
+`;

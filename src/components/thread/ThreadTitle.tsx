@@ -1,0 +1,43 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import styled from 'styled-components/native';
+import type { ThreadRow } from '../../api/generated';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { spacing } from '../../theme';
+import { getTextAlignment } from '../../utils/textDirection';
+import { getSubjectLabel } from '../../utils/threadText';
+import PriorityChip from '../inbox/PriorityChip';
+import { Chip, Column, Row, Text } from '../ui';
+
+interface Props {
+  thread: ThreadRow;
+}
+
+export default function ThreadTitle({ thread }: Props) {
+  const { formatDateTime } = useDateFormat();
+  const { subject, reason, snoozedUntil } = thread;
+
+  return (
+    <Container $gap="sm">
+      <Text selectable role="heading" variant="heading" align={getTextAlignment(subject)}>
+        {getSubjectLabel(thread)}
+      </Text>
+      <Row $gap="sm" $wrap>
+        <PriorityChip thread={thread} />
+        {snoozedUntil !== null && (
+          <Chip icon={AlarmClock} tone="warning" label={formatDateTime(snoozedUntil)} />
+        )}
+        <Reason variant="detail" color="labelSecondary">
+          {reason}
+        </Reason>
+      </Row>
+    </Container>
+  );
+}
+
+const Container = styled(Column)`
+  padding: 0 ${spacing.xs}px;
+`;
+
+const Reason = styled(Text)`
+  flex: 1 1 50%;
+`;

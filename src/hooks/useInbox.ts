@@ -1,0 +1,54 @@
+import { useMemo, useState } from 'react';
+import { useGetInboxSummaryQuery, useRequestSyncMutation } from '../api/generated';
+import { useListInboxPagesInfiniteQuery } from '../api/inbox';
+import { useAppSelector } from '../store/hooks';
+import { selectIsQueueBlocked } from '../store/queue/selectors';
+import { listInboxThreads } from '../utils/inboxItems';
+import { useAccounts } from './useAccounts';
+import { useToast } from './useToast';
+import { useUnconfirmedActions } from './useUnconfirmedActions';
+
+interface AccountFilter {
+  accountId?: string;
+  selectedAt: number;
+}
+
+export type Inbox = ReturnType<typeof useInbox>;
+
+export function useInbox() {
+  const { showError } = useToast();
+  const [filter, setFilter] = useState<AccountFilter>({ selectedAt: 0 });
+  const accounts = useAccounts();
+  const accountId = accounts.find(({ id }) => id === filter.accountId)?.id;
+
+  const unfilteredQuery = useListInboxPagesInfiniteQuery({});
+  const query = useListInboxPagesInfiniteQuery({ accountId });
+  const summaryQuery = useGetInboxSummaryQuery({ accountId });
+  const [requestSync] = useRequestSyncMutation();
+
+  // Filtering the unified list answers at once, and offline, until the account's own list loads.
+  const isLoaded = (query.fulfilledTimeStamp ?? 0) >= filter.selectedAt;
+  const source = isLoaded ? query : unfilteredQuery;
+  const pages = source.currentData?.pages;
+  const actions = useUnconfirmedActions(source);
+  const isQueueBlocked = useAppSelector(selectIsQueueBlocked);
+  const threads = useMemo(
+    () => pages && listInboxThreads(pages, { accountId, actions, isQueueBlocked }),
+    [accountId, actions, isQueueBlocked, pages],
+  );
+
+  return {
+    accountId,
+    threads,
+    hasMoreThreads: source.hasNextPage,
+    isImporting: accounts.some(account => account.isWritable && account.importProgress !== null),
+    query,
+    summaryQuery,
+    selectAccount(id: string | undefined): void {
+      if (id !== accountId) {
+        setFilter({ accountId: id, selectedAt: Date.now() });
+      }
+    },
+    refreshInbox: () => requestSync().unwrap().catch(showError),
+  };
+}

@@ -1,0 +1,87 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import { useTranslation } from 'react-i18next';
+import { useListSnoozedThreadsQuery, type ThreadRow } from '../api/generated';
+import ThreadListRow from '../components/inbox/ThreadListRow';
+import {
+  Button,
+  EmptyState,
+  ListCard,
+  QueryView,
+  Screen,
+  StackHeader,
+  Text,
+} from '../components/ui';
+import { useDateFormat } from '../hooks/useDateFormat';
+import { useMailActions } from '../hooks/useMailActions';
+import { useUnconfirmedActions } from '../hooks/useUnconfirmedActions';
+import { getCorrespondentLabel } from '../utils/threadText';
+
+interface Props {
+  onBack: () => void;
+  onOpenThread: (threadId: string) => void;
+}
+
+export default function SnoozedScreen({ onBack, onOpenThread }: Props) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useDateFormat();
+  const { unsnoozeThread } = useMailActions();
+  const query = useListSnoozedThreadsQuery();
+  const removedThreadIds = useUnconfirmedActions(query).flatMap(({ type, payload }) =>
+    type === 'unsnoozeThread' || type === 'archiveThread' ? payload.threadId : [],
+  );
+  const threads = (query.currentData?.items ?? []).filter(
+    ({ threadId }) => !removedThreadIds.includes(threadId),
+  );
+
+  function getDetail(thread: ThreadRow): string {
+    const name = getCorrespondentLabel(thread);
+    return thread.snoozedUntil ? `${name}\n${formatDateTime(thread.snoozedUntil)}` : name;
+  }
+
+  function renderThreads() {
+    if (threads.length === 0) {
+      return (
+        <EmptyState
+          icon={AlarmClock}
+          title={t('inbox.snoozed.emptyTitle')}
+          message={t('inbox.snoozed.emptyMessage')}
+          action={{ label: t('inbox.snoozed.backToInbox'), onPress: onBack }}
+        />
+      );
+    }
+    return (
+      <>
+        <ListCard>
+          {threads.map(thread => (
+            <ThreadListRow
+              key={thread.threadId}
+              thread={thread}
+              detail={getDetail(thread)}
+              trailing={
+                <Button
+                  size="small"
+                  variant="neutral"
+                  label={t('inbox.snoozed.unsnooze')}
+                  onPress={() => unsnoozeThread(thread)}
+                />
+              }
+              onPress={() => onOpenThread(thread.threadId)}
+            />
+          ))}
+        </ListCard>
+        <Text variant="detail" color="labelTertiary" align="center">
+          {t('inbox.snoozed.footnote')}
+        </Text>
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      header={<StackHeader title={t('inbox.snoozed.title')} onBack={onBack} />}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query}>{renderThreads}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ThreadResponse } from '../api/generated';
+import ReplyPanel from '../components/drafts/ReplyPanel';
+import MemoryPanel from '../components/memory/MemoryPanel';
+import MessageList from '../components/thread/MessageList';
+import ThreadActions from '../components/thread/ThreadActions';
+import ThreadProposal from '../components/thread/ThreadProposal';
+import ThreadSkeleton from '../components/thread/ThreadSkeleton';
+import ThreadTitle from '../components/thread/ThreadTitle';
+import { QueryView, Screen, StackHeader } from '../components/ui';
+import { useProposalViews } from '../hooks/useProposalViews';
+import { useThread } from '../hooks/useThread';
+import { spacing } from '../theme';
+
+interface Props {
+  threadId: string;
+  isEditing?: boolean;
+  onBack: () => void;
+  onSent: () => void;
+  onFindTime: (thread: ThreadResponse) => void;
+  onForward: (thread: ThreadResponse) => void;
+  onOpenPerson: (address: string) => void;
+}
+
+export default function ThreadScreen({
+  threadId,
+  isEditing = false,
+  onBack,
+  onSent,
+  onFindTime,
+  onForward,
+  onOpenPerson,
+}: Props) {
+  const { query, view } = useThread(threadId);
+  const proposal = view?.thread.proposal;
+  const proposalView = useProposalViews(proposal ? [proposal] : [], query).at(0);
+
+  const actions = view && (
+    <ThreadActions
+      thread={view.thread}
+      onDismissed={onBack}
+      onFindTime={onFindTime}
+      onForward={onForward}
+    />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<StackHeader actions={actions} onBack={onBack} />}
+      footer={view && <ReplyPanel view={view} isInitiallyEditing={isEditing} onSent={onSent} />}
+    >
+      <ScrollView
+        contentContainerStyle={styles.content}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      >
+        <QueryView query={query} skeleton={<ThreadSkeleton />}>
+          {thread => (
+            <>
+              <ThreadTitle thread={thread} />
+              <MemoryPanel memory={thread.memory} onOpenPerson={onOpenPerson} />
+              {proposalView && (
+                <View>
+                  <ThreadProposal
+                    view={proposalView}
+                    hasReply={Boolean(view?.reply.content?.body)}
+                  />
+                </View>
+              )}
+              <MessageList messages={thread.messages} />
+            </>
+          )}
+        </QueryView>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
+});
