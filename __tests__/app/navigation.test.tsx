@@ -27,7 +27,7 @@ it('covers the tabs with the Paywall when a request hits a tier limit', async ()
   server.publishChange('accounts');
   await advanceTime();
 
-  expect(screen.getByRole('heading', { name: 'Paywall' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Bring every inbox along' })).toBeVisible();
 });
 
 it('opens the tab that a deep link names', async () => {

@@ -3,6 +3,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import { api } from '../api/generated';
 import { connectivitySlice } from './connectivitySlice';
+import { deviceSlice } from './deviceSlice';
 import { notificationSlice } from './notificationSlice';
 import { offlineCacheTransform } from './offlineCache';
 import { queueSlice } from './queue/queueSlice';
@@ -27,6 +28,7 @@ export function createRootReducer() {
       api.reducer,
     ),
     connectivity: connectivitySlice.reducer,
+    device: persistReducer({ ...STORAGE_CONFIG, key: 'device' }, deviceSlice.reducer),
     notifications: notificationSlice.reducer,
     queue: persistReducer({ ...STORAGE_CONFIG, key: 'queue' }, queueSlice.reducer),
     session: sessionSlice.reducer,

@@ -9,6 +9,7 @@ export const onboarding = {
       google: 'Continue with Google',
       microsoft: 'Continue with Microsoft',
     },
+    providersFailed: 'The other ways to sign in didn’t load.',
     dataResidency: 'AI processing stays in the EU',
   },
   emailForm: { label: 'Email address', submit: 'Email me a code' },
@@ -29,6 +30,7 @@ export const onboarding = {
   connect: {
     title: 'Connect your mail',
     message: 'One inbox and one calendar, whichever accounts you use.',
+    offline: 'You’re offline. Connecting an account needs the internet.',
     approvalPromise: 'Nothing is sent until you approve it.',
     aiDisclosure: 'An AI service in the EU reads your mail to sort it and draft replies.',
     deletionPromise: 'Disconnect or delete your data at any time.',

@@ -30,8 +30,8 @@ export const customerErrors = {
     'This subscription belongs to another Dayfold account. Sign in with that one to use it.',
   sign_in_denied: 'You didn’t allow the sign-in. Try again or use your email.',
   sign_in_failed: 'The sign-in didn’t work. Try again or use your email.',
-  store_unavailable:
-    'The store isn’t answering. Your purchase is safe, and Dayfold will keep trying to confirm it.',
+  store_unavailable: 'The store isn’t answering. Try again shortly.',
+  store_unreachable: 'Prices couldn’t be loaded from the store. Check your connection.',
   style_sample_limit: 'You’ve reached the limit. Remove a sample to add another.',
   team_full: 'Your team is full. Remove a member or an invitation first.',
   team_policies_changed:

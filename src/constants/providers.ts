@@ -1,0 +1,3 @@
+import type { Provider } from '../api/generated';
+
+export const MAIL_PROVIDERS: Provider[] = ['gmail', 'outlook'];
