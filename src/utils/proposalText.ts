@@ -1,12 +1,9 @@
 import type { NoSlotResponse, ProposalResponse } from '../api/generated';
 import { i18n } from '../i18n';
 import type { DateFormat } from './dateFormat';
+import { getEventTitle } from './eventText';
 
 const MAX_WEEKDAY_OFFSET = 6;
-
-export function getEventTitle({ title }: { title: string }): string {
-  return title || i18n.t('day.untitled');
-}
 
 export function createProposalText(dateFormat: DateFormat) {
   const { formatPattern, formatRelativeDay, formatTime, formatTimeRange, getDayOffset } =

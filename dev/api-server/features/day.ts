@@ -1,6 +1,7 @@
 import type {
   AcceptProposalResponse,
   DayResponse,
+  DraftResponse,
   EventResponse,
   FindTimesRequest,
   FindTimesResponse,
@@ -11,12 +12,11 @@ import type {
 } from '../../../src/api/generated';
 import { defineRoute, findRecord, type Route, type RouteContext } from '../route';
 import { PERSONAL_ACCOUNT_ID, WORK_ACCOUNT_ID } from './customer';
+import { ALEX, buildDraft, PRIYA } from './mail/builders';
 
 const DAY_MS = 86_400_000;
 const UNDO_DELAY_MS = 5_000;
-const PRIYA = { name: 'Priya Nair', address: 'priya@acme.example' };
 const JONAS = { name: 'Jonas Weber', address: 'jonas@northwind.example' };
-const ALEX = { name: 'Alex Morgan', address: 'alex@northwind.example' };
 
 export interface DayRecords {
   events: EventResponse[];
@@ -172,6 +172,20 @@ export const dayRoutes: Route[] = [
     const proposal = buildProposal({ id: 'proposal-commitment', rationale: 'before_due_date' });
     records.proposals = [proposal, ...records.proposals.filter(({ id }) => id !== proposal.id)];
     return { items: [proposal], nextCursor: null, noSlot: null };
+  }),
+  defineRoute<DraftResponse>('POST /events/{id}/reschedule-request', ({ records, params }) => {
+    const { title } = findRecord(records.events, params.id);
+    const draft = buildDraft({
+      id: `draft-${params.id}`,
+      kind: 'new',
+      threadId: null,
+      sourceMessageId: null,
+      to: [JONAS],
+      subject: title,
+      body: `Could we move ${title}?`,
+    });
+    records.drafts.push(draft);
+    return draft;
   }),
   defineRoute<Participant[]>('GET /recipients/suggestions', ({ records, query: { q = '' } }) =>
     records.contacts.filter(({ address }) => address.startsWith(q.toLowerCase())),

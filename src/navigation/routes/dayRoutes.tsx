@@ -1,21 +1,58 @@
-import { EmptySheet, EmptyTabScreen } from '../EmptyScreen';
+import { z } from 'zod';
+import { useGetSubscriptionQuery } from '../../api/generated';
+import type { FindTimeDefaults } from '../../hooks/useFindTime';
+import DayScreen, { type DaySelection } from '../../screens/DayScreen';
+import FindTimeScreen from '../../screens/FindTimeScreen';
 import { SHEET_OPTIONS, Stack } from '../stack';
-import type { TabRouteProps } from '../types';
+import type { RouteProps, TabRouteProps } from '../types';
+
+// A deep link can carry any text as its date.
+const dateSchema = z.iso.date();
 
 export type DayTabParamList = {
-  Day: { date?: string; eventId?: string } | undefined;
+  Day: DaySelection | undefined;
 };
 
 export type DayParamList = {
-  FindTime:
-    | { attendees?: { name: string; address: string }[]; title?: string; threadId?: string }
-    | undefined;
+  FindTime: (FindTimeDefaults & { returnsToDay?: boolean }) | undefined;
 };
 
-export function DayRoute({ navigation }: TabRouteProps<'Day'>) {
-  return <EmptyTabScreen title="Today" onOpenSettings={() => navigation.navigate('Settings')} />;
+export function DayRoute({ navigation, route: { params } }: TabRouteProps<'Day'>) {
+  const { data: subscription } = useGetSubscriptionQuery();
+
+  function handleFindTime(date?: string) {
+    if (subscription && !subscription.limits.hasScheduling) {
+      navigation.navigate('Paywall', { reason: 'tier_limit_scheduling' });
+    } else {
+      navigation.navigate('FindTime', { date, returnsToDay: true });
+    }
+  }
+
+  return (
+    <DayScreen
+      selection={{ ...params, date: dateSchema.safeParse(params?.date).data }}
+      onSelect={navigation.setParams}
+      onFindTime={handleFindTime}
+      onOpenDraft={draftId => navigation.navigate('Compose', { draftId })}
+      onOpenThread={threadId => navigation.navigate('Thread', { threadId })}
+      onOpenAccounts={() => navigation.navigate('Accounts')}
+      onOpenSettings={() => navigation.navigate('Settings')}
+    />
+  );
+}
+
+function FindTimeRoute({ navigation, route: { params = {} } }: RouteProps<'FindTime'>) {
+  function handleBook(date: string, proposalId: string) {
+    if (params.returnsToDay) {
+      navigation.popTo('Tabs', { screen: 'Day', params: { date, proposalId } });
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  return <FindTimeScreen defaults={params} onBook={handleBook} onClose={navigation.goBack} />;
 }
 
 export const dayRoutes = (
-  <Stack.Screen name="FindTime" component={EmptySheet} options={SHEET_OPTIONS} />
+  <Stack.Screen name="FindTime" component={FindTimeRoute} options={SHEET_OPTIONS} />
 );

@@ -1,0 +1,69 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import type { EventResponse } from '../../api/generated';
+import { useAccount } from '../../hooks/useAccounts';
+import { useDateFormat } from '../../hooks/useDateFormat';
+import { getAccountTone, type Tone } from '../../theme';
+import { describeEventPeriod } from '../../utils/eventText';
+import { Column, IconTile, Row, Section, Text, type IconComponent } from '../ui';
+import AttendeeRow from './AttendeeRow';
+import { EVENT_STYLES } from './eventStyles';
+
+interface Props {
+  event: EventResponse;
+}
+
+export default function EventDetails({ event }: Props) {
+  const { t } = useTranslation();
+  const account = useAccount(event.accountId);
+  const { dates, times } = describeEventPeriod(event, useDateFormat());
+
+  return (
+    <>
+      <DetailRow icon={Clock} tone={EVENT_STYLES[event.kind].tone} title={dates} detail={times} />
+      {event.location !== '' && <DetailRow icon={MapPin} tone="neutral" title={event.location} />}
+      {account && (
+        <DetailRow
+          icon={Calendar}
+          tone={getAccountTone(account.colorIndex)}
+          title={t('day.event.calendar', { label: account.label })}
+          detail={event.isBusy ? account.address : t('day.event.shownAsFree')}
+        />
+      )}
+      {event.attendees.some(attendee => !attendee.isSelf) && (
+        <Section title={t('day.timeline.people', { count: event.attendees.length })}>
+          {event.attendees.map(attendee => (
+            <AttendeeRow key={attendee.address} attendee={attendee} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}
+
+interface DetailRowProps {
+  icon: IconComponent;
+  tone: Tone;
+  title: string;
+  detail?: string;
+}
+
+function DetailRow({ icon, tone, title, detail }: DetailRowProps) {
+  return (
+    <Row $gap="md">
+      <IconTile icon={icon} tone={tone} size={36} />
+      <Column $fill>
+        <Text weight="semibold" selectable>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="detail" color="labelSecondary">
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+    </Row>
+  );
+}

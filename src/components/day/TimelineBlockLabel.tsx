@@ -1,0 +1,63 @@
+import styled from 'styled-components/native';
+import { getHitSlop, spacing, textStyles } from '../../theme';
+import { Text, Touchable } from '../ui';
+import { MAX_TIMELINE_FONT_SCALE } from './timelineGeometry';
+import type { TimelineBlock } from './timelineItems';
+
+const VERTICAL_PADDING = 6;
+const MIN_HEIGHT_WITH_DETAIL = 36;
+const MAX_TITLE_LINE_COUNT = 3;
+
+interface Props {
+  block: TimelineBlock;
+  scale: number;
+  onPress: () => void;
+}
+
+export default function TimelineBlockLabel({ block: { item, frame }, scale, onPress }: Props) {
+  const unscaledHeight = frame.height / scale;
+  const showsDetail = unscaledHeight >= MIN_HEIGHT_WITH_DETAIL;
+  const titleHeight = unscaledHeight - textStyles.caption.lineHeight - 2 * VERTICAL_PADDING;
+  const fittingLineCount = Math.floor(titleHeight / textStyles.detail.lineHeight);
+  const verticalHitSlop = getHitSlop(frame.height);
+
+  return (
+    <Container
+      aria-label={`${item.title}, ${item.detail}`}
+      hitSlop={{ top: verticalHitSlop, bottom: verticalHitSlop }}
+      style={{ top: frame.y, left: frame.x, width: frame.width, height: frame.height }}
+      onPress={() => onPress()}
+    >
+      <Padding />
+      <Label
+        variant="detail"
+        weight="semibold"
+        color={item.tone}
+        numberOfLines={Math.min(Math.max(fittingLineCount, 1), MAX_TITLE_LINE_COUNT)}
+      >
+        {item.title}
+      </Label>
+      {showsDetail && (
+        <Label variant="caption" weight="medium" color={item.tone} numberOfLines={1}>
+          {item.detail}
+        </Label>
+      )}
+      <Padding />
+    </Container>
+  );
+}
+
+const Container = styled(Touchable)`
+  position: absolute;
+  padding: 0 ${spacing.xs}px 0 10px;
+`;
+
+// Unlike real padding it shrinks, which centres the text of a short block.
+const Padding = styled.View`
+  flex-shrink: 1;
+  height: ${VERTICAL_PADDING}px;
+`;
+
+const Label = styled(Text).attrs({ maxFontSizeMultiplier: MAX_TIMELINE_FONT_SCALE })`
+  flex-shrink: 0;
+`;

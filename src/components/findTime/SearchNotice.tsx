@@ -1,0 +1,27 @@
+import type { Tone } from '../../theme';
+import { Button, Card, Column, IconTile, Text, type Action, type IconComponent } from '../ui';
+
+interface Props {
+  icon: IconComponent;
+  tone: Tone;
+  title: string;
+  message: string;
+  action?: Action;
+}
+
+export default function SearchNotice({ icon, tone, title, message, action }: Props) {
+  return (
+    <Card $color="inset" $gap="md" $align="center">
+      <IconTile icon={icon} tone={tone} size={44} isRound />
+      <Column accessible role="alert" aria-live="polite" $gap="xs">
+        <Text variant="cardTitle" align="center">
+          {title}
+        </Text>
+        <Text variant="detail" color="labelSecondary" align="center">
+          {message}
+        </Text>
+      </Column>
+      {action && <Button {...action} variant="inverse" />}
+    </Card>
+  );
+}
