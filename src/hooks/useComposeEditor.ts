@@ -1,24 +1,29 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRegenerateDraftMutation } from '../api/generated';
+import { MAX_BODY_LENGTH } from '../constants/drafts';
 import { i18n } from '../i18n';
 import { useAppDispatch } from '../store/hooks';
 import type { DraftContent } from '../store/queue/draftActions';
 import { flushDraft } from '../store/queue/flushDraft';
 import { findPlaceholder } from '../utils/placeholders';
+import { useAccounts } from './useAccounts';
 import { useParticipantInput } from './useParticipantInput';
 import { useSavedDraftActions } from './useSavedDraftActions';
 import { useToast } from './useToast';
 
 export type ComposeEditorState = ReturnType<typeof useComposeEditor>;
 
-/** A queued send reports a refusal only later, so the editor names these mistakes itself. */
-function findMistake({ to, subject, body }: DraftContent, isForward: boolean) {
+/** A queued send reports a refusal only later, so the editor checks these rules itself. */
+function findValidationError({ to, subject, body }: DraftContent, isForward: boolean) {
   if (to.length === 0) {
     return { field: 'to', message: i18n.t('errors.recipient_required') } as const;
   }
   if (!isForward && !body.trim()) {
     return { field: 'body', message: i18n.t('errors.draft_empty') } as const;
+  }
+  if (body.length > MAX_BODY_LENGTH) {
+    return { field: 'body', message: i18n.t('compose.tooLong') } as const;
   }
   const label = findPlaceholder(`${subject}\n${body}`)?.label;
   if (label) {
@@ -39,6 +44,10 @@ export function useComposeEditor(initialContent: DraftContent, isForward: boolea
   const latestContent = useRef(content);
   const toInput = useParticipantInput(content.to, to => updateContent({ to }));
   const ccInput = useParticipantInput(content.cc, cc => updateContent({ cc }));
+  const { origin } = content;
+  const isAccountReadOnly = useAccounts().some(
+    ({ id, isWritable }) => origin?.kind === 'new' && origin.accountId === id && !isWritable,
+  );
 
   function updateContent(changes: Partial<DraftContent>): void {
     latestContent.current = { ...latestContent.current, ...changes };
@@ -51,7 +60,12 @@ export function useComposeEditor(initialContent: DraftContent, isForward: boolea
     const [to, cc] = await Promise.all([toInput.commitText(), ccInput.commitText()]);
     const completeContent = to && cc && { ...latestContent.current, to, cc };
     setWasSubmitted(true);
-    return completeContent && !findMistake(completeContent, isForward) ? completeContent : null;
+    if (!completeContent || isAccountReadOnly || findValidationError(completeContent, isForward)) {
+      // The field with the error may be scrolled out of view.
+      showToast({ message: t('compose.invalid'), icon: 'error' });
+      return null;
+    }
+    return completeContent;
   }
 
   async function generateBody(instruction: string): Promise<void> {
@@ -80,7 +94,7 @@ export function useComposeEditor(initialContent: DraftContent, isForward: boolea
     toInput,
     ccInput,
     isWriting,
-    mistake: wasSubmitted ? findMistake(content, isForward) : undefined,
+    validationError: wasSubmitted ? findValidationError(content, isForward) : undefined,
     updateContent,
     validateContent,
     generateBody,

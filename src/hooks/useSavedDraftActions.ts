@@ -40,8 +40,8 @@ export function useSavedDraftActions() {
     saveDraft(content);
   }
 
-  function discardDraft({ draftId, threadId }: DraftContent): void {
-    dispatch(enqueueAction({ type: 'discardDraft', payload: { draftId, threadId } }));
+  function discardDraft(content: DraftContent): void {
+    mailActions.discardDraft(content);
     showToast({ message: t('compose.discard.done') });
   }
 

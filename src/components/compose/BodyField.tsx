@@ -10,14 +10,16 @@ interface Props {
 }
 
 export default function BodyField({
-  editor: { content, mistake, updateContent },
+  editor: { content, validationError, updateContent },
   isForward,
 }: Props) {
   const { t } = useTranslation();
 
   return (
     <>
-      {mistake?.field === 'body' && <Banner tone="error" message={mistake.message} />}
+      {validationError?.field === 'body' && (
+        <Banner tone="error" message={validationError.message} />
+      )}
       <BodyInput
         aria-label={t('compose.body')}
         placeholder={t(

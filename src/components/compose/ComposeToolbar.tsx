@@ -3,6 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_INSTRUCTION_LENGTH } from '../../constants/drafts';
 import type { ComposeEditorState } from '../../hooks/useComposeEditor';
 import type { DraftContent } from '../../store/queue/draftActions';
 import type { SavedDraft } from '../../utils/savedDrafts';
@@ -10,7 +11,7 @@ import { buildTextSchema } from '../../utils/textSchema';
 import { Button, ConfirmDialog, IconButton, Row, TextFormSheet } from '../ui';
 import DiscardDraftDialog from './DiscardDraftDialog';
 
-const instructionSchema = buildTextSchema({ maxLength: 500 });
+const instructionSchema = buildTextSchema({ maxLength: MAX_INSTRUCTION_LENGTH });
 
 interface Props {
   editor: ComposeEditorState;

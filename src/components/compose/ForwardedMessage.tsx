@@ -18,7 +18,7 @@ export default function ForwardedMessage({ original, serverDraft }: Props) {
     ? `${original.text}\n\n${original.quotedText}`.trim()
     : serverDraft?.forwardedText;
   const title = original
-    ? t('compose.forward.titleWithSender', { name: original.senderName || original.senderAddress })
+    ? t('compose.forward.titleWithSender', { name: original.fromName || original.from })
     : t('compose.forward.title');
 
   return (

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_SUBJECT_LENGTH } from '../../constants/drafts';
 import type { ComposeEditorState } from '../../hooks/useComposeEditor';
 import ParticipantField from '../participants/ParticipantField';
 import { Column, Field, Text, TextButton, TextField } from '../ui';
 import FromField from './FromField';
-
-const MAX_SUBJECT_LENGTH = 998;
 
 interface Props {
   editor: ComposeEditorState;
@@ -14,7 +13,7 @@ interface Props {
 
 export default function HeaderFields({ editor, fixedFromAddress }: Props) {
   const { t } = useTranslation();
-  const { content, toInput, ccInput, mistake, updateContent } = editor;
+  const { content, toInput, ccInput, validationError, updateContent } = editor;
   const [isCcShown, setIsCcShown] = useState(content.cc.length > 0);
 
   return (
@@ -38,10 +37,14 @@ export default function HeaderFields({ editor, fixedFromAddress }: Props) {
         label={t('compose.to')}
         placeholder={t('compose.recipientPlaceholder')}
         input={toInput}
-        error={mistake?.field === 'to' && !toInput.text ? mistake.message : undefined}
+        error={
+          validationError?.field === 'to' && !toInput.text ? validationError.message : undefined
+        }
         autoFocus={content.to.length === 0}
         trailing={
-          !isCcShown && <TextButton label={t('compose.addCc')} onPress={() => setIsCcShown(true)} />
+          !isCcShown && (
+            <TextButton label={t('compose.cc')} variant="body" onPress={() => setIsCcShown(true)} />
+          )
         }
       />
       {isCcShown && (

@@ -38,8 +38,9 @@ export default function SavedDraftCard({ draft, onOpen }: Props) {
       </Text>
       {body.trim() ? (
         <DraftText
-          body={body.replace(/\s+/g, ' ')}
+          body={onOpen ? body.replace(/\s+/g, ' ') : body}
           variant="detail"
+          color="labelSecondary"
           numberOfLines={onOpen ? PREVIEW_LINE_COUNT : undefined}
         />
       ) : null}

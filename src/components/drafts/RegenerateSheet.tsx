@@ -2,10 +2,10 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { InstructionPreset, RegenerateDraftRequest } from '../../api/generated';
+import { MAX_INSTRUCTION_LENGTH } from '../../constants/drafts';
 import { Button, Row, Sheet, TextField } from '../ui';
 
 const ALL_PRESETS: InstructionPreset[] = ['shorter', 'friendlier', 'decline'];
-const MAX_INSTRUCTION_LENGTH = 500;
 
 interface Props {
   presets?: InstructionPreset[];

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { MAX_BODY_LENGTH } from '../../constants/drafts';
 import { findPlaceholder } from '../../utils/placeholders';
 import { Input, Text } from '../ui';
-
-const MAX_BODY_LENGTH = 50_000;
 
 interface Props {
   body: string;

@@ -5,7 +5,6 @@ export const compose = {
   chooseAccount: 'Send from',
   to: 'To',
   cc: 'Cc',
-  addCc: 'Add Cc',
   recipientPlaceholder: 'Name or address',
   subject: 'Subject',
   body: 'Message',
@@ -13,7 +12,9 @@ export const compose = {
   send: 'Send',
   sendAnyway: 'Send anyway',
   saved: 'Saved to Drafts',
-  offline: 'Offline. You can write now; it sends when you’re back.',
+  offline: 'Offline. Your text is saved on this phone.',
+  invalid: 'Not sent yet. Check the note in red.',
+  tooLong: 'This message is too long to send. Shorten it or split it in two.',
   readOnlyAccount: 'This account can’t send right now. Check it under Settings › Accounts.',
   forward: {
     title: 'Original message',
@@ -53,7 +54,7 @@ export const compose = {
       queued: 'Queued',
       sending: 'Sending',
       failed: 'Not sent',
-      held: 'On hold',
+      held: 'Held',
       unknown: 'May have been sent',
     },
     empty: {
