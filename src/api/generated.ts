@@ -1993,7 +1993,7 @@ export type ThreadRow = {
   accountId: string;
   threadId: string;
   providerMessageId: string;
-  senderAddress: string;
+  from: string;
   to: string[];
   /** The sender, or a sent message's recipient */
   correspondent: Participant;
@@ -2078,8 +2078,8 @@ export type MessageNotice =
   "unparsable" | "too_large" | "too_complex" | "truncated";
 export type MessageResponse = {
   id: string;
-  senderAddress: string;
-  senderName: string;
+  from: string;
+  fromName: string;
   to: Participant[];
   cc: Participant[];
   subject: string;
@@ -2116,7 +2116,7 @@ export type ThreadResponse = {
   accountId: string;
   threadId: string;
   providerMessageId: string;
-  senderAddress: string;
+  from: string;
   to: string[];
   /** The sender, or a sent message's recipient */
   correspondent: Participant;

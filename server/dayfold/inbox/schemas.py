@@ -37,7 +37,7 @@ class ThreadRow(ApiModel):
     account_id: UUID
     thread_id: UUID
     provider_message_id: str
-    sender_address: str = Field(serialization_alias="from")
+    sender_address: str = Field(validation_alias="from", serialization_alias="from")
     to: list[str]
     correspondent: Participant = Field(description="The sender, or a sent message's recipient")
     subject: str

@@ -47,8 +47,8 @@ class AttachmentLinkResponse(ApiModel):
 
 class MessageResponse(ApiModel):
     id: UUID
-    sender_address: str = Field(serialization_alias="from")
-    sender_name: str = Field(serialization_alias="fromName")
+    sender_address: str = Field(validation_alias="from", serialization_alias="from")
+    sender_name: str = Field(validation_alias="fromName", serialization_alias="fromName")
     to: list[Participant]
     cc: list[Participant]
     subject: str

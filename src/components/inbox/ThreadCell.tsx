@@ -21,7 +21,7 @@ function ThreadCell({ startsCard, endsCard, ...rowProps }: Props) {
     <CardSlice $topRadius={startsCard ? radius.card : 0} $bottomRadius={endsCard ? radius.card : 0}>
       <CollapsingView isCollapsed={rowProps.isCollapsing}>
         <InboxRow {...rowProps} />
-        {!endsCard && <InsetSeparator />}
+        {!startsCard && <InsetSeparator />}
       </CollapsingView>
     </CardSlice>
   );
@@ -39,5 +39,8 @@ const CardSlice = styled.View<{ $topRadius: number; $bottomRadius: number }>`
 `;
 
 const InsetSeparator = styled(Separator)`
-  margin-left: ${TEXT_INSET}px;
+  position: absolute;
+  top: 0;
+  right: 0;
+  left: ${TEXT_INSET}px;
 `;

@@ -17,7 +17,7 @@ export default function MessageHeading({ message, isExpanded, onPress }: Props) 
   const { t } = useTranslation();
   const { formatListTime } = useDateFormat();
   const ownAddresses = useAccounts().flatMap(({ address, aliases }) => [address, ...aliases]);
-  const sender = { name: message.senderName, address: message.senderAddress };
+  const sender = { name: message.fromName, address: message.from };
   const senderName = (isExpanded ? getDisplayName : getFirstName)(sender);
   const recipientNames = [...message.to, ...message.cc].map(recipient =>
     ownAddresses.includes(recipient.address) ? t('thread.me') : getFirstName(recipient),

@@ -44,7 +44,7 @@ function MessageView({ message, isInitiallyExpanded }: Props) {
         <Content $gap="md">
           {layout === 'detailed' && (
             <Details $color="inset" $gap="xs">
-              <Envelope fromAddress={message.senderAddress} to={message.to} cc={message.cc} />
+              <Envelope fromAddress={message.from} to={message.to} cc={message.cc} />
               <Text variant="detail" color="labelTertiary">
                 {formatDateTime(message.receivedAt)}
               </Text>

@@ -15,8 +15,8 @@ export function getPastTime(minuteCount: number): string {
 export function buildMessage(overrides: Partial<MessageResponse> = {}): MessageResponse {
   return {
     id: 'message-renewal',
-    senderAddress: PRIYA.address,
-    senderName: PRIYA.name,
+    from: PRIYA.address,
+    fromName: PRIYA.name,
     to: [ALEX],
     cc: [],
     subject: SUBJECT,
@@ -73,7 +73,7 @@ export function buildThread(overrides: Partial<ThreadResponse> = {}): ThreadResp
   const { threadId = 'renewal', correspondent = PRIYA, subject = SUBJECT } = overrides;
   const { snippet = TEXT, receivedAt = getPastTime(29), isRead = false } = overrides;
   const id = `message-${threadId}`;
-  const sharedFields = { id, senderAddress: correspondent.address, subject, receivedAt, isRead };
+  const sharedFields = { id, from: correspondent.address, subject, receivedAt, isRead };
   return {
     ...sharedFields,
     accountId: WORK_ACCOUNT_ID,
@@ -101,7 +101,7 @@ export function buildThread(overrides: Partial<ThreadResponse> = {}): ThreadResp
     approvalMode: null,
     draft: null,
     proposal: null,
-    messages: [buildMessage({ ...sharedFields, senderName: correspondent.name, text: snippet })],
+    messages: [buildMessage({ ...sharedFields, fromName: correspondent.name, text: snippet })],
     memory: { person: correspondent, summary: null, facts: [], commitments: [] },
     replyDefaults: {
       sourceMessageId: id,
