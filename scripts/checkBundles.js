@@ -6,6 +6,8 @@ const path = require('node:path');
 const BYTES_PER_MB = 1_000_000;
 const MAX_BYTECODE_MB = 8;
 const OUTPUT_DIRECTORY = 'build/bundles';
+// Both release builds write a source map, which keeps debug information out of the bytecode.
+const HERMESC_FLAGS = ['-O', '-w', '-emit-binary', '-output-source-map'];
 const HERMESC_PATHS = {
   'darwin-arm64': 'osx-bin/hermesc',
   'darwin-x64': 'osx-bin/hermesc',
@@ -24,6 +26,7 @@ function buildBundle(platform) {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    `--assets-dest=${OUTPUT_DIRECTORY}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
@@ -49,7 +52,7 @@ function checkBytecodeSize(bundlePath) {
 
   const bytecodePath = bundlePath.replace(/\.js$/, '.hbc');
   const hermesc = path.join('node_modules/hermes-compiler/hermesc', HERMESC_PATHS[host]);
-  runCommand(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  runCommand(hermesc, [...HERMESC_FLAGS, '-out', bytecodePath, bundlePath]);
 
   const sizeMb = fs.statSync(bytecodePath).size / BYTES_PER_MB;
   const summary = `${bytecodePath} is ${sizeMb.toFixed(2)} MB; the limit is ${MAX_BYTECODE_MB} MB`;
