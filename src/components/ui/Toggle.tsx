@@ -12,9 +12,11 @@ interface Props {
 export default function Toggle({ label, isOn, onChange, isDisabled }: Props) {
   const { colors } = useTheme();
 
+  // Unlike `View`, `Switch` does not translate `aria-*` props for the native view.
   return (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
+      accessibilityState={{ disabled: isDisabled }}
       value={isOn}
       onValueChange={onChange}
       disabled={isDisabled}
