@@ -8,7 +8,6 @@
     placeholder="mia@example.com"
     autocapitalize="none"
     aria-describedby="address-error address-hint"
-    autofocus
   />
   <p id="address-error" class="error" role="alert">$error</p>
   <p id="address-hint">Make one up. No real account is contacted.</p>
