@@ -9,7 +9,10 @@ export async function openApp(page: Page, user: TestUser, path = '/'): Promise<v
   // A static page gives access to the origin's storage without starting the app.
   await page.goto('/oauth.html');
   await page.evaluate(
-    ([key, token]) => localStorage.setItem(key, token),
+    ([key, token]) => {
+      localStorage.clear();
+      localStorage.setItem(key, token);
+    },
     [TOKEN_STORAGE_KEY, user.token],
   );
   await page.goto(path);

@@ -1,0 +1,74 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildReceivedInvitation, buildTeam } from '../../dev/api-server/features/customer';
+import { advanceTime, renderApp } from '../support/renderApp';
+
+const url = 'dayfold://team';
+
+it('shows an invitee what joining would do to their data', async () => {
+  await renderApp({ url, receivedInvitations: [buildReceivedInvitation()] });
+
+  expect(await screen.findByText(/from before 14 Oct 2026: 42 emails, 1 draft\./)).toBeVisible();
+  expect(screen.getByText(/^alex.morgan@outlook.example is paused/)).toBeVisible();
+});
+
+it('cannot accept an invitation whose effect has not loaded', async () => {
+  await renderApp({
+    url,
+    receivedInvitations: [buildReceivedInvitation()],
+    beforeLaunch: ({ server }) =>
+      server.failRoute('GET /invitations/{id}/effect', 503, 'unavailable'),
+  });
+
+  expect(screen.getByLabelText('Join team')).toBeDisabled();
+});
+
+it('lets a member leave', async () => {
+  const { user } = await renderApp({ url, team: buildTeam({ role: 'member' }) });
+
+  await user.press(screen.getByText('Leave team'));
+  await user.press(screen.getByText('Leave'));
+
+  expect(await screen.findByText('Use Dayfold as a team')).toBeVisible();
+});
+
+it('shortens retention only after a confirmation that says what will go', async () => {
+  const { user, server } = await renderApp({ url, team: buildTeam() });
+  await user.press(screen.getByText('Keep data for'));
+  await user.press(screen.getByText('90 days'));
+  await screen.findByText(/For you, that is 42 emails, 1 draft\./);
+  expect(server.records.team?.policies.retentionDays).toBe(365);
+
+  await user.press(screen.getByText('Delete older data'));
+  await advanceTime();
+
+  expect(server.records.team?.policies.retentionDays).toBe(90);
+});
+
+it('disables the switch of the last allowed provider', async () => {
+  const { user } = await renderApp({ url, team: buildTeam() });
+
+  fireEvent(screen.getByLabelText('Allow Gmail'), 'valueChange', false);
+  await user.press(screen.getByText('Pause accounts'));
+  await advanceTime();
+
+  expect(screen.getByLabelText('Allow Outlook')).toHaveProp('disabled', true);
+});
+
+it('lets the previous owner leave after a transfer', async () => {
+  const { user } = await renderApp({ url, team: buildTeam() });
+
+  await user.press(screen.getByLabelText('Options for Jonas Weber'));
+  await user.press(screen.getByText('Make owner'));
+  await user.press(await screen.findByLabelText('Make owner'));
+
+  expect(await screen.findByText('Leave team')).toBeVisible();
+});
+
+it('offers an admin no role changes', async () => {
+  const { user } = await renderApp({ url, team: buildTeam({ role: 'admin' }) });
+
+  await user.press(screen.getByLabelText('Options for Jonas Weber'));
+
+  expect(screen.getByText('Remove from team')).toBeOnTheScreen();
+  expect(screen.queryByText('Make admin')).toBeNull();
+});
