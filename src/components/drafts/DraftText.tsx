@@ -21,7 +21,13 @@ export default function DraftText({ body, variant, color, numberOfLines, prefix 
   return (
     <Column accessible $gap="sm">
       {paragraphs.map((paragraph, paragraphIndex) => (
-        <Text key={paragraphIndex} variant={variant} numberOfLines={numberOfLines} align={align}>
+        <Text
+          key={paragraphIndex}
+          variant={variant}
+          color={color}
+          numberOfLines={numberOfLines}
+          align={align}
+        >
           {paragraphIndex === 0 && prefix}
           {splitPlaceholders(paragraph).map(({ text, isPlaceholder }, index) =>
             isPlaceholder ? (
