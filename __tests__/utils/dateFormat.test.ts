@@ -39,3 +39,11 @@ it.each([
 ])('formats the list time of %s as %s', (instant, expected) => {
   expect(london.formatListTime(instant)).toBe(expected);
 });
+
+it.each([
+  ['11–17 January', london, '2027-01-11'],
+  ['January 11–17', losAngeles, '2027-01-11'],
+  ['28 December – 3 January', london, '2026-12-28'],
+])('formats a week as "%s"', (expected, dateFormat, weekStart) => {
+  expect(dateFormat.formatWeek(weekStart)).toBe(expected);
+});

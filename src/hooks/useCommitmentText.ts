@@ -46,5 +46,5 @@ export function useCommitmentText() {
     return t('memory.due.late', { count: Math.abs(getDayOffset(dueAt)) });
   }
 
-  return { formatDay, getDueText, describeCommitment, getDueLabel };
+  return { getDueText, describeCommitment, getDueLabel };
 }

@@ -1,3 +1,4 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import Clock from 'lucide-react-native/icons/clock';
 import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
@@ -6,15 +7,19 @@ import { useTranslation } from 'react-i18next';
 import type { FocusConfig } from '../../api/generated';
 import { useAgentActions } from '../../hooks/useAgentActions';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { ListCard, ListRow, Section } from '../ui';
+import { Banner, ListCard, ListRow, Section } from '../ui';
 import FocusHoursSheet from './FocusHoursSheet';
 import NumberSetting from './NumberSetting';
 
 const BLOCK_MINUTES = [30, 45, 60, 90, 120, 180, 240];
-const WEEKLY_GOAL_HOURS = [2, 4, 6, 8, 10, 15, 20];
+const WEEKLY_GOAL_HOURS = [2, 3, 4, 6, 8, 10, 15, 20];
 
 interface Props {
   config: FocusConfig;
+}
+
+function getFocusMinutes({ focusStart, focusEnd }: FocusConfig): number {
+  return differenceInMinutes(`1970-01-01T${focusEnd}Z`, `1970-01-01T${focusStart}Z`);
 }
 
 export default function FocusSettings({ config }: Props) {
@@ -52,6 +57,9 @@ export default function FocusSettings({ config }: Props) {
           onChange={weeklyGoalHours => saveConfig({ ...config, weeklyGoalHours })}
         />
       </ListCard>
+      {config.blockMinutes > getFocusMinutes(config) && (
+        <Banner message={t('agents.focusProtector.blockTooLong')} />
+      )}
       {isEditingHours && (
         <FocusHoursSheet
           hours={config}

@@ -6,6 +6,8 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { getSummarySegments } from '../../utils/briefSummary';
 import { Button, Card, Row, Text } from '../ui';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 interface Props {
   brief: BriefResponse;
   isUpdating: boolean;
@@ -24,7 +26,7 @@ export default function BriefSummary({ brief, isUpdating, onUpdate, onOpenReview
         {segments.map(({ text, isEmphasized }, index) =>
           isEmphasized ? (
             <Sentence key={index} variant="cardTitle" color="primary">
-              {text}
+              {text.replaceAll(' ', NO_BREAK_SPACE)}
             </Sentence>
           ) : (
             text

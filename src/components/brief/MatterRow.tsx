@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import type { MatterItem } from '../../api/generated';
-import { getDisplayName, getFirstName } from '../../utils/participant';
+import { getDisplayName } from '../../utils/participant';
 import { Avatar, IconTile, ListRow } from '../ui';
 
 const AVATAR_SIZE = 36;
@@ -15,13 +15,13 @@ export default function MatterRow({ matter, onOpenThread }: Props) {
   const { t } = useTranslation();
   const { action, isDone, reason, sender } = matter;
   const actionText = action === 'open' ? null : t(`brief.matters.action.${action}`);
-  const statusTexts = isDone ? [t('brief.matters.done')] : [reason, actionText];
+  const detail = [reason ?? getDisplayName(sender), actionText].filter(Boolean).join(' · ');
 
   return (
     <ListRow
-      title={matter.title || t('memory.noSubject')}
+      title={matter.title || t('inbox.noSubject')}
       titleColor={isDone ? 'labelTertiary' : 'label'}
-      detail={[getFirstName(sender), ...statusTexts].filter(Boolean).join(' · ')}
+      detail={isDone ? t('common.done') : detail}
       leading={
         isDone ? (
           <IconTile icon={Check} size={AVATAR_SIZE} isRound />

@@ -4,6 +4,7 @@ import type { EventResponse } from '../../api/generated';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useToast } from '../../hooks/useToast';
 import { useServices } from '../../services/ServicesContext';
+import { getEventTitle } from '../../utils/eventText';
 import { EVENT_STYLES } from '../day/eventStyles';
 import { Button, ListRow } from '../ui';
 
@@ -19,12 +20,12 @@ export default function NextEventRow({ event, briefDate, onOpenEvent }: Props) {
   const { showError } = useToast();
   const { formatRelativeDay, formatTimeRange, getLocalDate } = useDateFormat();
   const { attendees, joinUrl } = event;
-  const title = event.title || t('brief.next.untitled');
+  const title = getEventTitle(event);
   const startDate = getLocalDate(event.start);
   const isOnLaterDate = startDate > briefDate;
   const details = [
     isOnLaterDate && formatRelativeDay(startDate),
-    event.isAllDay ? t('brief.next.allDay') : formatTimeRange(event.start, event.end),
+    event.isAllDay ? t('day.allDay') : formatTimeRange(event.start, event.end),
     attendees.length > 1 && t('brief.next.attendees', { count: attendees.length }),
   ];
 

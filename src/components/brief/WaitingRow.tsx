@@ -3,6 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import type { WaitingItem } from '../../api/generated';
 import { useCommitmentText } from '../../hooks/useCommitmentText';
+import { useDateFormat } from '../../hooks/useDateFormat';
 import { useMemoryActions } from '../../hooks/useMemoryActions';
 import { getFirstName } from '../../utils/participant';
 import NudgeButton from '../memory/NudgeButton';
@@ -15,14 +16,15 @@ interface Props {
 
 export default function WaitingRow({ item, onOpenThread }: Props) {
   const { t } = useTranslation();
-  const { describeCommitment, formatDay } = useCommitmentText();
+  const { describeCommitment } = useCommitmentText();
+  const { getDayOffset } = useDateFormat();
   const { setItemDone } = useMemoryActions();
   const isOwedByUser = item.direction === 'owed_by_user';
   const detail =
     item.kind === 'question'
       ? t('brief.waiting.question', {
           name: getFirstName(item.person),
-          day: formatDay(item.sourceAt),
+          count: -getDayOffset(item.sourceAt),
         })
       : describeCommitment(item);
 

@@ -5,13 +5,16 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import type { ThreadMemoryResponse } from '../../api/generated';
+import type { MemoryItemResponse, ThreadMemoryResponse } from '../../api/generated';
 import { MIN_TARGET_SIZE, spacing } from '../../theme';
 import { getFirstName } from '../../utils/participant';
-import { Card, Column, Icon, IconButton, Row, Text, Touchable } from '../ui';
+import { Card, Column, Icon, Row, Text, Touchable } from '../ui';
 import PanelCommitment from './PanelCommitment';
 import ThreadSummary from './ThreadSummary';
 
+// The panel starts small, so that the message stays in view above the editor.
+const COLLAPSED_FACT_COUNT = 2;
+const COLLAPSED_COMMITMENT_COUNT = 1;
 const SENTENCE_END = /[.!?。]$/;
 
 interface Props {
@@ -19,21 +22,39 @@ interface Props {
   onOpenPerson: (address: string) => void;
 }
 
+function collapseMemory(memory: ThreadMemoryResponse): ThreadMemoryResponse {
+  return {
+    ...memory,
+    summary: null,
+    facts: memory.facts.slice(0, COLLAPSED_FACT_COUNT),
+    commitments: memory.commitments.slice(0, COLLAPSED_COMMITMENT_COUNT),
+  };
+}
+
+function countItems({ summary, facts, commitments }: ThreadMemoryResponse): number {
+  return facts.length + commitments.length + (summary ? 1 : 0);
+}
+
+function formatSentence({ content }: MemoryItemResponse): string {
+  return SENTENCE_END.test(content) ? content : `${content}.`;
+}
+
 export default function MemoryPanel({ memory, onOpenPerson }: Props) {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(true);
-  const { person, summary, facts, commitments } = memory;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { person } = memory;
 
-  if (!person || (!summary && facts.length === 0 && commitments.length === 0)) {
+  if (!person || countItems(memory) === 0) {
     return null;
   }
-  const factSentences = facts.map(({ content }) =>
-    SENTENCE_END.test(content) ? content : `${content}.`,
-  );
+  const collapsedMemory = collapseMemory(memory);
+  const hiddenCount = countItems(memory) - countItems(collapsedMemory);
+  const visibleMemory = isExpanded ? memory : collapsedMemory;
+  const { summary, facts, commitments } = visibleMemory;
 
   return (
     <Container>
-      <Header>
+      <Row>
         <PersonLink onPress={() => onOpenPerson(person.address)}>
           <Icon icon={Brain} size={16} color="secondary" />
           <Title variant="detail" weight="semibold" numberOfLines={1}>
@@ -41,18 +62,22 @@ export default function MemoryPanel({ memory, onOpenPerson }: Props) {
           </Title>
           <Icon icon={ChevronRight} size={14} color="labelTertiary" />
         </PersonLink>
-        <IconButton
-          icon={isExpanded ? ChevronUp : ChevronDown}
-          label={t(isExpanded ? 'memory.panel.collapse' : 'memory.panel.expand')}
-          variant="plain"
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
-      </Header>
-      {isExpanded && (
+        {hiddenCount > 0 && (
+          <HeaderButton aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+            <Text variant="detail" color="labelSecondary">
+              {isExpanded
+                ? t('memory.panel.collapse')
+                : t('memory.panel.expand', { count: hiddenCount })}
+            </Text>
+            <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} color="labelTertiary" />
+          </HeaderButton>
+        )}
+      </Row>
+      {countItems(visibleMemory) > 0 && (
         <Body $gap="md">
           {facts.length > 0 && (
             <Text variant="detail" color="labelSecondary">
-              {factSentences.join(' ')}
+              {facts.map(formatSentence).join(' ')}
             </Text>
           )}
           {commitments.map(commitment => (
@@ -69,16 +94,16 @@ const Container = styled(Card)`
   padding: 0;
 `;
 
-const Header = styled(Row)`
-  padding: 0 ${spacing.sm}px 0 ${spacing.lg}px;
-`;
-
-const PersonLink = styled(Touchable)`
-  flex: 1;
+const HeaderButton = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: 2px;
   min-height: ${MIN_TARGET_SIZE}px;
+  padding: 0 ${spacing.lg}px;
+`;
+
+const PersonLink = styled(HeaderButton)`
+  flex: 1;
 `;
 
 const Title = styled(Text)`

@@ -30,7 +30,7 @@ export default function PersonFacts({ person, onOpenThread }: Props) {
             <ListRow
               title={fact.content}
               detail={t('memory.person.factSource', {
-                subject: fact.sourceSubject || t('memory.noSubject'),
+                subject: fact.sourceSubject || t('inbox.noSubject'),
                 date: formatDayMonth(fact.sourceAt),
               })}
               indicator={<Icon icon={Ellipsis} size={18} color="labelSecondary" />}

@@ -28,7 +28,7 @@ export default function PersonThreads({ person, onOpenThread }: Props) {
             {threads.map(thread => (
               <ListRow
                 key={thread.threadId}
-                title={thread.subject || t('memory.noSubject')}
+                title={thread.subject || t('inbox.noSubject')}
                 detail={formatRelativeDay(thread.receivedAt)}
                 onPress={() => onOpenThread(thread.threadId)}
               />

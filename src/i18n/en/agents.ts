@@ -117,6 +117,7 @@ export const agents = {
     end: 'Until',
     invalidHours: 'Choose an end that is after the start.',
     blockLength: 'Block length',
+    blockTooLong: 'A block this long doesn’t fit in your focus hours, so none will be proposed.',
     weeklyGoal: 'Weekly goal',
     footnote:
       'Blocks are proposed on Day, where your focus hours and working hours overlap, until you reach your goal.',

@@ -5,7 +5,6 @@ export const memory = {
   nudgeLabel: 'Nudge {{name}}',
   blockTime: 'Block time',
   blockTimeLabel: 'Block time: {{content}}',
-  noSubject: '(No subject)',
   owedByUser: 'You owe {{name}}',
   due: {
     none: 'no due date',
@@ -18,9 +17,9 @@ export const memory = {
   },
   panel: {
     title: 'About {{name}}',
-    collapse: 'Hide what Dayfold remembers',
-    expand: 'Show what Dayfold remembers',
-    summary: 'So far',
+    collapse: 'Less',
+    expand: '{{count}} more',
+    summary: 'So far:',
     owedByUser: 'You owe: {{content}}',
     owedToUser: '{{name}} owes: {{content}}',
   },
@@ -69,7 +68,7 @@ export const memory = {
       removalEffect: 'Mail from {{pattern}} will be ranked as usual.',
     },
     private: {
-      title: 'Keep private from the AI',
+      title: 'Keep private from AI',
       remove: 'Stop keeping private',
       confirmRemoval: 'Stop keeping private?',
       added: 'The AI won’t see mail with {{pattern}} from now on',
