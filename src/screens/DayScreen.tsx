@@ -108,7 +108,7 @@ export default function DayScreen({
                   day={day}
                   proposalViews={proposalViews}
                   now={now}
-                  targetItemId={selection.proposalId}
+                  selectedProposalId={selection.proposalId}
                   onPressItem={({ id, isProposal }) =>
                     onSelect(isProposal ? { proposalId: id } : { eventId: id })
                   }

@@ -4,6 +4,7 @@ import type { DateFormat } from './dateFormat';
 import { getEventTitle } from './eventText';
 
 const MAX_WEEKDAY_OFFSET = 6;
+const NO_BREAK_SPACE = '\u00a0';
 
 export function createProposalText(dateFormat: DateFormat) {
   const { formatPattern, formatRelativeDay, formatTime, formatTimeRange, getDayOffset } =
@@ -24,7 +25,9 @@ export function createProposalText(dateFormat: DateFormat) {
   /** "11:15–12:45" today, otherwise "Wed 10:30–11:30". */
   function getTimeRange({ newStart, newEnd }: ProposalResponse): string {
     const timeRange = formatTimeRange(newStart, newEnd);
-    return getDayOffset(newStart) === 0 ? timeRange : `${getDayName(newStart)} ${timeRange}`;
+    return getDayOffset(newStart) === 0
+      ? timeRange
+      : `${getDayName(newStart)}${NO_BREAK_SPACE}${timeRange}`;
   }
 
   function getTitle(proposal: ProposalResponse): string {

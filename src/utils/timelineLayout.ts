@@ -4,6 +4,7 @@ import type { DayResponse, TimeRangeResponse } from '../api/generated';
 /** Shorter items are drawn at this length, so that their title fits. */
 const MIN_DRAWN_MINUTES = 24;
 const SCROLL_LEAD_MINUTES = 30;
+const MAX_EMPTY_LEAD_MINUTES = 120;
 
 /** Minutes elapsed since the day began. After a clock change they differ from the wall clock. */
 export interface MinuteRange {
@@ -62,22 +63,28 @@ interface InitialMinuteOptions {
   items: TimeRangeResponse[];
   now: Date;
   defaultStart: Date;
-  targetStart?: string;
+  targetStart?: string | null;
 }
 
-/**
- * The full hour at which the timeline opens: shortly before `targetStart`, else shortly before
- * `now` if it is in `day`, else the earlier of the first item's start and `defaultStart`.
- */
-export function getInitialMinute(
+/** `defaultStart`, moved as far as needed to bring the day's first item into view. */
+function getOpeningMinute(
   day: TimeRangeResponse,
-  { items, now, defaultStart, targetStart }: InitialMinuteOptions,
+  { items, defaultStart }: InitialMinuteOptions,
 ): number {
-  const anchor = targetStart ?? (containsInstant(day, now) ? now : null);
-  const starts = items.map(item => item.start).filter(start => containsInstant(day, start));
+  const defaultMinute = getElapsedMinutes(day, defaultStart);
+  const startMinutes = items
+    .map(item => getElapsedMinutes(day, item.start))
+    .filter(minute => minute >= 0);
+  const firstMinute = startMinutes.length > 0 ? Math.min(...startMinutes) : defaultMinute;
+  return Math.min(firstMinute, Math.max(defaultMinute, firstMinute - MAX_EMPTY_LEAD_MINUTES));
+}
+
+/** The full hour at which the timeline opens. `targetStart` takes precedence, then `now`. */
+export function getInitialMinute(day: TimeRangeResponse, options: InitialMinuteOptions): number {
+  const anchor = options.targetStart ?? (containsInstant(day, options.now) ? options.now : null);
   const minute = anchor
     ? Math.max(0, getElapsedMinutes(day, anchor) - SCROLL_LEAD_MINUTES)
-    : Math.min(...[defaultStart, ...starts].map(start => getElapsedMinutes(day, start)));
+    : getOpeningMinute(day, options);
   return Math.floor(minute / minutesInHour) * minutesInHour;
 }
 

@@ -10,8 +10,8 @@ import { Icon, Row, Text, Touchable } from '../ui';
 import { EVENT_STYLES } from './eventStyles';
 
 const ENTRY_HEIGHT = 28;
-// Two and a half rows, so that a clipped entry shows that the list scrolls.
-const MAX_HEIGHT = 92;
+// Three and a half rows, so that a clipped entry shows that the list scrolls.
+const MAX_HEIGHT = 118;
 
 interface Props {
   day: DayResponse;

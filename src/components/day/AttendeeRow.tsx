@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Attendee, AttendeeResponse } from '../../api/generated';
+import { useCurrentUser } from '../../store/currentUser';
 import type { Tone } from '../../theme';
 import { getDisplayName } from '../../utils/participant';
 import { Avatar, Chip, Column, Row, Text } from '../ui';
@@ -17,12 +18,13 @@ interface Props {
 
 export default function AttendeeRow({ attendee }: Props) {
   const { t } = useTranslation();
+  const user = useCurrentUser();
   const name = attendee.isSelf ? t('day.event.you') : getDisplayName(attendee);
 
   return (
     <Row accessible $gap="md">
       <Avatar
-        name={getDisplayName(attendee)}
+        name={(attendee.isSelf && user.name) || getDisplayName(attendee)}
         size={36}
         tone={attendee.isSelf ? 'primary' : undefined}
       />

@@ -29,8 +29,8 @@ export default function DayHeader({ date, onSelectDate, onFindTime, onOpenSettin
   return (
     <>
       <TabHeader
-        title={hasRelativeName ? formatRelativeDay(date) : formatDayMonth(date)}
-        subtitle={hasRelativeName ? formatLongDate(date) : formatPattern(date, 'EEEE')}
+        title={hasRelativeName ? formatRelativeDay(date) : formatPattern(date, 'EEEE')}
+        subtitle={hasRelativeName ? formatLongDate(date) : formatDayMonth(date)}
         actions={
           <>
             <IconButton

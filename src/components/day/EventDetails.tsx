@@ -11,6 +11,9 @@ import { Column, IconTile, Row, Section, Text, type IconComponent } from '../ui'
 import AttendeeRow from './AttendeeRow';
 import { EVENT_STYLES } from './eventStyles';
 
+// The sheet's header truncates a title after two lines.
+const MAX_HEADER_TITLE_LENGTH = 55;
+
 interface Props {
   event: EventResponse;
 }
@@ -22,6 +25,7 @@ export default function EventDetails({ event }: Props) {
 
   return (
     <>
+      {event.title.length > MAX_HEADER_TITLE_LENGTH && <Text selectable>{event.title}</Text>}
       <DetailRow icon={Clock} tone={EVENT_STYLES[event.kind].tone} title={dates} detail={times} />
       {event.location !== '' && <DetailRow icon={MapPin} tone="neutral" title={event.location} />}
       {account && (

@@ -7,7 +7,7 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useCurrentUser } from '../../store/currentUser';
 import type { ProposalView } from '../../utils/proposalViews';
-import { getInitialMinute, layOutItems } from '../../utils/timelineLayout';
+import { containsInstant, getInitialMinute, layOutItems } from '../../utils/timelineLayout';
 import HourLabels from './HourLabels';
 import TimelineBlockLabel from './TimelineBlockLabel';
 import TimelineCanvas from './TimelineCanvas';
@@ -20,8 +20,7 @@ interface Props {
   day: DayResponse;
   proposalViews: ProposalView[];
   now: Date;
-  /** The item to scroll to. */
-  targetItemId?: string;
+  selectedProposalId?: string;
   onPressItem: (item: TimelineItem) => void;
   onRefresh: () => PromiseLike<unknown>;
 }
@@ -30,7 +29,7 @@ export default function Timeline({
   day,
   proposalViews,
   now,
-  targetItemId,
+  selectedProposalId,
   onPressItem,
   onRefresh,
 }: Props) {
@@ -41,7 +40,12 @@ export default function Timeline({
   const scrollViewRef = useRef<ScrollView>(null);
   const geometry = createTimelineGeometry(useContentWidth(), useWindowDimensions().fontScale);
   const items = buildTimelineItems(day, proposalViews, dateFormat);
-  const targetStart = items.find(item => item.id === targetItemId)?.start;
+  const selectedProposal = proposalViews.find(
+    view => view.proposal.id === selectedProposalId,
+  )?.proposal;
+  const targetStart = [selectedProposal?.newStart, selectedProposal?.previousStart].find(
+    start => start && containsInstant(day, start),
+  );
   const blocks = layOutItems(day, items).map(layout => ({
     item: layout.item,
     frame: geometry.getFrame(layout),

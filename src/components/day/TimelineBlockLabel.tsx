@@ -6,6 +6,7 @@ import type { TimelineBlock } from './timelineItems';
 
 const VERTICAL_PADDING = 6;
 const MIN_HEIGHT_WITH_DETAIL = 36;
+const MIN_WIDTH_WITH_DETAIL = 84;
 const MAX_TITLE_LINE_COUNT = 3;
 
 interface Props {
@@ -16,7 +17,8 @@ interface Props {
 
 export default function TimelineBlockLabel({ block: { item, frame }, scale, onPress }: Props) {
   const unscaledHeight = frame.height / scale;
-  const showsDetail = unscaledHeight >= MIN_HEIGHT_WITH_DETAIL;
+  const isNarrow = frame.width / scale < MIN_WIDTH_WITH_DETAIL;
+  const showsDetail = !isNarrow && unscaledHeight >= MIN_HEIGHT_WITH_DETAIL;
   const titleHeight = unscaledHeight - textStyles.caption.lineHeight - 2 * VERTICAL_PADDING;
   const fittingLineCount = Math.floor(titleHeight / textStyles.detail.lineHeight);
   const verticalHitSlop = getHitSlop(frame.height);
@@ -27,10 +29,11 @@ export default function TimelineBlockLabel({ block: { item, frame }, scale, onPr
       hitSlop={{ top: verticalHitSlop, bottom: verticalHitSlop }}
       style={{ top: frame.y, left: frame.x, width: frame.width, height: frame.height }}
       onPress={() => onPress()}
+      $isNarrow={isNarrow}
     >
       <Padding />
       <Label
-        variant="detail"
+        variant={isNarrow ? 'caption' : 'detail'}
         weight="semibold"
         color={item.tone}
         numberOfLines={Math.min(Math.max(fittingLineCount, 1), MAX_TITLE_LINE_COUNT)}
@@ -47,9 +50,9 @@ export default function TimelineBlockLabel({ block: { item, frame }, scale, onPr
   );
 }
 
-const Container = styled(Touchable)`
+const Container = styled(Touchable)<{ $isNarrow: boolean }>`
   position: absolute;
-  padding: 0 ${spacing.xs}px 0 10px;
+  padding: 0 ${spacing.xs}px 0 ${({ $isNarrow }) => ($isNarrow ? spacing.xs : 10)}px;
 `;
 
 // Unlike real padding it shrinks, which centres the text of a short block.

@@ -23,7 +23,7 @@ import type { TimelineBlock } from './timelineItems';
 // A canvas is one GPU texture, which some Android devices limit to 4,096 pixels a side.
 const MAX_TILE_HEIGHT = 1_000;
 const DASH_INTERVALS = [4, 3];
-const NON_WORKING_OPACITY = 0.45;
+const NON_WORKING_OPACITY = 0.4;
 const NOW_LINE_HEIGHT = 1.5;
 const NOW_DOT_RADIUS = 4;
 
@@ -36,17 +36,18 @@ interface Props {
 
 function drawGrid(
   day: DayResponse,
-  { width, gutterWidth, getY }: TimelineGeometry,
+  { gutterWidth, gridWidth, getY }: TimelineGeometry,
   colors: Colors,
 ) {
   return (
     <Group>
       {listNonWorkingRanges(day).map(({ startMinute, endMinute }) => (
-        <Rect
+        <RoundedRect
           key={startMinute}
+          r={radius.tile}
           x={gutterWidth}
           y={getY(startMinute)}
-          width={width - gutterWidth}
+          width={gridWidth}
           height={getY(endMinute) - getY(startMinute)}
           color={colors.fill}
           opacity={NON_WORKING_OPACITY}
@@ -57,7 +58,7 @@ function drawGrid(
           key={minute}
           x={gutterWidth}
           y={getY(minute)}
-          width={width - gutterWidth}
+          width={gridWidth}
           height={1}
           color={colors.separator}
         />
@@ -88,7 +89,7 @@ function drawBlock({ item, frame }: TimelineBlock, colors: Colors) {
 
 function drawNowLine(
   minute: number,
-  { width, gutterWidth, getY }: TimelineGeometry,
+  { gutterWidth, gridWidth, getY }: TimelineGeometry,
   colors: Colors,
 ) {
   const y = getY(minute);
@@ -97,7 +98,7 @@ function drawNowLine(
       <Rect
         x={gutterWidth}
         y={y - NOW_LINE_HEIGHT / 2}
-        width={width - gutterWidth}
+        width={gridWidth}
         height={NOW_LINE_HEIGHT}
       />
       <Circle cx={gutterWidth} cy={y} r={NOW_DOT_RADIUS} />

@@ -22,13 +22,14 @@ export type TimelineGeometry = ReturnType<typeof createTimelineGeometry>;
 export function createTimelineGeometry(width: number, fontScale: number) {
   const scale = Math.min(Math.max(fontScale, 1), MAX_TIMELINE_FONT_SCALE);
   const gutterWidth = GUTTER_WIDTH * scale;
+  const gridWidth = width - gutterWidth - spacing.sm;
 
   function getY(minute: number): number {
     return TIMELINE_PADDING + Math.round((minute / minutesInHour) * HOUR_HEIGHT * scale);
   }
 
   function getFrame(layout: ItemLayout<unknown>): Frame {
-    const columnWidth = (width - gutterWidth - spacing.sm) / layout.columnCount;
+    const columnWidth = gridWidth / layout.columnCount;
     return {
       x: gutterWidth + layout.columnIndex * columnWidth + BLOCK_GAP,
       y: getY(layout.startMinute) + BLOCK_GAP,
@@ -37,5 +38,5 @@ export function createTimelineGeometry(width: number, fontScale: number) {
     };
   }
 
-  return { width, scale, gutterWidth, getY, getFrame };
+  return { width, scale, gutterWidth, gridWidth, getY, getFrame };
 }

@@ -8,7 +8,7 @@ import { useAppDispatch } from '../../store/hooks';
 import { retryAction } from '../../store/queue/thunks';
 import { spacing } from '../../theme';
 import type { ProposalView } from '../../utils/proposalViews';
-import { Button, Card, Row } from '../ui';
+import { Button, Card, Column, Row } from '../ui';
 import AcceptanceProgress from './AcceptanceProgress';
 import ProposalSummary from './ProposalSummary';
 
@@ -48,8 +48,10 @@ export default function ProposalCard({ view, onAccept, trailing }: Props) {
   }
 
   return (
-    <Container $gap="md" $justify="space-between">
-      <ProposalSummary proposal={proposal} error={getAcceptanceError(view)} trailing={trailing} />
+    <Container $gap="md">
+      <Summary $justify="center">
+        <ProposalSummary proposal={proposal} error={getAcceptanceError(view)} trailing={trailing} />
+      </Summary>
       {state === 'queued' || state === 'booking' ? (
         <AcceptanceProgress view={view} />
       ) : (
@@ -76,4 +78,8 @@ export default function ProposalCard({ view, onAccept, trailing }: Props) {
 const Container = styled(Card)`
   flex-grow: 1;
   padding: 14px ${spacing.lg}px;
+`;
+
+const Summary = styled(Column)`
+  flex-grow: 1;
 `;
