@@ -1,16 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import type { FollowUpResponse, ProposalResponse, ReviewCard, ThreadRow } from '../api/generated';
+import type { FollowUpResponse, ProposalResponse, ThreadRow } from '../api/generated';
 import { useAppDispatch } from '../store/hooks';
 import { enqueueActionWithUndo } from '../store/queue/thunks';
-import { buildApproval } from '../utils/draftApproval';
-import { getReply } from '../utils/reviewCards';
+import { type PendingCard } from '../utils/reviewCards';
 import { useApproveThread } from './useApproveThread';
 import { useMailActions } from './useMailActions';
 import { useProposalActions } from './useProposalActions';
 import type { Outcome, ReviewDeckState } from './useReviewDeck';
 
 /** Each decision queues its action and advances the deck. Its Undo brings `card` back. */
-export function useReviewDecisions(card: ReviewCard, onDecide: ReviewDeckState['recordOutcome']) {
+export function useReviewDecisions(card: PendingCard, onDecide: ReviewDeckState['recordOutcome']) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const approveThread = useApproveThread();
@@ -22,9 +21,8 @@ export function useReviewDecisions(card: ReviewCard, onDecide: ReviewDeckState['
   }
 
   function approveCard(): void {
-    const reply = getReply(card);
-    if (card.thread && reply) {
-      approveThread(card.thread, buildApproval(card.thread, reply), advanceDeck('approved'));
+    if (card.thread && card.reply) {
+      approveThread(card.thread, card.reply, advanceDeck('approved'));
     } else if (card.proposal) {
       acceptProposal(card.proposal, advanceDeck('approved'));
     }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import type { ReviewCard } from '../api/generated';
-import { getContentKey, getPrimaryAction } from '../utils/reviewCards';
+import { getContentKey, getPrimaryAction, type PendingCard } from '../utils/reviewCards';
 
-export type Outcome = 'approved' | 'snoozed' | 'archived' | 'declined' | 'dismissed' | 'skipped';
+/** A `resolved` card was decided outside Review, such as in the editor or on another device. */
+export type Outcome =
+  'approved' | 'snoozed' | 'archived' | 'declined' | 'dismissed' | 'skipped' | 'resolved';
 export type OutdatedReason = 'changed' | 'resolved';
 export type ReviewDeckState = ReturnType<typeof useReviewDeck>;
 
@@ -12,7 +13,7 @@ interface Options {
   isFocused: boolean;
 }
 
-function getOutdatedReason(card: ReviewCard, liveCard?: ReviewCard): OutdatedReason | undefined {
+function getOutdatedReason(card: PendingCard, liveCard?: PendingCard): OutdatedReason | undefined {
   if (!liveCard) {
     return 'resolved';
   }
@@ -23,14 +24,18 @@ function getOutdatedReason(card: ReviewCard, liveCard?: ReviewCard): OutdatedRea
  * One pass over the cards that were pending at its start. The card on screen is a snapshot, so a
  * live update never changes what the next tap approves.
  */
-export function useReviewDeck(liveCards: ReviewCard[], { isSettled, isFocused }: Options) {
+export function useReviewDeck(liveCards: PendingCard[], { isSettled, isFocused }: Options) {
   const [cardIds, setCardIds] = useState<string[]>([]);
   const [outcomes, setOutcomes] = useState<Record<string, Outcome | undefined>>({});
-  const [snapshot, setSnapshot] = useState<ReviewCard>();
+  const [snapshot, setSnapshot] = useState<PendingCard>();
+  const [editedCardId, setEditedCardId] = useState<string>();
 
   const liveCardsById = new Map(liveCards.map(liveCard => [liveCard.id, liveCard]));
   const [nextCard] = cardIds.filter(id => !outcomes[id]).flatMap(id => liveCardsById.get(id) ?? []);
-  const card: ReviewCard | undefined = snapshot ?? nextCard;
+  // A card that was sent from the editor comes back when that send is undone.
+  const isEditedCardRestored =
+    nextCard && nextCard.id === editedCardId && snapshot?.id !== editedCardId;
+  const card: PendingCard | undefined = isEditedCardRestored ? nextCard : (snapshot ?? nextCard);
 
   function startPass(): void {
     setCardIds([...liveCardsById.keys()]);
@@ -38,13 +43,14 @@ export function useReviewDeck(liveCards: ReviewCard[], { isSettled, isFocused }:
   }
 
   /** Returns the function that brings the card back. */
-  function recordOutcome(decidedCard: ReviewCard, outcome: Outcome): () => void {
+  function recordOutcome(decidedCard: PendingCard, outcome: Outcome): () => void {
     setOutcomes(previous => ({ ...previous, [decidedCard.id]: outcome }));
     setSnapshot(undefined);
     return () => {
       setOutcomes(previous => ({ ...previous, [decidedCard.id]: undefined }));
       setCardIds(ids => (ids.includes(decidedCard.id) ? ids : [decidedCard.id, ...ids]));
       setSnapshot(decidedCard);
+      setEditedCardId(undefined);
     };
   }
 
@@ -59,6 +65,7 @@ export function useReviewDeck(liveCards: ReviewCard[], { isSettled, isFocused }:
   const expectedSnapshot = isFocused ? focusedSnapshot : undefined;
   if (snapshot !== expectedSnapshot) {
     setSnapshot(expectedSnapshot);
+    setEditedCardId(isFocused ? editedCardId : snapshot?.id);
   }
 
   return {
@@ -66,7 +73,7 @@ export function useReviewDeck(liveCards: ReviewCard[], { isSettled, isFocused }:
     outdatedReason: card && isSettled ? getOutdatedReason(card, liveCard) : undefined,
     position: card ? cardIds.indexOf(card.id) + 1 : cardIds.length,
     cardCount: cardIds.length,
-    outcomes: cardIds.flatMap(id => outcomes[id] ?? []),
+    outcomes: cardIds.map(id => outcomes[id] ?? 'resolved'),
     refreshCard: () => setSnapshot(undefined),
     recordOutcome,
     startPass,

@@ -1,44 +1,36 @@
-import type { DraftResponse, ReviewCard } from '../api/generated';
+import type { ReviewCard } from '../api/generated';
+import type { DraftApproval } from '../store/queue/draftActions';
 import type { QueuedAction } from '../store/queue/types';
 import { hasPlaceholder } from './placeholders';
+import { getReplyState } from './replyState';
+import { buildThreadView } from './threadView';
 
-export type PrimaryAction = 'approve' | 'completeReply' | 'writeNudge';
-
-/** The card's draft, unless it has no text yet. */
-export function getReply({ thread }: ReviewCard): DraftResponse | null {
-  return thread?.draft?.body.trim() ? thread.draft : null;
+export interface PendingCard extends ReviewCard {
+  /** What Approve sends, with the user's latest edits; null while there is no text. */
+  reply: DraftApproval | null;
 }
 
-export function getPrimaryAction(card: ReviewCard): PrimaryAction {
-  const reply = getReply(card);
+type PrimaryAction = 'approve' | 'completeReply' | 'writeNudge';
+
+export function getPrimaryAction({ reply, proposal }: PendingCard): PrimaryAction {
   if (reply) {
     return hasPlaceholder(reply.body) || reply.to.length === 0 ? 'completeReply' : 'approve';
   }
-  return card.proposal ? 'approve' : 'writeNudge';
+  return proposal ? 'approve' : 'writeNudge';
 }
 
 /** Changes exactly when an approval would answer, send or book something different. */
-export function getContentKey(card: ReviewCard): string {
-  const { id, thread, proposal } = card;
-  const { body, to = [], cc = [] } = getReply(card) ?? {};
-  const addresses = [...to, ...cc].map(({ address }) => address);
+export function getContentKey({ id, thread, proposal, reply }: PendingCard): string {
   return JSON.stringify([
     id,
     thread?.latestMessageId,
-    thread?.draft?.id,
-    body,
-    addresses,
-    proposal?.id,
-    proposal?.newStart,
+    reply && [reply.draftId, reply.body, [...reply.to, ...reply.cc].map(each => each.address)],
+    proposal && [proposal.id, proposal.newStart],
   ]);
 }
 
-function isDecidedBy({ thread, proposal, followUp }: ReviewCard, action: QueuedAction): boolean {
+function isDecidedBy({ proposal, followUp }: ReviewCard, action: QueuedAction): boolean {
   switch (action.type) {
-    case 'sendDraft':
-    case 'archiveThread':
-    case 'snoozeThread':
-      return thread !== null && action.payload.lastSeenMessageId === thread.latestMessageId;
     case 'acceptProposal':
     case 'declineProposal':
       return action.payload.proposalId === proposal?.id;
@@ -49,26 +41,21 @@ function isDecidedBy({ thread, proposal, followUp }: ReviewCard, action: QueuedA
   }
 }
 
-function applyDraftEdit(card: ReviewCard, action: QueuedAction): ReviewCard {
-  const { thread } = card;
-  if (!thread?.draft || action.subjectId !== thread.draft.id) {
-    return card;
+function applyThreadActions(card: ReviewCard, actions: QueuedAction[]): PendingCard | null {
+  if (!card.thread) {
+    return { ...card, reply: null };
   }
-  if (action.type === 'saveDraft') {
-    const { body, to, cc } = action.payload;
-    // An edit ends auto-send.
-    return {
-      ...card,
-      thread: { ...thread, approvalMode: 'preview', draft: { ...thread.draft, body, to, cc } },
-    };
-  }
-  return action.type === 'discardDraft' ? { ...card, thread: { ...thread, draft: null } } : card;
+  const { isDismissed, replyAction } = buildThreadView(card.thread, actions);
+  const { content, submissionId } = getReplyState(card.thread, replyAction, false);
+  const lastSeenMessageId = card.thread.latestMessageId;
+  const reply = content?.body.trim() ? { ...content, lastSeenMessageId } : null;
+  const isDiscarded = card.kind === 'draft' && !reply;
+  return isDismissed || isDiscarded || submissionId ? null : { ...card, reply };
 }
 
-/** The cards that still need a decision after `actions`, with the user's latest edits. */
-export function getPendingCards(cards: ReviewCard[], actions: QueuedAction[]): ReviewCard[] {
+/** The cards that still need a decision after the queued `actions`. */
+export function getPendingCards(cards: ReviewCard[], actions: QueuedAction[]): PendingCard[] {
   return cards
     .filter(card => !actions.some(action => isDecidedBy(card, action)))
-    .map(card => actions.reduce(applyDraftEdit, card))
-    .filter(card => card.kind !== 'draft' || getReply(card));
+    .flatMap(card => applyThreadActions(card, actions) ?? []);
 }

@@ -6,24 +6,20 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ReviewCard } from '../../api/generated';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useNudge } from '../../hooks/useNudge';
 import { useReviewDecisions } from '../../hooks/useReviewDecisions';
 import type { OutdatedReason, ReviewDeckState } from '../../hooks/useReviewDeck';
-import { getPrimaryAction } from '../../utils/reviewCards';
+import { getPrimaryAction, type PendingCard } from '../../utils/reviewCards';
 import SnoozeSheet from '../snooze/SnoozeSheet';
-import { Banner, Button, Row, type IconComponent } from '../ui';
+import { Banner, Button, Row, type Action, type IconComponent } from '../ui';
 
 interface Props {
-  card: ReviewCard;
+  card: PendingCard;
   outdatedReason?: OutdatedReason;
   onRefresh: () => void;
   onDecide: ReviewDeckState['recordOutcome'];
   onEditReply: (threadId: string) => void;
-}
-
-function renderSecondaryButton(icon: IconComponent, label: string, onPress: () => void) {
-  return <Button icon={icon} label={label} variant="card" fillsRow onPress={onPress} />;
 }
 
 export default function DecisionButtons({
@@ -67,18 +63,41 @@ export default function DecisionButtons({
         />
       )}
       <Row $gap="sm" $wrap>
-        {thread && renderSecondaryButton(Pencil, t('common.edit'), () => onEditReply(card.id))}
-        {thread &&
-          renderSecondaryButton(AlarmClock, t('review.snooze'), () => setIsSnoozeOpen(true))}
-        {thread &&
-          card.kind === 'draft' &&
-          renderSecondaryButton(Archive, t('review.archive'), () =>
-            decisions.archiveThread(thread),
-          )}
-        {proposal &&
-          renderSecondaryButton(X, t('review.decline'), () => decisions.declineProposal(proposal))}
-        {followUp &&
-          renderSecondaryButton(X, t('review.dismiss'), () => decisions.dismissFollowUp(followUp))}
+        {thread && (
+          <>
+            <SecondaryButton
+              icon={Pencil}
+              label={t('common.edit')}
+              onPress={() => onEditReply(card.id)}
+            />
+            <SecondaryButton
+              icon={AlarmClock}
+              label={t('review.snooze')}
+              onPress={() => setIsSnoozeOpen(true)}
+            />
+          </>
+        )}
+        {thread && card.kind === 'draft' && (
+          <SecondaryButton
+            icon={Archive}
+            label={t('review.archive')}
+            onPress={() => decisions.archiveThread(thread)}
+          />
+        )}
+        {proposal && (
+          <SecondaryButton
+            icon={X}
+            label={t('review.decline')}
+            onPress={() => decisions.declineProposal(proposal)}
+          />
+        )}
+        {followUp && (
+          <SecondaryButton
+            icon={X}
+            label={t('review.dismiss')}
+            onPress={() => decisions.dismissFollowUp(followUp)}
+          />
+        )}
       </Row>
       {isSnoozeOpen && thread && (
         <SnoozeSheet
@@ -88,4 +107,10 @@ export default function DecisionButtons({
       )}
     </>
   );
+}
+
+function SecondaryButton({ icon, ...action }: Action & { icon: IconComponent }) {
+  const isNarrow = useIsNarrowWindow();
+
+  return <Button {...action} icon={isNarrow ? undefined : icon} variant="card" fillsRow />;
 }

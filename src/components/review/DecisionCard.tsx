@@ -1,7 +1,6 @@
 import styled from 'styled-components/native';
-import type { ReviewCard } from '../../api/generated';
 import { radius, spacing } from '../../theme';
-import { getReply } from '../../utils/reviewCards';
+import { type PendingCard } from '../../utils/reviewCards';
 import { Card } from '../ui';
 import DecisionEffects from './DecisionEffects';
 import MailRequest from './MailRequest';
@@ -9,18 +8,17 @@ import ProposalRequest from './ProposalRequest';
 import ReplyPreview from './ReplyPreview';
 
 interface Props {
-  card: ReviewCard;
+  card: PendingCard;
 }
 
 export default function DecisionCard({ card }: Props) {
-  const { thread, proposal, followUp, requestText } = card;
-  const reply = getReply(card);
+  const { thread, proposal, followUp, requestText, reply } = card;
 
   return (
     <Container $gap="lg">
       {thread && <MailRequest thread={thread} text={requestText} followUp={followUp} />}
       {!thread && proposal && <ProposalRequest proposal={proposal} />}
-      {reply && <ReplyPreview reply={reply} />}
+      {reply && <ReplyPreview reply={reply} isNudge={followUp !== null} />}
       <DecisionEffects card={card} />
     </Container>
   );

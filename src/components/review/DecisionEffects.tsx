@@ -4,10 +4,9 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import type { ReviewCard } from '../../api/generated';
 import type { Tone } from '../../theme';
 import { getDisplayName } from '../../utils/participant';
-import { getPrimaryAction, getReply } from '../../utils/reviewCards';
+import { getPrimaryAction, type PendingCard } from '../../utils/reviewCards';
 import ProposalSummary from '../proposals/ProposalSummary';
 import { Column, IconTile, Row, Text, type IconComponent } from '../ui';
 
@@ -17,7 +16,7 @@ const PREPARATION_TILES = {
 } as const;
 
 interface Props {
-  card: ReviewCard;
+  card: PendingCard;
 }
 
 export default function DecisionEffects({ card }: Props) {
@@ -44,9 +43,11 @@ export default function DecisionEffects({ card }: Props) {
 
 function ApprovalEffects({ card }: Props) {
   const { t } = useTranslation();
-  const { proposal } = card;
-  const reply = getReply(card);
-  const hasUndo = proposal !== null || card.thread?.approvalMode !== 'auto_send';
+  const { thread, proposal, reply } = card;
+  // A reply that was typed offline has no sender until the server has it.
+  const address = thread?.draft?.fromAddress;
+  const hasUndo =
+    proposal !== null || thread?.approvalMode !== 'auto_send' || reply?.body !== thread.draft?.body;
 
   return (
     <>
@@ -64,9 +65,10 @@ function ApprovalEffects({ card }: Props) {
           icon={Send}
           tone="primary"
           title={t(card.followUp ? 'review.effects.sendNudge' : 'review.effects.sendReply')}
-          detail={t(hasUndo ? 'review.effects.from' : 'review.effects.fromWithoutUndo', {
-            address: reply.fromAddress,
-          })}
+          detail={
+            address &&
+            t(hasUndo ? 'review.effects.from' : 'review.effects.fromWithoutUndo', { address })
+          }
         />
       )}
     </>
@@ -77,7 +79,7 @@ interface EffectProps {
   icon: IconComponent;
   tone: Tone;
   title: string;
-  detail: string;
+  detail?: string;
 }
 
 function Effect({ icon, tone, title, detail }: EffectProps) {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getTextAlignment } from '../../utils/textDirection';
 import { Column, Row, Text, TextButton } from '../ui';
 
 const MAX_UNCOLLAPSED_LENGTH = 240;
@@ -19,6 +20,7 @@ export default function ExpandableText({ text }: Props) {
     <Column $gap="xs">
       <Text
         color="labelSecondary"
+        align={getTextAlignment(text)}
         numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
       >
         {isExpanded ? text : text.replace(/\s+/g, ' ')}

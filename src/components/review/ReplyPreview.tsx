@@ -1,30 +1,36 @@
 import { useTranslation } from 'react-i18next';
-import type { DraftResponse, Participant } from '../../api/generated';
+import styled from 'styled-components/native';
+import type { Participant } from '../../api/generated';
+import type { DraftContent } from '../../store/queue/draftActions';
+import { spacing } from '../../theme';
 import { getFirstName } from '../../utils/participant';
 import DraftText from '../drafts/DraftText';
-import { Card, Column, Text } from '../ui';
+import { Card, Column, Row, Text } from '../ui';
 
 interface Props {
-  reply: DraftResponse;
+  reply: DraftContent;
+  isNudge: boolean;
 }
 
 function formatAddresses(participants: Participant[]): string {
   return participants.map(({ address }) => address).join(', ');
 }
 
-export default function ReplyPreview({ reply }: Props) {
+export default function ReplyPreview({ reply, isNudge }: Props) {
   const { t } = useTranslation();
   const names = reply.to.map(getFirstName).join(', ');
 
   return (
     <Card $color="inset" $gap="sm">
       <Column>
-        <Text variant="detail" color="labelSecondary">
+        <Heading $wrap>
           <Text variant="detail" weight="semibold" color="primary">
-            {t(reply.kind === 'follow_up' ? 'review.nudgeTo' : 'review.replyTo', { names })}
+            {t(isNudge ? 'review.nudgeTo' : 'review.replyTo', { names })}
           </Text>
-          {` · ${formatAddresses(reply.to)}`}
-        </Text>
+          <Text variant="detail" color="labelSecondary">
+            {formatAddresses(reply.to)}
+          </Text>
+        </Heading>
         {reply.cc.length > 0 && (
           <Text variant="detail" color="labelSecondary">
             {t('review.cc', { addresses: formatAddresses(reply.cc) })}
@@ -35,3 +41,7 @@ export default function ReplyPreview({ reply }: Props) {
     </Card>
   );
 }
+
+const Heading = styled(Row)`
+  column-gap: ${spacing.sm}px;
+`;

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { FadeInRight } from 'react-native-reanimated';
-import type { ReviewCard } from '../../api/generated';
 import { useReviewDeck } from '../../hooks/useReviewDeck';
 import { spacing, TRANSITION_DURATION_MS } from '../../theme';
-import { getContentKey } from '../../utils/reviewCards';
+import { getContentKey, type PendingCard } from '../../utils/reviewCards';
 import { OfflineBanner, Screen, StackHeader, TextButton } from '../ui';
 import DecisionButtons from './DecisionButtons';
 import DecisionCard from './DecisionCard';
@@ -16,7 +15,7 @@ import ReviewSummary from './ReviewSummary';
 const TOAST_CLEARANCE = 76;
 
 interface Props {
-  cards: ReviewCard[];
+  cards: PendingCard[];
   isSettled: boolean;
   isFocused: boolean;
   onClose: () => void;
@@ -32,7 +31,6 @@ export default function ReviewDeck({ cards, isSettled, isFocused, onClose, onEdi
     return (
       <ReviewSummary
         outcomes={deck.outcomes}
-        hadCards={cardCount > 0}
         remainingCount={cards.length}
         onReviewRemaining={deck.startPass}
         onClose={onClose}

@@ -17,12 +17,12 @@ const OUTCOME_ROWS = [
   { outcome: 'archived', icon: Archive, tone: 'info' },
   { outcome: 'declined', icon: CalendarX, tone: 'secondary' },
   { outcome: 'dismissed', icon: BellOff, tone: 'neutral' },
+  { outcome: 'resolved', icon: CheckCheck, tone: 'primary' },
   { outcome: 'skipped', icon: SkipForward, tone: 'neutral' },
 ] as const;
 
 interface Props {
   outcomes: Outcome[];
-  hadCards: boolean;
   /** Cards that were skipped, or that arrived during the pass. */
   remainingCount: number;
   onReviewRemaining: () => void;
@@ -31,7 +31,6 @@ interface Props {
 
 export default function ReviewSummary({
   outcomes,
-  hadCards,
   remainingCount,
   onReviewRemaining,
   onClose,
@@ -42,12 +41,13 @@ export default function ReviewSummary({
     ...row,
     count: outcomes.filter(outcome => outcome === row.outcome).length,
   })).filter(row => row.count > 0);
-  const wording = hadCards
-    ? {
-        title: t(remainingCount > 0 ? 'review.summary.partialTitle' : 'review.summary.title'),
-        message: t('review.summary.message', { count: decisionCount }),
-      }
-    : { title: t('review.empty.title'), message: t('review.empty.message') };
+  const wording =
+    outcomes.length > 0
+      ? {
+          title: t(remainingCount > 0 ? 'review.summary.partialTitle' : 'review.summary.title'),
+          message: t('review.summary.message', { count: decisionCount }),
+        }
+      : { title: t('review.empty.title'), message: t('review.empty.message') };
 
   return (
     <Screen

@@ -21,7 +21,7 @@ export const review = {
     dismissed: 'Follow-up dismissed',
     updateFailed: 'Couldn’t update the follow-up.',
     overdue_commitment: '{{name}} promised: “{{content}}”. It was due on {{date}}.',
-    unanswered_question: 'No answer since you wrote on {{date}}: “{{content}}”',
+    unanswered_question: 'You wrote on {{date}} and are still waiting for: “{{content}}”.',
   },
   proposal: {
     currentTime: 'Currently: {{time}}',
@@ -59,6 +59,7 @@ export const review = {
       archived: 'Archived',
       declined: 'Declined',
       dismissed: 'Dismissed',
+      resolved: 'Handled outside Review',
       skipped: 'Skipped',
     },
   },
