@@ -5,6 +5,7 @@ A `ProviderAuthorizationError` that leaves the block commits the account's new s
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from datetime import datetime, timedelta
 
 import structlog
 
@@ -17,15 +18,20 @@ from dayfold.context import Context
 from dayfold.integrations.calendar import CalendarClient
 from dayfold.integrations.mailbox import MailboxClient
 from dayfold.integrations.provider_errors import (
+    AccessDeniedError,
     MailboxUnavailableError,
     MissingScopesError,
     ProviderAuthorizationError,
+    ProviderError,
+    TokenRejectedError,
     TransientProviderError,
 )
 from dayfold.integrations.quota import Workload
 
 # The responses that depend on whether an account is writable.
 ACCOUNT_TOPICS = (Topic.ACCOUNTS, Topic.INBOX, Topic.THREAD, Topic.DAY)
+REFUSAL_ERRORS = (AccessDeniedError, TokenRejectedError)
+MAX_REFUSAL_PERIOD = timedelta(minutes=15)
 
 logger = structlog.get_logger()
 
@@ -69,10 +75,18 @@ async def open_token_source(
         raise
 
 
-def mark_account_unusable(
-    context: Context, account: MailAccount, error: ProviderAuthorizationError
+def record_sync_failure(
+    context: Context, account: MailAccount, error: ProviderError, last_success_at: datetime | None
 ) -> None:
-    if isinstance(error, MailboxUnavailableError):
+    """Ask the user to reconnect once the provider has refused access for `MAX_REFUSAL_PERIOD`."""
+    # Reconnecting renews the consent, which starts a new period.
+    refused_since = max(account.ai_consent_at, last_success_at or account.ai_consent_at)
+    if isinstance(error, REFUSAL_ERRORS) and context.get_now() - refused_since > MAX_REFUSAL_PERIOD:
+        mark_account_unusable(context, account, error)
+
+
+def mark_account_unusable(context: Context, account: MailAccount, error: ProviderError) -> None:
+    if isinstance(error, (MailboxUnavailableError, *REFUSAL_ERRORS)):
         account.status = AccountStatus.ERROR
     elif isinstance(error, MissingScopesError):
         account.status = AccountStatus.REVOKED

@@ -15,7 +15,7 @@ class AccountStatus(StrEnum):
     EXPIRED = "expired"
     # The user withdrew a required scope.
     REVOKED = "revoked"
-    # The provider account no longer has a usable mailbox.
+    # The provider account has no usable mailbox, or keeps refusing access to it.
     ERROR = "error"
 
 

@@ -20,6 +20,7 @@ from dayfold.integrations.provider_errors import (
     ProviderError,
     ProviderNotFoundError,
     ProviderResponseError,
+    TokenRejectedError,
     TransientProviderError,
 )
 from dayfold.integrations.transient_failures import (
@@ -46,6 +47,7 @@ class RequestOptions(TypedDict, total=False):
     params: Mapping[str, ParameterValue] | None
     headers: Mapping[str, str]
     json: object
+    content: bytes
 
 
 @dataclass(frozen=True)
@@ -114,8 +116,7 @@ class ProviderApi:
             access_token = await self._token_source.replace_access_token(access_token)
             response, content = await self._send_once(request, access_token, max_bytes)
         if response.status_code == HTTPStatus.UNAUTHORIZED:
-            # The refresh succeeded, so the grant is valid and the account must not expire.
-            raise TransientProviderError("The provider returned HTTP 401 for a refreshed token")
+            raise TokenRejectedError("The provider returned HTTP 401 for a refreshed token")
         if not response.is_success:
             raise self._endpoint.create_error(response, content)
         return content

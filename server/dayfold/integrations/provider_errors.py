@@ -21,6 +21,14 @@ class ProviderConfigurationError(TransientProviderError):
     """The provider rejected this server's OAuth client. It lasts until the operator fixes it."""
 
 
+class TokenRejectedError(TransientProviderError):
+    """The API refused a token that was just refreshed, so the grant itself is still valid."""
+
+
+class AccessDeniedError(ProviderError):
+    """Graph returns 403 for some purged items too, so it does not prove a missing scope."""
+
+
 class ProviderAuthorizationError(ProviderError):
     """The grant is permanently unusable, so the user must connect the account again."""
 

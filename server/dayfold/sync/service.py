@@ -12,7 +12,7 @@ from uuid import UUID
 import structlog
 
 from dayfold.accounts.access import is_account_writable, lock_account
-from dayfold.accounts.connections import open_mailbox
+from dayfold.accounts.connections import open_mailbox, record_sync_failure
 from dayfold.accounts.models import MailAccount
 from dayfold.context import Context
 from dayfold.integrations.mailbox import MailboxClient
@@ -54,7 +54,7 @@ async def sync_backlog(context: Context, account_id: UUID) -> None:
 async def _run_step(
     context: Context, account: MailAccount, lease: Lease, workload: Workload, step: SyncStep
 ) -> None:
-    """Run `step` under `lease`. After a crash, the lease expires and the poll resumes the sync."""
+    """Run `step` under `lease`. After an unexpected error, the next poll resumes the sync."""
     await context.commit()
     with suppress(LeaseLostError):
         try:
@@ -62,6 +62,11 @@ async def _run_step(
                 await step(context, lease, mailbox)
         except ProviderError as error:
             _handle_failure(context, await release_lease(context, lease), error)
+        except Exception:
+            await context.rollback()
+            await release_lease(context, lease)
+            await context.commit()
+            raise
         else:
             await _enqueue_next_job(context, await release_lease(context, lease))
 
@@ -75,6 +80,7 @@ async def _enqueue_next_job(context: Context, account: MailAccount) -> None:
 
 def _handle_failure(context: Context, account: MailAccount, error: ProviderError) -> None:
     logger.warning("sync_failed", account_id=str(account.id), reason=str(error))
+    record_sync_failure(context, account, error, account.last_sync_at)
     if isinstance(error, TransientProviderError):
         delay_seconds = error.retry_after_seconds or DEFAULT_RETRY_DELAY_SECONDS
         account.sync_retry_at = context.get_now() + timedelta(seconds=delay_seconds)

@@ -21,6 +21,7 @@ from dev.emulators.state import Emulators
 ROUTERS: list[APIRouter] = [
     google_messages.router,
     google_drafts.router,
+    google_drafts.upload_router,
     google_events.router,
     google_profile.router,
     graph_messages.router,

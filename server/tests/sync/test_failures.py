@@ -1,11 +1,14 @@
 import asyncio
+from unittest.mock import AsyncMock
 
+import pytest
 from sqlalchemy import delete
 
 from dayfold.billing.models import Subscription
 from dayfold.integrations.providers import Provider
 from dayfold.mail.jobs import SYNC_MAILBOX
 from dayfold.mail.models import Message
+from dayfold.sync import batches
 from dayfold.sync.lease import acquire_lease
 from dev.emulators.faults import Failure, Faults
 from dev.user_flows import purchase_tier
@@ -112,6 +115,17 @@ async def test_poll_takes_over_the_lease_of_a_killed_worker(synced, context, clo
 
     clock.advance(seconds=120)
     await jobs.run_periodic("poll_mailboxes")
+
+    assert await list_subjects(client) == ["Demo"]
+
+
+async def test_unexpected_error_does_not_block_the_next_sync(synced, client, monkeypatch):
+    with monkeypatch.context() as patch:
+        patch.setattr(batches, "store_messages", AsyncMock(side_effect=ConnectionError))
+        with pytest.raises(ConnectionError):
+            await synced.receive_message(build_message(subject="Demo"))
+
+    await synced.sync()
 
     assert await list_subjects(client) == ["Demo"]
 

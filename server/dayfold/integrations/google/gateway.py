@@ -59,10 +59,13 @@ class GoogleGateway:
             token_source,
             MAX_CONCURRENCY_BY_WORKLOAD[workload],
         )
+        upload_api = ProviderApi(
+            self._create_endpoint(f"{settings.gmail_upload_url}/users/me"), token_source
+        )
         quota_percent = QUOTA_PERCENT_BY_WORKLOAD[workload]
         max_units_per_minute = settings.gmail_quota_units_per_minute * quota_percent // 100
         return GmailClient(
-            GmailApi(api, quota_counter, max_units_per_minute),
+            GmailApi(api, upload_api, quota_counter, max_units_per_minute),
             ProviderApi(self._create_endpoint(settings.userinfo_url), token_source),
         )
 

@@ -13,6 +13,7 @@ from dayfold.integrations.provider_api import (
     omit_null_values,
     parse_response,
 )
+from dayfold.integrations.provider_errors import MessageTooLargeError
 from dayfold.integrations.quota import QuotaCounter
 
 QUOTA_UNITS_BY_METHOD = {
@@ -31,14 +32,20 @@ QUOTA_UNITS_BY_METHOD = {
 }
 # Base64 encodes three bytes as four.
 MAX_RAW_RESPONSE_BYTES = MAX_MESSAGE_BYTES * 4 // 3
+MAX_UPLOAD_BYTES = 35 * 1024 * 1024
 HISTORY_PAGE_SIZE = 50
 
 
 class GmailApi:
     def __init__(
-        self, api: ProviderApi, quota_counter: QuotaCounter, max_units_per_minute: int
+        self,
+        api: ProviderApi,
+        upload_api: ProviderApi,
+        quota_counter: QuotaCounter,
+        max_units_per_minute: int,
     ) -> None:
         self._api = api
+        self._upload_api = upload_api
         self._quota_counter = quota_counter
         self._max_units_per_minute = max_units_per_minute
 
@@ -102,10 +109,24 @@ class GmailApi:
         path = build_path("threads", thread_id)
         return await self._api.fetch(wire.Thread, "GET", path, params={"format": "minimal"})
 
-    async def create_draft(self, mime: bytes, thread_id: str | None) -> wire.Draft:
+    async def create_draft(self, mime: bytes, thread_id: str) -> wire.Draft:
         await self._reserve_quota("drafts.create")
-        message = omit_null_values(raw=urlsafe_b64encode(mime).decode(), threadId=thread_id)
+        message = {"raw": urlsafe_b64encode(mime).decode(), "threadId": thread_id}
         return await self._api.fetch(wire.Draft, "POST", "/drafts", json={"message": message})
+
+    async def upload_draft(self, mime: bytes) -> wire.Draft:
+        """Create a draft in a new thread through the endpoint that accepts large messages."""
+        if len(mime) > MAX_UPLOAD_BYTES:
+            raise MessageTooLargeError(f"The message exceeds {MAX_UPLOAD_BYTES} bytes")
+        await self._reserve_quota("drafts.create")
+        return await self._upload_api.fetch(
+            wire.Draft,
+            "POST",
+            "/drafts",
+            params={"uploadType": "media"},
+            headers={"Content-Type": "message/rfc822"},
+            content=mime,
+        )
 
     async def fetch_draft(self, draft_id: str) -> wire.Draft:
         await self._reserve_quota("drafts.get")

@@ -112,8 +112,11 @@ class GmailClient:
                 await self._api.modify_labels(message_id, presence_by_label)
 
     async def create_draft(self, message: OutgoingMessage) -> ProviderDraft:
-        thread_id = message.reply_target.thread_id if message.reply_target else None
-        draft = await self._api.create_draft(build_mime(message), thread_id)
+        mime = build_mime(message)
+        if message.reply_target is None:
+            draft = await self._api.upload_draft(mime)
+        else:
+            draft = await self._api.create_draft(mime, message.reply_target.thread_id)
         return ProviderDraft(draft.id, draft.message.thread_id)
 
     async def send_draft(self, draft_id: str) -> None:

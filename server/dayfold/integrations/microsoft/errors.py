@@ -5,6 +5,7 @@ from pydantic import Field, ValidationError
 
 from dayfold.integrations.provider_api import WireModel
 from dayfold.integrations.provider_errors import (
+    AccessDeniedError,
     DuplicateEventError,
     EventChangedError,
     MailboxUnavailableError,
@@ -13,11 +14,6 @@ from dayfold.integrations.provider_errors import (
     ProviderNotFoundError,
     SyncCursorExpiredError,
 )
-
-
-class AccessDeniedError(ProviderError):
-    """Graph returns 403 for some purged items too, so it does not prove a missing scope."""
-
 
 ERRORS_BY_LOWER_CASE_CODE: dict[str, type[ProviderError]] = {
     "erroraccessdenied": AccessDeniedError,

@@ -11,9 +11,8 @@ from dayfold.integrations.mailbox import (
     ProviderMessage,
 )
 from dayfold.integrations.microsoft import mail_wire as wire
-from dayfold.integrations.microsoft.errors import AccessDeniedError
 from dayfold.integrations.provider_api import ProviderApi, build_path
-from dayfold.integrations.provider_errors import ProviderNotFoundError
+from dayfold.integrations.provider_errors import AccessDeniedError, ProviderNotFoundError
 
 SYNCED_FOLDER_NAMES = {MessageLocation.INBOX: "inbox", MessageLocation.SENT: "sentitems"}
 DELETED_FOLDER_NAMES = ("deleteditems", "junkemail", "recoverableitemsdeletions")
@@ -51,7 +50,11 @@ class MessageReader:
         params = {"$select": wire.MESSAGE_FIELDS}
         try:
             return await self._api.fetch(wire.Message, "GET", path, params=params)
-        except (ProviderNotFoundError, AccessDeniedError):
+        except ProviderNotFoundError:
+            return None
+        except AccessDeniedError:
+            # The message counts as purged only if the rest of the mailbox is readable.
+            await self.fetch_folder_id("inbox")
             return None
 
     async def fetch_state(self, message_id: str) -> MessageState:

@@ -1,9 +1,9 @@
 """Gmail's drafts and sending."""
 
 from base64 import urlsafe_b64decode
-from typing import Annotated
+from typing import Annotated, Literal
 
-from fastapi import APIRouter, Body, Query
+from fastapi import APIRouter, Body, Header, Query, Request
 
 from dayfold.schemas import ApiModel
 from dev.emulators.errors import Json
@@ -33,6 +33,7 @@ from dev.emulators.threads import generate_id
 DRAFT_ID_PREFIX = "r-"
 
 router = APIRouter(prefix=f"{GMAIL_PREFIX}/drafts")
+upload_router = APIRouter(prefix="/gmail.googleapis.com/upload/gmail/v1/users/me/drafts")
 
 
 class DraftMessage(ApiModel):
@@ -76,6 +77,19 @@ async def create_draft(
     if message.thread_id and not thread:
         raise create_not_found_error()
     draft = mailbox.add_draft(raw, message.thread_id if is_reply_to_thread(raw, thread) else None)
+    return {"id": DRAFT_ID_PREFIX + draft.id, "message": build_message_reference(draft)}
+
+
+@upload_router.post("")
+async def upload_draft(
+    request: Request,
+    _upload_type: Annotated[Literal["media"], Query(alias="uploadType")],
+    _content_type: Annotated[str, Header(alias="Content-Type", pattern="^message/")],
+    mailbox: Annotated[
+        Mailbox, GOOGLE_API.require_mailbox("mail.create_draft", GMAIL_SCOPE, units=10)
+    ],
+) -> Json:
+    draft = mailbox.add_draft(await request.body(), None)
     return {"id": DRAFT_ID_PREFIX + draft.id, "message": build_message_reference(draft)}
 
 
