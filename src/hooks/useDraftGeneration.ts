@@ -31,10 +31,14 @@ export function useDraftGeneration(threadId: string) {
   const [requestRegeneration] = useRegenerateDraftMutation();
   const [isGenerating, setIsGenerating] = useState(false);
 
-  /** Resolves to whether a draft was written. */
-  async function runGeneration(requestDraft: () => Promise<DraftResponse>): Promise<boolean> {
+  /** Waits for the queued changes to `draftId`. Resolves to whether a draft was written. */
+  async function runGeneration(
+    draftId: string,
+    requestDraft: () => Promise<DraftResponse>,
+  ): Promise<boolean> {
     setIsGenerating(true);
     try {
+      await dispatch(flushDraft(draftId));
       dispatch(showGeneratedDraft(threadId, await requestDraft()));
       return true;
     } catch (error) {
@@ -48,12 +52,13 @@ export function useDraftGeneration(threadId: string) {
   return {
     isGenerating,
     isUnavailable: isApiError(replyError) && replyError.code === 'draft_unavailable',
-    generateDraft: () =>
-      runGeneration(() => requestReply({ threadId, generateReplyRequest: {} }).unwrap()),
+    generateDraft: (previousDraftId: string) =>
+      runGeneration(previousDraftId, () =>
+        requestReply({ threadId, generateReplyRequest: {} }).unwrap(),
+      ),
     regenerateDraft: (draftId: string, regenerateDraftRequest: RegenerateDraftRequest) =>
-      runGeneration(async () => {
-        await dispatch(flushDraft(draftId));
-        return requestRegeneration({ draftId, regenerateDraftRequest }).unwrap();
-      }),
+      runGeneration(draftId, () =>
+        requestRegeneration({ draftId, regenerateDraftRequest }).unwrap(),
+      ),
   };
 }

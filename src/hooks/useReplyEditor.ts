@@ -4,11 +4,14 @@ import { v4 as createUuid } from 'uuid';
 import type { RegenerateDraftRequest, ThreadResponse } from '../api/generated';
 import { useAppDispatch } from '../store/hooks';
 import type { DraftContent } from '../store/queue/draftActions';
+import { actionRemoved } from '../store/queue/queueSlice';
 import { enqueueAction, undoAction } from '../store/queue/thunks';
 import { useApproveThread } from './useApproveThread';
 import { useDraftGeneration } from './useDraftGeneration';
 import type { OpenThreadView } from './useThread';
 import { useToast } from './useToast';
+
+const CLOSED_DRAFT_CODES = ['draft_already_sent', 'draft_discarded', 'draft_not_found'];
 
 export type ReplyEditor = ReturnType<typeof useReplyEditor>;
 
@@ -25,13 +28,23 @@ function buildEmptyReply(thread: ThreadResponse, draftId: string): DraftContent 
   );
 }
 
+function getEditorContent({ thread, reply, replyAction }: OpenThreadView, newDraftId: string) {
+  const emptyReply = buildEmptyReply(thread, newDraftId);
+  // Text for a draft that another device sent or discarded continues as a new draft.
+  if (reply.content && CLOSED_DRAFT_CODES.includes(replyAction?.errorCode ?? '')) {
+    return { ...reply.content, draftId: newDraftId, origin: emptyReply?.origin };
+  }
+  return reply.content ?? emptyReply;
+}
+
 /** The text lives in the action queue, so every keystroke is persisted and outlasts a refetch. */
-export function useReplyEditor({ thread, reply, replyAction }: OpenThreadView) {
+export function useReplyEditor(view: OpenThreadView) {
+  const { thread, reply, replyAction } = view;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
   const approveThread = useApproveThread();
-  const { regenerateDraft, ...generation } = useDraftGeneration(thread.threadId);
+  const { generateDraft, regenerateDraft, ...generation } = useDraftGeneration(thread.threadId);
   const [newDraftId, setNewDraftId] = useState(() => createUuid());
   const [failedInstruction, setFailedInstruction] = useState('');
 
@@ -42,6 +55,9 @@ export function useReplyEditor({ thread, reply, replyAction }: OpenThreadView) {
 
   function saveReply(content: DraftContent): void {
     dispatch(enqueueAction({ type: 'saveDraft', payload: content }));
+    if (replyAction?.status === 'failed') {
+      dispatch(actionRemoved(replyAction.id));
+    }
   }
 
   function sendReply(content: DraftContent): void {
@@ -67,10 +83,11 @@ export function useReplyEditor({ thread, reply, replyAction }: OpenThreadView) {
     ...generation,
     reply,
     /** Null when there is nobody to answer. */
-    content: reply.content ?? buildEmptyReply(thread, newDraftId),
+    content: getEditorContent(view, newDraftId),
     failedInstruction,
     saveReply,
     sendReply,
+    generateReply: () => generateDraft(replyAction?.subjectId ?? newDraftId),
     regenerateReply,
     cancelSend: (submissionId: string) => dispatch(undoAction(submissionId)),
   };

@@ -40,7 +40,7 @@ export default function ReplyPanel({ view, isInitiallyEditing, onSent }: Props) 
         <ReplyPrompt
           isGenerating={reply.status === 'generating'}
           isUnavailable={reply.status === 'unavailable' || editor.isUnavailable}
-          onGenerate={editor.generateDraft}
+          onGenerate={editor.generateReply}
           onWrite={() => setIsEditing(true)}
         />
       </Frame>

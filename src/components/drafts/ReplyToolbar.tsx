@@ -95,7 +95,7 @@ export default function ReplyToolbar({
         />
       </Actions>
       <Button
-        icon={ArrowUp}
+        icon={thread.proposal ? undefined : ArrowUp}
         label={getSendLabel(thread, reply.status)}
         isDisabled={isGenerating || isBlank || (isEditing && hasPlaceholder(content.body))}
         onPress={handleSend}

@@ -1,10 +1,13 @@
 import Layers from 'lucide-react-native/icons/layers';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import styled from 'styled-components/native';
 import { useAccounts } from '../../hooks/useAccounts';
 import type { Inbox } from '../../hooks/useInbox';
 import { getAccountTone } from '../../theme';
 import { Button, FilterPill, Row } from '../ui';
+
+// A scroll view clips its children's `hitSlop`, so it is taller than the pills.
+const HIT_SLOP = 6;
 
 interface Props {
   inbox: Inbox;
@@ -24,12 +27,12 @@ export default function InboxToolbar({ inbox, onOpenReview }: Props) {
   return (
     <Row $gap="sm">
       {canFilter && (
-        <ScrollView
+        <FilterScrollView
           horizontal
           alwaysBounceHorizontal={false}
           showsHorizontalScrollIndicator={false}
         >
-          <Row role="radiogroup" $gap="sm">
+          <Filters role="radiogroup" $gap="sm">
             <FilterPill
               label={t('inbox.allAccounts')}
               isSelected={accountId === undefined}
@@ -44,8 +47,8 @@ export default function InboxToolbar({ inbox, onOpenReview }: Props) {
                 onPress={() => selectAccount(id)}
               />
             ))}
-          </Row>
-        </ScrollView>
+          </Filters>
+        </FilterScrollView>
       )}
       {reviewCount > 0 && (
         <Button
@@ -59,3 +62,11 @@ export default function InboxToolbar({ inbox, onOpenReview }: Props) {
     </Row>
   );
 }
+
+const FilterScrollView = styled.ScrollView`
+  margin: -${HIT_SLOP}px 0;
+`;
+
+const Filters = styled(Row)`
+  padding: ${HIT_SLOP}px 0;
+`;

@@ -1,11 +1,13 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Archive from 'lucide-react-native/icons/archive';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Swipeable, {
   SwipeDirection,
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import styled from 'styled-components/native';
 import { getColor, getTint, spacing, type Tone } from '../../theme';
 import { Icon, Row, Text } from '../ui';
@@ -26,22 +28,30 @@ interface Props {
   children: ReactNode;
 }
 
-function ActionPanel({ action }: { action: keyof typeof PANELS }) {
+interface PanelProps {
+  action: keyof typeof PANELS;
+  progress: SharedValue<number>;
+}
+
+function ActionPanel({ action, progress }: PanelProps) {
   const { t } = useTranslation();
   const { icon, tone, justify } = PANELS[action];
+  // Both panels fill the row, so only the one being revealed may be drawn.
+  const visibility = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
 
   return (
-    <Panel aria-hidden $fill $gap="sm" $justify={justify} $tone={tone}>
-      <Icon icon={icon} color={tone} />
-      <Text weight="semibold" color={tone}>
-        {t(`inbox.actions.${action}`)}
-      </Text>
-    </Panel>
+    <Animated.View aria-hidden style={[styles.fill, visibility]}>
+      <Panel $fill $gap="sm" $justify={justify} $tone={tone}>
+        <Icon icon={icon} color={tone} />
+        <Text weight="semibold" color={tone}>
+          {t(`inbox.actions.${action}`)}
+        </Text>
+      </Panel>
+    </Animated.View>
   );
 }
 
-const SNOOZE_PANEL = <ActionPanel action="snooze" />;
-const ARCHIVE_PANEL = <ActionPanel action="archive" />;
+const MemoizedPanel = memo(ActionPanel);
 
 export default function SwipeActions({
   threadId,
@@ -73,8 +83,8 @@ export default function SwipeActions({
       enabled={isEnabled}
       leftThreshold={TRIGGER_DISTANCE}
       rightThreshold={TRIGGER_DISTANCE}
-      renderLeftActions={() => SNOOZE_PANEL}
-      renderRightActions={() => ARCHIVE_PANEL}
+      renderLeftActions={progress => <MemoizedPanel action="snooze" progress={progress} />}
+      renderRightActions={progress => <MemoizedPanel action="archive" progress={progress} />}
       onSwipeableWillOpen={handleSwipe}
     >
       {children}
@@ -86,3 +96,7 @@ const Panel = styled(Row)<{ $tone: Tone }>`
   padding: 0 ${spacing.xl}px;
   background-color: ${({ $tone }) => getColor(getTint($tone))};
 `;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

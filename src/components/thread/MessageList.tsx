@@ -5,7 +5,7 @@ import type { MessageResponse } from '../../api/generated';
 import { Icon, ListCard, ListRow } from '../ui';
 import MessageView from './MessageView';
 
-const MAX_COLLAPSED_MESSAGES = 2;
+const MAX_COLLAPSED_MESSAGES = 1;
 
 interface Props {
   /** Oldest first. */
@@ -19,7 +19,7 @@ function isProminent(message: MessageResponse, index: number, messages: MessageR
 // Hiding a long history keeps the new mail on the first screen.
 function countHiddenMessages(messages: MessageResponse[]): number {
   const earlierCount = messages.findIndex(isProminent);
-  return earlierCount > MAX_COLLAPSED_MESSAGES ? earlierCount - 1 : 0;
+  return earlierCount > MAX_COLLAPSED_MESSAGES ? earlierCount : 0;
 }
 
 export default function MessageList({ messages }: Props) {

@@ -33,6 +33,8 @@ export const thread = {
     generating: 'Writing your draft…',
     unavailable: 'Draft unavailable, retry',
     regenerate: 'Regenerate',
+    showAll: 'Show whole draft',
+    showLess: 'Show less',
     fillIn: 'Fill in “{{label}}” before sending.',
     send: 'Send',
     sendWithProposal: { move: 'Move and send', book: 'Book and send', protect: 'Book and send' },

@@ -50,12 +50,15 @@ function runAction(action: QueuedAction): AppThunk<Promise<void>> {
       await dispatch(getActionHandler(action.type).sendRequest(action.payload, action));
       dispatch(completeAction(action));
     } catch (error) {
-      if (!isApiError(error)) {
+      // No attempt is used if the device went offline, the session ended or the user undid it.
+      if (selectRunnableAction(getState())?.id !== action.id) {
+        return;
+      }
+      if (isApiError(error)) {
+        dispatch(handleApiError(action, error));
+      } else {
         services.crashReporter.reportError(error);
         dispatch(failAction(action, error, 'internal_error'));
-      } else if (selectRunnableAction(getState())?.id === action.id) {
-        // Otherwise the device went offline, the session ended or the user undid the action.
-        dispatch(handleApiError(action, error));
       }
     }
   };
