@@ -17,6 +17,7 @@ from dayfold.billing.limits import get_limits, require_scheduling
 from dayfold.changes import Topic
 from dayfold.context import Context
 from dayfold.teams.policies import get_policies
+from dayfold.users.jobs import QUEUE_UNRANKED_MESSAGES, REFRESH_PROPOSALS
 from dayfold.users.service import get_user, lock_user
 
 # The responses that depend on an agent's switch or settings.
@@ -53,6 +54,10 @@ async def update_agents(context: Context, user_id: UUID, request: UpdateAgentsRe
     await update_agent(context, user_id, SchedulerConfig, request.scheduler)
     await update_agent(context, user_id, FollowUpConfig, request.follow_up)
     await update_agent(context, user_id, FocusConfig, request.focus_protector)
+    if request.triage and request.triage.enabled:
+        context.enqueue_job(QUEUE_UNRANKED_MESSAGES, user_id)
+    if request.scheduler or request.focus_protector:
+        context.enqueue_job(REFRESH_PROPOSALS, user_id)
     for topic in AGENT_TOPICS:
         context.publish_change(user_id, topic)
 

@@ -5,11 +5,11 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from dayfold.analysis.analyzer import Analyzer
-from dayfold.analysis.claims import claim_due_messages, finish_analysis
+from dayfold.analysis.claims import claim_due_messages, skip_analysis
 from dayfold.analysis.jobs import get_analysis_job
 from dayfold.analysis.preferences import AnalysisPreferences, load_preferences
 from dayfold.context import Context
-from dayfold.mail.models import AnalysisStatus, Message, MessageCategory
+from dayfold.mail.models import Message, MessageCategory
 from dayfold.mail.threads import refresh_threads
 
 PERSONAL_BATCH_SIZE = 10
@@ -51,7 +51,7 @@ async def _skip_unneeded_messages(
     """Finish the messages that need no analysis, and return the others."""
     skipped = [message for message in messages if not preferences.needs_analysis(message)]
     for message in skipped:
-        finish_analysis(message, AnalysisStatus.SKIPPED)
+        skip_analysis(message)
     await refresh_threads(context, [message.thread_id for message in skipped])
     return [message for message in messages if message not in skipped]
 

@@ -4,7 +4,7 @@ from collections.abc import Iterable, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, select, update
 
 from dayfold.context import Context
 from dayfold.integrations.ai.errors import AiContentFilterError, AiError, AiRateLimitError
@@ -50,9 +50,17 @@ async def lock_unfinished_messages(context: Context, message_ids: Iterable[UUID]
     return list(messages)
 
 
-def finish_analysis(message: Message, status: AnalysisStatus) -> None:
-    message.analysis_status = status
+def skip_analysis(message: Message) -> None:
+    message.analysis_status = AnalysisStatus.SKIPPED
     message.analysis_due_at = None
+
+
+async def dequeue_analyzed_messages(context: Context, message_ids: Iterable[UUID]) -> None:
+    await context.session.execute(
+        update(Message)
+        .where(Message.id.in_(list(message_ids)), Message.analysis_status == AnalysisStatus.DONE)
+        .values(analysis_due_at=None)
+    )
 
 
 def schedule_retry(context: Context, messages: Sequence[Message], error: AiError) -> None:

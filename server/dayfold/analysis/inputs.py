@@ -94,7 +94,7 @@ async def build_analysis_input(
             for index, item in enumerate(commitments)
         ],
         earlier_messages=await _list_earlier_messages(context, preferences, message),
-        later_messages=await _list_later_messages(context, preferences, message),
+        later_messages=await list_later_messages(context, preferences, message),
         message=AnalyzedMessage(
             **_build_excerpt(message, user, MAX_TEXT_LENGTH).model_dump(),
             to=[_format_participant(recipient) for recipient in message.to[:MAX_LIST_LENGTH]],
@@ -115,7 +115,7 @@ async def _list_earlier_messages(
     return list(reversed(await _load_excerpts(context, preferences, query)))
 
 
-async def _list_later_messages(
+async def list_later_messages(
     context: Context, preferences: AnalysisPreferences, message: Message
 ) -> list[MessageExcerpt]:
     """List the messages that may have kept a promise made in `message`.

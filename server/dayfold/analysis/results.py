@@ -8,7 +8,7 @@ from zoneinfo import ZoneInfo
 
 from dayfold.agents.configs import FollowUpConfig, TriageConfig
 from dayfold.agents.service import get_agent
-from dayfold.analysis.claims import finish_analysis, lock_unfinished_messages
+from dayfold.analysis.claims import lock_unfinished_messages
 from dayfold.analysis.message_task import AnalysisAnswer, CommitmentAnswer
 from dayfold.context import Context
 from dayfold.drafts.generation import request_background_draft
@@ -39,11 +39,11 @@ class Ranking(NamedTuple):
 async def store_rankings(
     context: Context, user_id: UUID, rankings: Mapping[UUID, Ranking]
 ) -> list[Message]:
-    """Finish the analysis of the messages in `rankings`, and return those not finished before."""
+    """Store `rankings`, and return the messages that had no result before."""
     await lock_triage(context, user_id)
     messages = await lock_unfinished_messages(context, rankings)
     for message in messages:
-        finish_analysis(message, AnalysisStatus.DONE)
+        message.analysis_status = AnalysisStatus.DONE
         message.needs_reply = rankings[message.id].needs_reply and is_answerable(message)
 
     if (await get_agent(context, user_id, TriageConfig)).enabled:

@@ -137,7 +137,7 @@ class Message(Record):
     reply_to: Mapped[list[Participant]] = mapped_column(
         PydanticJson(list[Participant]), default=list
     )
-    # The addresses in From, To and Cc.
+    # The addresses in From, To, Cc and Bcc.
     participant_addresses: Mapped[list[str]] = mapped_column(default=list)
     # The Message-ID and References headers; each ID includes its angle brackets.
     internet_message_id: Mapped[str | None]

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
@@ -62,6 +63,20 @@ async def delete_sender_rule(context: Context, user_id: UUID, rule_id: UUID) -> 
     context.publish_change(user_id, Topic.SENDER_RULES)
 
 
+async def queue_unranked_messages(context: Context, user_id: UUID) -> None:
+    """Queue the messages on Home that arrived while Triage was off."""
+    await lock_triage(context, user_id)
+    messages = await context.session.scalars(
+        select(Message).where(
+            Message.user_id == user_id,
+            Message.state == MessageState.NEW,
+            Message.priority_score.is_(None),
+            Message.analysis_status.in_([AnalysisStatus.DONE, AnalysisStatus.SKIPPED]),
+        )
+    )
+    await _queue_for_analysis(context, messages.all())
+
+
 async def _request_skipped_analysis(context: Context, deleted_rule: SenderRule) -> None:
     """Queue the messages on Home that the private rule `deleted_rule` kept unranked."""
     skipped_messages = await context.session.scalars(
@@ -73,8 +88,13 @@ async def _request_skipped_analysis(context: Context, deleted_rule: SenderRule) 
     )
     rule_filter = PrivateSenderFilter([deleted_rule])
     messages = [message for message in skipped_messages if rule_filter.is_private_message(message)]
+    await _queue_for_analysis(context, messages)
+
+
+async def _queue_for_analysis(context: Context, messages: Sequence[Message]) -> None:
     for message in messages:
         message.analysis_status = AnalysisStatus.PENDING
+        message.analysis_attempt_count = 0
         message.analysis_due_at = context.get_now()
         message.is_analysis_backlog = True
         context.enqueue_job(ANALYZE_BACKLOG, message.account_id)

@@ -1,7 +1,11 @@
+from unittest.mock import AsyncMock
+
 import pytest
 
+from dayfold.analysis import analyzer
 from dev.emulators.faults import Failure
 from tests.support.conversations import BULK_HEADERS, Conversation, get_saved_minutes, list_rankings
+from tests.support.home import URGENT_QUESTION, list_items
 
 NOT_RANKED = ("not_ranked", "normal")
 
@@ -92,3 +96,24 @@ async def test_a_message_claimed_by_a_crashed_job_is_retried(
     await run_sweep_after(minutes=3)
 
     assert await list_rankings(client) == [("ranked", "high")]
+
+
+async def test_a_crash_after_ranking_loses_no_draft(gmail, client, monkeypatch, run_sweep_after):
+    with monkeypatch.context() as patch:
+        patch.setattr(analyzer, "request_reply", AsyncMock(side_effect=RuntimeError))
+        with pytest.raises(ExceptionGroup):
+            await Conversation(gmail).receive_message(URGENT_QUESTION)
+
+    await run_sweep_after(minutes=3)
+
+    [row] = await list_items(client)
+    assert row["draft"]["status"] == "proposed"
+
+
+@pytest.mark.parametrize("headers", [{}, BULK_HEADERS])
+async def test_an_analyzed_message_is_not_retried(gmail, emulators, run_sweep_after, headers):
+    await Conversation(gmail).receive_message("This is urgent.", headers=headers)
+
+    await run_sweep_after(hours=1)
+
+    assert emulators.ai.call_count == 1

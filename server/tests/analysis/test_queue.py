@@ -13,6 +13,7 @@ from tests.support.conversations import (
     list_home_rows,
     list_rankings,
 )
+from tests.support.scheduling import update_agent
 
 ANALYSIS_JOBS = [ANALYZE_NEW_MAIL, ANALYZE_BACKLOG]
 
@@ -119,3 +120,14 @@ async def test_only_the_latest_message_of_an_imported_thread_is_answered(
     [row] = await list_home_rows(client)
     assert (row["proposal"], row["draft"]["sourceMessageId"]) == (None, row["latestMessageId"])
     assert len(list_ai_inputs(emulators, "draft")) == 1
+
+
+async def test_mail_that_arrived_while_triage_was_off_is_ranked_later(gmail, client, jobs):
+    await update_agent(client, "triage", enabled=False)
+    await Conversation(gmail).receive_message("This is urgent.")
+    await Conversation(gmail, "News").receive_message("Recipes", headers=BULK_HEADERS)
+
+    await update_agent(client, "triage", enabled=True)
+    await jobs.run_due()
+
+    assert await list_rankings(client) == [("ranked", "high"), ("ranked", "low")]

@@ -185,3 +185,18 @@ async def test_the_summary_counts_open_and_overdue_commitments(conversation, cli
     clock.advance(days=1)
 
     assert await get_json(client, "/commitments/summary") == {"openCount": 2, "overdueCount": 1}
+
+
+async def test_a_promise_kept_during_its_own_analysis_is_done(
+    conversation, client, runtime, monkeypatch
+):
+    async def complete_after_delivery(*arguments):
+        monkeypatch.undo()
+        await conversation.receive_message(DELIVERY)
+        return await runtime.integrations.ai.complete(*arguments)
+
+    monkeypatch.setattr(runtime.integrations.ai, "complete", complete_after_delivery)
+
+    await conversation.receive_message(PROMISE)
+
+    assert await list_values(client, "status") == ["done"]

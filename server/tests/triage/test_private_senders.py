@@ -169,3 +169,11 @@ async def test_removing_the_rule_ranks_the_skipped_mail(gmail, client, jobs, add
     await jobs.run_due()
 
     assert await list_rankings(client) == [("ranked", "high")]
+
+
+async def test_mail_with_a_private_bcc_causes_no_request(gmail, emulators, add_private_rule):
+    await add_private_rule()
+
+    await Conversation(gmail).send_message(f"About my {SECRET}.", headers={"Bcc": DOCTOR})
+
+    assert list_task_names(emulators) == []

@@ -27,6 +27,7 @@ class MessageHeaders:
     sender: Participant = field(default_factory=lambda: Participant(name="", address=""))
     to: list[Participant] = field(default_factory=list)
     cc: list[Participant] = field(default_factory=list)
+    bcc: list[Participant] = field(default_factory=list)
     reply_to: list[Participant] = field(default_factory=list)
     internet_message_id: str | None = None
     reference_ids: list[str] = field(default_factory=list)
@@ -34,7 +35,8 @@ class MessageHeaders:
 
     @property
     def participants(self) -> list[Participant]:
-        return [person for person in (self.sender, *self.to, *self.cc) if person.address]
+        people = (self.sender, *self.to, *self.cc, *self.bcc)
+        return [person for person in people if person.address]
 
 
 def parse_headers(mime: MimePart) -> MessageHeaders:
@@ -45,6 +47,7 @@ def parse_headers(mime: MimePart) -> MessageHeaders:
         sender=sender,
         to=_list_participants(mime, "To"),
         cc=_list_participants(mime, "Cc"),
+        bcc=_list_participants(mime, "Bcc"),
         reply_to=_list_participants(mime, "Reply-To"),
         internet_message_id=next(iter(_list_message_ids(mime, "Message-ID")), None),
         reference_ids=list(dict.fromkeys(reference_ids))[-MAX_REFERENCE_COUNT:],
