@@ -1,5 +1,6 @@
 """The background tasks of all domains."""
 
+from dayfold.accounts import tasks as accounts_tasks
 from dayfold.analysis import tasks as analysis_tasks
 from dayfold.auth import tasks as auth_tasks
 from dayfold.billing import tasks as billing_tasks
@@ -14,7 +15,7 @@ from dayfold.tasks import PeriodicTask, Task
 
 OUTBOX_HANDLERS = [
     mail_tasks.OUTBOX_HANDLER,
-    drafts_tasks.OUTBOX_HANDLER,
+    *drafts_tasks.OUTBOX_HANDLERS,
     scheduling_tasks.OUTBOX_HANDLER,
 ]
 
@@ -22,6 +23,7 @@ TASKS: list[Task | PeriodicTask] = [
     *define_outbox_tasks(OUTBOX_HANDLERS),
     *auth_tasks.TASKS,
     *billing_tasks.TASKS,
+    *accounts_tasks.TASKS,
     *mail_tasks.TASKS,
     *drafts_tasks.TASKS,
     *scheduling_tasks.TASKS,

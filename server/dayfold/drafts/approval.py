@@ -28,6 +28,7 @@ from dayfold.outbox.service import add_entry, cancel_entry
 from dayfold.users.models import User
 
 UNDO_DELAY_SECONDS = 5
+STATUSES_RESTORED_BY_UNDO = (DraftStatus.PROPOSED, DraftStatus.UNKNOWN)
 
 
 async def approve_draft(
@@ -90,12 +91,12 @@ async def _record_approval(context: Context, draft: Draft, approval: ApproveDraf
         return False
 
     now = context.get_now()
-    is_unedited = draft.status is DraftStatus.PROPOSED
-    draft.status_before_approval = DraftStatus.PROPOSED if is_unedited else DraftStatus.EDITED
+    is_restorable = draft.status in STATUSES_RESTORED_BY_UNDO
+    draft.status_before_approval = draft.status if is_restorable else DraftStatus.EDITED
     draft.approved_at = min(approval.approved_at or now, now)
     draft.last_seen_message_id = await _resolve_last_seen_message_id(context, draft, approval)
     draft.is_hold_overridden = approval.send_anyway
-    draft.first_send_attempt_at = draft.last_send_attempt_at = None
+    draft.first_send_attempt_at = None
     set_draft_status(context, draft, DraftStatus.APPROVED)
     await mark_thread_answered(context, draft)
     return True

@@ -22,6 +22,8 @@ from dayfold.drafts.reply_defaults import exclude_addresses
 from dayfold.drafts.schemas import AccountOrigin, RecipientInput, SaveDraftRequest
 from dayfold.drafts.store import insert_draft, lock_own_draft, set_draft_status
 from dayfold.mail.addresses import Participant
+from dayfold.outbox.models import OutboxKind
+from dayfold.outbox.service import add_entry
 from dayfold.text import collapse_whitespace
 from dayfold.users.models import User
 
@@ -55,9 +57,14 @@ async def save_draft(
 
 async def discard_draft(context: Context, user: User, draft_id: UUID) -> None:
     draft = await lock_own_draft(context, user.id, draft_id)
-    if draft.status is not DraftStatus.DISCARDED:
-        require_editable(draft)
-        set_draft_status(context, draft, DraftStatus.DISCARDED)
+    if draft.status is DraftStatus.DISCARDED:
+        return
+    require_editable(draft)
+    set_draft_status(context, draft, DraftStatus.DISCARDED)
+    if draft.provider_draft is not None:
+        await add_entry(
+            context, account_id=draft.account_id, kind=OutboxKind.DELETE_DRAFT, subject_id=draft.id
+        )
 
 
 async def withdraw_draft(context: Context, thread_id: UUID) -> None:

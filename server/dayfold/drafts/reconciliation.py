@@ -55,9 +55,11 @@ async def _resolve_unknown_sends(context: Context, sent_messages: Sequence[Messa
 
 def _is_delivery_of(message: Message, draft: Draft) -> bool:
     message_text = collapse_whitespace(f"{message.text} {message.quoted_text}")
+    # A repeated approval that was undone leaves only the time of the last attempt.
+    attempted_at = draft.first_send_attempt_at or draft.last_send_attempt_at
     return (
-        draft.first_send_attempt_at is not None
-        and message.received_at >= draft.first_send_attempt_at - MAX_PROVIDER_CLOCK_SKEW
+        attempted_at is not None
+        and message.received_at >= attempted_at - MAX_PROVIDER_CLOCK_SKEW
         and set(draft.recipient_addresses) <= set(message.participant_addresses)
         and message_text == collapse_whitespace(draft.outgoing_text)
     )

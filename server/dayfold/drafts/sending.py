@@ -2,7 +2,8 @@
 
 Neither provider accepts an idempotency key. The provider draft's ID and the attempt time are
 committed before the send call. A run that finds an attempt time inspects that provider draft
-and never creates another.
+and never creates another. After each provider call the run checks that no other run has advanced
+the send, so an outbox lease that expires early cannot cause a second delivery.
 """
 
 from datetime import datetime, timedelta
@@ -67,29 +68,42 @@ async def abandon_send(context: Context, draft_id: UUID, reason: AbandonReason) 
         await revert_approval(context, draft, DraftStatus.UNKNOWN)
 
 
+async def delete_provider_draft(context: Context, draft_id: UUID) -> None:
+    """Remove the copy that an unsuccessful send left in the provider's Drafts folder."""
+    draft = await context.session.get(Draft, draft_id)
+    if draft is None or draft.provider_draft is None:
+        return
+    account = await get_account(context, draft.user_id, draft.account_id)
+    await context.commit()
+    async with open_mailbox(context, account) as mailbox:
+        await mailbox.delete_draft(draft.provider_draft.id)
+
+
 async def _start_send(context: Context, mailbox: MailboxClient, draft: Draft) -> None:
     # A provider draft from a refused attempt may hold text that the user has edited since.
     if draft.provider_draft is not None:
         await mailbox.delete_draft(draft.provider_draft.id)
-    if hold_reason := await find_hold_reason(context, mailbox, draft):
-        await hold_draft(context, draft, hold_reason)
+    if await _hold_if_outdated(context, mailbox, draft):
         return
 
     try:
-        message = await build_outgoing_message(context, draft)
-        draft.provider_draft = await mailbox.create_draft(message)
+        provider_draft = await mailbox.create_draft(await build_outgoing_message(context, draft))
     except MessageTooLargeError:
+        await _lock_unchanged_draft(context, draft)
         await fail_draft(context, draft, SendFailureReason.MESSAGE_TOO_LARGE)
     except ProviderNotFoundError:
+        await _lock_unchanged_draft(context, draft)
         await fail_draft(context, draft, SendFailureReason.ORIGINAL_MISSING)
     else:
-        await _attempt_send(context, mailbox, draft, draft.provider_draft)
+        await _attempt_send(context, mailbox, draft, provider_draft)
 
 
 async def _attempt_send(
     context: Context, mailbox: MailboxClient, draft: Draft, provider_draft: ProviderDraft
 ) -> None:
+    await _lock_unchanged_draft(context, draft)
     earlier_attempt_at = draft.first_send_attempt_at
+    draft.provider_draft = provider_draft
     draft.last_send_attempt_at = context.get_now()
     draft.first_send_attempt_at = earlier_attempt_at or draft.last_send_attempt_at
     await context.commit()
@@ -100,6 +114,7 @@ async def _attempt_send(
         raise RetryLaterError(MIN_INSPECTION_DELAY_SECONDS) from error
     except ProviderError:
         # The provider refused this call, so it does not count as an attempt.
+        await _lock_unchanged_draft(context, draft)
         draft.first_send_attempt_at = earlier_attempt_at
         await context.commit()
         raise
@@ -116,6 +131,7 @@ async def _reconcile_send(
     outcome = await mailbox.inspect_send(
         provider_draft, body=draft.outgoing_text, attempted_at=first_attempt_at
     )
+    await _lock_unchanged_draft(context, draft)
     now = context.get_now()
     is_timed_out = now - first_attempt_at >= RECONCILIATION_TIMEOUT
     is_settled = now - (draft.last_send_attempt_at or first_attempt_at) >= RESEND_DELAY
@@ -136,10 +152,26 @@ async def _reconcile_send(
 async def _resend_draft(
     context: Context, mailbox: MailboxClient, draft: Draft, provider_draft: ProviderDraft
 ) -> None:
-    if hold_reason := await find_hold_reason(context, mailbox, draft):
-        await hold_draft(context, draft, hold_reason)
-    else:
+    await context.commit()
+    if not await _hold_if_outdated(context, mailbox, draft):
         await _attempt_send(context, mailbox, draft, provider_draft)
+
+
+async def _hold_if_outdated(context: Context, mailbox: MailboxClient, draft: Draft) -> bool:
+    hold_reason = await find_hold_reason(context, mailbox, draft)
+    if hold_reason is None:
+        return False
+    await _lock_unchanged_draft(context, draft)
+    await hold_draft(context, draft, hold_reason)
+    return True
+
+
+async def _lock_unchanged_draft(context: Context, draft: Draft) -> None:
+    """Reload and lock `draft`. End this run if another one changed the state of the send."""
+    expected = (draft.status, draft.approved_at, draft.last_send_attempt_at)
+    await lock_draft(context, draft.id)
+    if (draft.status, draft.approved_at, draft.last_send_attempt_at) != expected:
+        raise RetryLaterError(MIN_INSPECTION_DELAY_SECONDS)
 
 
 async def _complete_send(context: Context, draft: Draft) -> None:

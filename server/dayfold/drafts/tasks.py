@@ -8,14 +8,17 @@ from dayfold.drafts.jobs import (
     PREPARE_FOLLOW_UPS,
     REFRESH_STYLE_PROFILE,
 )
-from dayfold.drafts.sending import abandon_send, send_draft
+from dayfold.drafts.sending import abandon_send, delete_provider_draft, send_draft
 from dayfold.drafts.style.profile import refresh_profile, requeue_due_refreshes
 from dayfold.drafts.writer import Trigger
 from dayfold.outbox.handlers import OutboxHandler
 from dayfold.outbox.models import OutboxKind
 from dayfold.tasks import PeriodicTask, Task
 
-OUTBOX_HANDLER = OutboxHandler(OutboxKind.SEND_DRAFT, send_draft, abandon_send)
+OUTBOX_HANDLERS = [
+    OutboxHandler(OutboxKind.SEND_DRAFT, send_draft, abandon_send),
+    OutboxHandler(OutboxKind.DELETE_DRAFT, delete_provider_draft),
+]
 
 TASKS: list[Task | PeriodicTask] = [
     Task(GENERATE_DRAFT, partial(generate_queued_draft, trigger=Trigger.NEW_MAIL)),

@@ -35,4 +35,4 @@ class OutboxHandler:
 
     kind: OutboxKind
     perform: Callable[[Context, UUID], Awaitable[None]]
-    abandon: Callable[[Context, UUID, AbandonReason], Awaitable[None]]
+    abandon: Callable[[Context, UUID, AbandonReason], Awaitable[None]] | None = None

@@ -10,6 +10,7 @@ from dayfold.database import Base, Record, define_foreign_key
 
 class OutboxKind(StrEnum):
     SEND_DRAFT = "send_draft"
+    DELETE_DRAFT = "delete_draft"
     UPDATE_MESSAGE = "update_message"
     APPLY_PROPOSAL = "apply_proposal"
 

@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from dayfold.accounts.access import is_account_writable
 from dayfold.accounts.models import MailAccount
@@ -89,7 +89,8 @@ async def abandon_entry(
     context: Context, handler: OutboxHandler, lease: Lease, reason: AbandonReason
 ) -> None:
     logger.warning("outbox_entry_abandoned", kind=lease.kind.value, reason=reason.value)
-    await handler.abandon(context, lease.subject_id, reason)
+    if handler.abandon is not None:
+        await handler.abandon(context, lease.subject_id, reason)
     await finish_entry(context, lease)
 
 
@@ -99,9 +100,15 @@ async def recover_entries(context: Context) -> None:
     Moving `send_at` to now limits a waiting entry to one extra job per `RECOVERY_DELAY`.
     """
     now = context.get_now()
+    # A request locks several entries in another order, so waiting for one could deadlock.
+    overdue_ids = (
+        select(OutboxEntry.id)
+        .where(is_claimable(now), OutboxEntry.send_at <= now - RECOVERY_DELAY)
+        .with_for_update(skip_locked=True)
+    )
     overdue_entries = await context.session.execute(
         update(OutboxEntry)
-        .where(is_claimable(now), OutboxEntry.send_at <= now - RECOVERY_DELAY)
+        .where(OutboxEntry.id.in_(overdue_ids))
         .values(send_at=now)
         .returning(OutboxEntry.kind, OutboxEntry.id)
     )

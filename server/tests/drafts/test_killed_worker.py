@@ -50,3 +50,22 @@ async def test_a_killed_worker_neither_duplicates_nor_loses_a_send(
 
     status = (await reload_draft(client, draft))["status"]
     assert (status, len(list_deliveries(account))) == expected
+
+
+@pytest.mark.parametrize("method_name", ["list_thread_message_ids", "create_draft"])
+async def test_a_worker_that_resumes_after_its_lease_expired_changes_nothing(
+    account, client, clock, draft, jobs, monkeypatch, method_name
+):
+    async def call_after_another_worker(mailbox, *args):
+        monkeypatch.undo()
+        clock.advance(minutes=2)
+        await jobs.run_periodic("recover_outbox_entries")
+        return await getattr(mailbox, method_name)(*args)
+
+    await approve_draft(client, draft)
+    monkeypatch.setattr(GmailClient, method_name, call_after_another_worker)
+
+    await jobs.run_for(seconds=5)
+
+    status = (await reload_draft(client, draft))["status"]
+    assert (status, len(list_deliveries(account))) == ("sent", 1)

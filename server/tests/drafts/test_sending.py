@@ -158,6 +158,14 @@ class TestFailedSend:
 
         assert await count_home_rows(client) == 1
 
+    @for_each_provider
+    async def test_discard_deletes_the_provider_draft(self, account, client, failed_draft, jobs):
+        await client.delete(f"/drafts/{failed_draft['id']}")
+
+        await jobs.run_due()
+
+        assert [message.folder for message in account.mailbox.messages.values()] == ["inbox"]
+
 
 class TestUnknownSend:
     @pytest.fixture
@@ -186,6 +194,21 @@ class TestUnknownSend:
         response = await approve_draft(client, unknown_draft, sendAnyway=True)
 
         assert response.json()["status"] == "approved"
+
+    async def test_keeps_its_warning_when_send_anyway_is_undone(self, client, unknown_draft):
+        await approve_draft(client, unknown_draft, sendAnyway=True)
+
+        response = await client.post(f"/drafts/{unknown_draft['id']}/undo")
+
+        assert response.json()["status"] == "unknown"
+
+    async def test_becomes_sent_after_an_undone_send_anyway(self, account, client, unknown_draft):
+        await approve_draft(client, unknown_draft, sendAnyway=True)
+        await client.post(f"/drafts/{unknown_draft['id']}/undo")
+
+        await account.sync()
+
+        assert (await reload_draft(client, unknown_draft))["status"] == "sent"
 
     @for_each_provider
     async def test_becomes_sent_when_sync_finds_the_message(self, account, client, unknown_draft):
