@@ -1,9 +1,9 @@
-from http import HTTPStatus
 from uuid import UUID
 
 from fastapi import APIRouter
 
 from dayfold.accounts import authorization, service, views
+from dayfold.accounts.jobs import SYNC_RATE_LIMIT
 from dayfold.accounts.schemas import (
     AccountAuthorizationResponse,
     AccountResponse,
@@ -11,10 +11,14 @@ from dayfold.accounts.schemas import (
     ConnectAccountRequest,
     RenameAccountRequest,
 )
-from dayfold.auth.dependencies import CurrentUser
+from dayfold.auth.dependencies import CurrentUser, limit_user_rate
 from dayfold.changes import Topic
 from dayfold.dependencies import RequestContext
+from dayfold.rate_limits import RateLimit
 from dayfold.schemas import Page
+
+# Each new connection imports and analyses a mailbox.
+AUTHORIZATION_RATE_LIMIT = RateLimit("account_authorizations", max_count=20, window_seconds=3600)
 
 router = APIRouter(prefix="/accounts", tags=[Topic.ACCOUNTS])
 
@@ -24,7 +28,7 @@ async def list_accounts(user: CurrentUser, context: RequestContext) -> Page[Acco
     return Page(items=await views.list_account_responses(context, user), next_cursor=None)
 
 
-@router.post("/authorizations")
+@router.post("/authorizations", dependencies=[limit_user_rate(AUTHORIZATION_RATE_LIMIT)])
 async def begin_account_authorization(
     body: BeginAccountAuthorizationRequest, user: CurrentUser, context: RequestContext
 ) -> AccountAuthorizationResponse:
@@ -50,18 +54,13 @@ async def rename_account(
     return await views.get_account_response(context, user, account_id)
 
 
-@router.post("/{account_id}/activate", tags=[Topic.INBOX, Topic.THREAD, Topic.DAY])
+@router.post(
+    "/{account_id}/activate",
+    tags=[Topic.INBOX, Topic.THREAD, Topic.DAY],
+    dependencies=[limit_user_rate(SYNC_RATE_LIMIT)],
+)
 async def activate_account(
     account_id: UUID, user: CurrentUser, context: RequestContext
 ) -> AccountResponse:
     await service.activate_account(context, user.id, account_id)
     return await views.get_account_response(context, user, account_id)
-
-
-@router.delete(
-    "/{account_id}",
-    status_code=HTTPStatus.NO_CONTENT,
-    tags=[Topic.INBOX, Topic.THREAD, Topic.DRAFTS, Topic.DAY, Topic.MEMORY, Topic.BRIEF],
-)
-async def disconnect_account(account_id: UUID, user: CurrentUser, context: RequestContext) -> None:
-    await service.disconnect_account(context, user.id, account_id)

@@ -1,7 +1,6 @@
 from uuid import UUID
 
-import structlog
-from sqlalchemy import delete, exists, select, update
+from sqlalchemy import exists, select, update
 
 from dayfold.accounts.access import get_account
 from dayfold.accounts.connections import publish_account_change
@@ -11,10 +10,7 @@ from dayfold.accounts.models import MailAccount
 from dayfold.changes import Topic
 from dayfold.context import Context
 from dayfold.encryption import decrypt_text
-from dayfold.integrations.provider_errors import ProviderError
 from dayfold.users.models import User
-
-logger = structlog.get_logger()
 
 
 async def rename_account(context: Context, user_id: UUID, account_id: UUID, label: str) -> None:
@@ -33,18 +29,6 @@ async def activate_account(context: Context, user_id: UUID, account_id: UUID) ->
     )
     context.enqueue_job(START_SYNC, account_id)
     publish_account_change(context, account)
-
-
-async def disconnect_account(context: Context, user_id: UUID, account_id: UUID) -> None:
-    """Delete the account and its records, even if the provider cannot be reached."""
-    account = await get_account(context, user_id, account_id)
-    try:
-        await revoke_tokens(context, account)
-    except ProviderError as error:
-        logger.warning("revocation_failed", account_id=str(account_id), reason=str(error))
-    await context.session.execute(delete(MailAccount).where(MailAccount.id == account_id))
-    for topic in Topic:
-        context.publish_change(user_id, topic)
 
 
 async def revoke_tokens(context: Context, account: MailAccount) -> None:

@@ -10,6 +10,7 @@ from dayfold.billing.models import Subscription
 from dayfold.changes import Topic
 from dayfold.context import Context
 from dayfold.integrations.app_stores.protocol import Purchase, SubscriptionStatus
+from dayfold.users.jobs import REFRESH_PROPOSALS
 from dayfold.users.models import User
 
 REFRESH_INTERVAL = timedelta(days=1)
@@ -59,6 +60,7 @@ async def store_purchase(
     )
     if purchase.replaced_purchase_id:
         await _mark_replaced(context, store, purchase.replaced_purchase_id)
+    context.enqueue_job(REFRESH_PROPOSALS, user_id)
     for topic in TIER_DEPENDENT_TOPICS:
         context.publish_change(user_id, topic)
 

@@ -1,3 +1,4 @@
 from dayfold.jobs import Job
 
 SYNC_CALENDAR = Job("sync_calendar")
+POLL_CALENDAR = Job("poll_calendar")

@@ -1,6 +1,7 @@
 """Replaces the stored copy of an account's calendars with a fresh read of the sync window."""
 
 from collections.abc import Sequence
+from contextlib import suppress
 from datetime import datetime
 from uuid import UUID
 
@@ -10,7 +11,7 @@ from dayfold.accounts.access import list_own_addresses, list_writable_accounts, 
 from dayfold.accounts.connections import open_calendar
 from dayfold.accounts.models import AccountStatus, MailAccount
 from dayfold.calendars.conversion import copy_provider_event
-from dayfold.calendars.jobs import SYNC_CALENDAR
+from dayfold.calendars.jobs import POLL_CALENDAR
 from dayfold.calendars.models import CalendarEvent
 from dayfold.calendars.sync_window import get_sync_window
 from dayfold.changes import Topic
@@ -18,6 +19,7 @@ from dayfold.context import Context
 from dayfold.integrations.calendar import ProviderEvent, TimeRange
 from dayfold.integrations.provider_errors import ProviderAuthorizationError
 from dayfold.teams.policies import get_retention_cutoff
+from dayfold.users.jobs import REFRESH_PROPOSALS
 from dayfold.users.models import User
 
 # The provider's calendar ID and event ID.
@@ -34,16 +36,15 @@ async def enqueue_calendar_syncs(context: Context) -> None:
         )
     )
     for account_id in account_ids:
-        context.enqueue_job(SYNC_CALENDAR, account_id)
+        context.enqueue_job(POLL_CALENDAR, account_id)
 
 
 async def sync_all_calendars(context: Context, user: User) -> None:
     """Sync every writable account and commit. An account that expires keeps its stored events."""
     for account in await list_writable_accounts(context, user):
-        try:
-            await sync_calendar(context, user, account)
-        except ProviderAuthorizationError:
-            continue
+        with suppress(ProviderAuthorizationError):
+            if await sync_calendar(context, user, account):
+                context.enqueue_job(REFRESH_PROPOSALS, user.id)
 
 
 async def has_synced_calendars(context: Context, user: User) -> bool:
@@ -52,8 +53,8 @@ async def has_synced_calendars(context: Context, user: User) -> bool:
     return bool(accounts) and all(account.calendar_synced_at for account in accounts)
 
 
-async def sync_calendar(context: Context, user: User, account: MailAccount) -> None:
-    """Read the account's calendars and commit the differences. Raises `ProviderError`."""
+async def sync_calendar(context: Context, user: User, account: MailAccount) -> bool:
+    """Commit a fresh read, and return whether the stored copy changed. Raises `ProviderError`."""
     window = await _get_retained_window(context, user)
     times_before_read = await _load_event_times(context, account.id)
     await context.commit()
@@ -62,13 +63,17 @@ async def sync_calendar(context: Context, user: User, account: MailAccount) -> N
         provider_events = await calendar.list_events(window)
 
     if await lock_account(context, account.id) is None:
-        return
+        return False
     # An event that was booked, moved or synced during the read is newer than the read.
     times_after_read = await _load_event_times(context, account.id)
     newer_keys = {key for key, _, _ in times_before_read ^ times_after_read}
-    await _replace_events(context, user, account, window, provider_events, newer_keys)
+    has_changed = await _replace_events(context, user, account, window, provider_events, newer_keys)
+    if has_changed:
+        _publish_calendar_change(context, user.id)
+    is_first_read = account.calendar_synced_at is None
     account.calendar_synced_at = context.get_now()
     await context.commit()
+    return has_changed or is_first_read
 
 
 async def store_written_event(
@@ -118,25 +123,27 @@ async def _replace_events(
     window: TimeRange,
     provider_events: Sequence[ProviderEvent],
     skipped_keys: set[EventKey],
-) -> None:
+) -> bool:
+    """Return whether any event was added, changed or deleted."""
     own_addresses = await list_own_addresses(context, user.id)
     stored_events = await _load_stored_events(context, account.id, window, provider_events)
     current_events = {
         (event.calendar_id, event.id): event for event in provider_events if not event.is_declined
     }
 
+    has_changed = False
     for key in current_events.keys() - skipped_keys:
         event = stored_events.get(key) or CalendarEvent(user_id=user.id, account_id=account.id)
         copy_provider_event(current_events[key], event, own_addresses)
         context.session.add(event)
-        if context.session.is_modified(event):
-            _publish_calendar_change(context, user.id)
+        has_changed |= context.session.is_modified(event)
 
     for key in stored_events.keys() - current_events.keys() - skipped_keys:
         # An event that only left the window stays until retention purges it.
         if stored_events[key].get_period(user.zone).end > window.start:
             await context.session.delete(stored_events[key])
-            _publish_calendar_change(context, user.id)
+            has_changed = True
+    return has_changed
 
 
 async def _load_stored_events(

@@ -7,7 +7,6 @@ from dayfold.changes import Topic
 from dayfold.dependencies import RequestContext
 from dayfold.drafts import approval, editing, on_demand, recipients, store, usage, views
 from dayfold.drafts.schemas import (
-    ApproveDraftRequest,
     DraftResponse,
     DraftUsageResponse,
     GenerateReplyRequest,
@@ -17,7 +16,6 @@ from dayfold.drafts.schemas import (
     SaveDraftRequest,
 )
 from dayfold.drafts.style.router import router as style_router
-from dayfold.outbox.idempotency import IdempotencyKey
 
 router = APIRouter()
 router.include_router(style_router)
@@ -69,18 +67,6 @@ async def regenerate_draft(
     draft_id: UUID, request: RegenerateDraftRequest, user: CurrentUser, context: RequestContext
 ) -> DraftResponse:
     draft = await on_demand.regenerate_draft(context, user, draft_id, request)
-    return await views.get_draft_response(context, user, draft)
-
-
-@router.post("/drafts/{draft_id}/approve", tags=[Topic.DRAFTS, Topic.INBOX, Topic.THREAD])
-async def approve_draft(
-    draft_id: UUID,
-    request: ApproveDraftRequest,
-    user: CurrentUser,
-    context: RequestContext,
-    idempotency_key: IdempotencyKey = None,
-) -> DraftResponse:
-    draft = await approval.approve_draft(context, user, draft_id, request, idempotency_key)
     return await views.get_draft_response(context, user, draft)
 
 

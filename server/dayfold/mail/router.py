@@ -4,7 +4,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Path, Query, Response
 
-from dayfold.auth.dependencies import CurrentUser
+from dayfold.auth.dependencies import CurrentUser, limit_user_rate
 from dayfold.changes import Topic
 from dayfold.dependencies import RequestContext
 from dayfold.mail import actions, attachments, snooze
@@ -17,14 +17,16 @@ from dayfold.mail.schemas import (
     SnoozeRequest,
 )
 from dayfold.outbox.idempotency import IdempotencyKey, claim_idempotency_key
+from dayfold.outbox.service import PROVIDER_WRITE_RATE_LIMIT
 
 # A browser downloads every other type, so a sender's HTML or SVG never runs on the API's origin.
 VIEWABLE_CONTENT_TYPES = ("application/pdf", "image/png", "image/jpeg", "image/gif", "image/webp")
+LIMIT_WRITES = limit_user_rate(PROVIDER_WRITE_RATE_LIMIT)
 
 router = APIRouter()
 
 
-@router.post("/messages/archive", status_code=204, tags=[Topic.INBOX])
+@router.post("/messages/archive", status_code=204, tags=[Topic.INBOX], dependencies=[LIMIT_WRITES])
 async def archive_messages(
     request: MessageIdsRequest,
     user: CurrentUser,
@@ -35,7 +37,9 @@ async def archive_messages(
         await actions.archive_messages(context, user, request.message_ids)
 
 
-@router.post("/messages/unarchive", status_code=204, tags=[Topic.INBOX])
+@router.post(
+    "/messages/unarchive", status_code=204, tags=[Topic.INBOX], dependencies=[LIMIT_WRITES]
+)
 async def unarchive_messages(
     request: MessageIdsRequest,
     user: CurrentUser,
@@ -46,7 +50,7 @@ async def unarchive_messages(
         await actions.unarchive_messages(context, user, request.message_ids)
 
 
-@router.post("/messages/archive-low-priority", tags=[Topic.INBOX])
+@router.post("/messages/archive-low-priority", tags=[Topic.INBOX], dependencies=[LIMIT_WRITES])
 async def archive_low_priority(
     request: ArchiveLowPriorityRequest, user: CurrentUser, context: RequestContext
 ) -> ArchiveLowPriorityResponse:
@@ -55,7 +59,9 @@ async def archive_low_priority(
     )
 
 
-@router.post("/messages/read-state", status_code=204, tags=[Topic.INBOX])
+@router.post(
+    "/messages/read-state", status_code=204, tags=[Topic.INBOX], dependencies=[LIMIT_WRITES]
+)
 async def set_read_state(
     request: ReadStateRequest, user: CurrentUser, context: RequestContext
 ) -> None:

@@ -10,6 +10,10 @@ from sqlalchemy.dialects.postgresql import insert
 from dayfold.context import Context
 from dayfold.outbox.jobs import PROCESS_ENTRY, PROCESS_MESSAGE_UPDATE
 from dayfold.outbox.models import OutboxEntry, OutboxKind
+from dayfold.rate_limits import RateLimit
+
+# Applies to the routes that send, book, archive or change the read state.
+PROVIDER_WRITE_RATE_LIMIT = RateLimit("provider_writes", max_count=600, window_seconds=60)
 
 
 async def add_entry(

@@ -1,4 +1,5 @@
 from collections.abc import AsyncIterator
+from enum import Enum
 from typing import Annotated
 from uuid import UUID
 
@@ -12,7 +13,7 @@ from dayfold.auth.templating import render_page
 from dayfold.changes import Topic
 from dayfold.dependencies import RequestContext
 from dayfold.errors import UnauthorizedError
-from dayfold.privacy import deletion, export, previews
+from dayfold.privacy import deletion, disconnection, export, previews
 from dayfold.privacy.schemas import (
     ExportLinkResponse,
     InvitationEffectResponse,
@@ -23,6 +24,15 @@ from dayfold.teams.models import DEFAULT_RETENTION_DAYS
 from dayfold.teams.schemas import RetentionDays
 
 PRIVACY_TAG = "privacy"
+DISCONNECTION_TAGS: list[str | Enum] = [
+    Topic.ACCOUNTS,
+    Topic.INBOX,
+    Topic.THREAD,
+    Topic.DRAFTS,
+    Topic.DAY,
+    Topic.MEMORY,
+    Topic.BRIEF,
+]
 
 router = APIRouter()
 
@@ -83,6 +93,13 @@ async def download_export(
         "Content-Type": "application/json",
     }
     return StreamingResponse(export.read_chunks(file), headers=headers)
+
+
+@router.delete(
+    "/accounts/{account_id}", status_code=status.HTTP_204_NO_CONTENT, tags=DISCONNECTION_TAGS
+)
+async def disconnect_account(account_id: UUID, user: CurrentUser, context: RequestContext) -> None:
+    await disconnection.disconnect_account(context, user.id, account_id)
 
 
 @router.delete("/account", status_code=status.HTTP_204_NO_CONTENT, tags=[PRIVACY_TAG])

@@ -7,6 +7,7 @@ from dayfold.profile.schemas import TimeZoneResponse, UpdateUserRequest
 from dayfold.text import collapse_whitespace
 from dayfold.users.errors import InvalidWorkingHoursError
 from dayfold.users.holiday_regions import normalize_holiday_region
+from dayfold.users.jobs import REFRESH_PROPOSALS
 from dayfold.users.models import User
 from dayfold.users.service import lock_user
 from dayfold.users.time_zones import list_selectable_time_zones, normalize_time_zone
@@ -29,6 +30,7 @@ async def update_user(context: Context, user: User, request: UpdateUserRequest) 
         user.holiday_region = normalize_holiday_region(region_code) if region_code else None
     update_working_hours(user, request)
 
+    context.enqueue_job(REFRESH_PROPOSALS, user.id)
     for topic in PROFILE_TOPICS:
         context.publish_change(user.id, topic)
 

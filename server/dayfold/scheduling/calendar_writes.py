@@ -23,9 +23,10 @@ from dayfold.integrations.provider_errors import (
 )
 from dayfold.outbox.handlers import AbandonReason
 from dayfold.scheduling.failures import fail_proposal, find_failure_reason
-from dayfold.scheduling.jobs import REFRESH_PROPOSALS
-from dayfold.scheduling.models import Proposal, ProposalFailureReason, ProposalType
+from dayfold.scheduling.models import Proposal, ProposalFailureReason, ProposalStatus, ProposalType
 from dayfold.scheduling.proposals import lock_proposal, publish_proposal_change
+from dayfold.text import collapse_whitespace
+from dayfold.users.jobs import REFRESH_PROPOSALS
 from dayfold.users.models import User
 from dayfold.users.service import get_user
 
@@ -42,9 +43,9 @@ async def apply_proposal(context: Context, proposal_id: UUID) -> None:
     await sync_all_calendars(context, user)
 
     proposal = await lock_proposal(context, user.id, proposal_id)
-    if written_event := await _find_written_event(context, proposal):
-        await _complete_proposal(context, proposal, written_event)
-    elif proposal.new_start + MAX_LATENESS < context.get_now():
+    if not proposal.is_being_applied or await complete_if_written(context, proposal):
+        return
+    if proposal.new_start + MAX_LATENESS < context.get_now():
         await fail_proposal(context, user, proposal, ProposalFailureReason.START_PASSED)
     elif reason := await find_failure_reason(context, user, proposal):
         await fail_proposal(context, user, proposal, reason)
@@ -54,17 +55,27 @@ async def apply_proposal(context: Context, proposal_id: UUID) -> None:
 
 async def abandon_proposal(context: Context, proposal_id: UUID, _reason: AbandonReason) -> None:
     proposal = await context.session.get(Proposal, proposal_id)
-    if proposal is not None and proposal.is_being_applied:
-        user = await get_user(context, proposal.user_id)
+    if proposal is None:
+        return
+    user = await get_user(context, proposal.user_id)
+    proposal = await lock_proposal(context, user.id, proposal_id)
+    if proposal.is_being_applied:
         await fail_proposal(context, user, proposal, ProposalFailureReason.CALENDAR_UNAVAILABLE)
 
 
+async def complete_if_written(context: Context, proposal: Proposal) -> bool:
+    """Complete `proposal` if the calendar holds the result of a write whose response was lost."""
+    written_event = await _find_written_event(context, proposal)
+    if written_event is not None:
+        await _complete_proposal(context, proposal, written_event)
+    return written_event is not None
+
+
 async def _find_written_event(context: Context, proposal: Proposal) -> CalendarEvent | None:
-    """Find the result of an earlier attempt whose response was lost."""
     is_same_event = (
         CalendarEvent.id == proposal.event_id
         if proposal.type == ProposalType.MOVE
-        else CalendarEvent.title == proposal.title
+        else CalendarEvent.title == collapse_whitespace(proposal.title)
     )
     return await context.session.scalar(
         select(CalendarEvent).where(
@@ -130,6 +141,8 @@ async def _complete_proposal(context: Context, proposal: Proposal, event: Calend
     if proposal.type != ProposalType.MOVE:
         is_focus = proposal.type == ProposalType.PROTECT
         event.kind = EventKind.FOCUS if is_focus else EventKind.MEETING
+    proposal.status = ProposalStatus.ACCEPTED
+    proposal.failure_reason = None
     proposal.applied_at = context.get_now()
     proposal.is_listed = False
     await record_time_saved(context, proposal.user_id, ActionType.SCHEDULE, [proposal.id])

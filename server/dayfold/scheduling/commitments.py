@@ -13,13 +13,13 @@ from dayfold.memory.models import CommitmentDirection, MemoryStatus
 from dayfold.memory.service import get_memory_item
 from dayfold.scheduling.availability import build_slot_query, get_default_account
 from dayfold.scheduling.errors import CommitmentNotSchedulableError
-from dayfold.scheduling.jobs import REFRESH_PROPOSALS
 from dayfold.scheduling.models import Proposal, ProposalOrigin, ProposalType, Rationale
 from dayfold.scheduling.proposals import ProposalTemplate, create_proposal, withdraw_proposals
 from dayfold.scheduling.schemas import MAX_TITLE_LENGTH, FindTimesResponse
 from dayfold.scheduling.search import build_empty_response, build_response
 from dayfold.scheduling.slots import find_best_slot
 from dayfold.scheduling.windows import EXTENDED_HORIZON, get_search_window
+from dayfold.users.jobs import REFRESH_PROPOSALS
 from dayfold.users.models import User
 from dayfold.users.service import lock_user
 

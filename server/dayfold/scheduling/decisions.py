@@ -5,7 +5,7 @@ from uuid import UUID
 
 from dayfold.accounts.access import get_account, require_writable_account
 from dayfold.context import Context
-from dayfold.drafts.approval import UNDO_DELAY_SECONDS, reserve_draft
+from dayfold.drafts.approval import UNDO_DELAY_SECONDS
 from dayfold.outbox.idempotency import claim_idempotency_key
 from dayfold.outbox.models import OutboxKind
 from dayfold.outbox.service import add_entry, cancel_entry
@@ -21,7 +21,7 @@ from dayfold.scheduling.proposals import (
     lock_proposal,
     publish_proposal_change,
 )
-from dayfold.scheduling.replies import cancel_reply, request_reply
+from dayfold.scheduling.replies import approve_reply, cancel_reply, request_reply
 from dayfold.scheduling.schemas import (
     AcceptProposalRequest,
     AcceptProposalResponse,
@@ -40,8 +40,12 @@ async def accept_proposal(
 ) -> AcceptProposalResponse:
     """Reserve the slot and schedule the calendar write, or offer the next slot if it is taken."""
     proposal = await lock_proposal(context, user.id, proposal_id)
-    is_replay = not await claim_idempotency_key(context, user.id, idempotency_key)
-    if is_replay or proposal.status == ProposalStatus.ACCEPTED:
+    if not await claim_idempotency_key(context, user.id, idempotency_key):
+        return _build_accept_response(proposal)
+    if proposal.status == ProposalStatus.ACCEPTED:
+        # Day accepts a proposal without its reply, which another screen or device may still offer.
+        if request.reply and proposal.reply_draft_id is None:
+            await approve_reply(context, user, proposal, request.reply)
         return _build_accept_response(proposal)
     if not proposal.can_accept or proposal.new_start <= context.get_now():
         raise ProposalExpiredError(f"Proposal {proposal_id} can no longer be accepted")
@@ -61,8 +65,7 @@ async def accept_proposal(
         return _build_accept_response(proposal, next_proposal)
 
     if request.reply:
-        draft = await reserve_draft(context, user, request.reply.draft_id, request.reply)
-        proposal.reply_draft_id = draft.id
+        await approve_reply(context, user, proposal, request.reply)
     await _schedule_write(context, proposal)
     return _build_accept_response(proposal)
 

@@ -43,3 +43,7 @@ class ProposalAlreadyAcceptedError(ConflictError):
 
 class ProposalUndoTooLateError(ConflictError):
     code = "proposal_undo_too_late"
+
+
+class ProposalNotAppliedError(ConflictError):
+    code = "proposal_not_applied"

@@ -13,7 +13,7 @@ from dayfold.context import Context
 from dayfold.mail.addresses import Participant
 from dayfold.scheduling.errors import ProposalNotFoundError
 from dayfold.scheduling.models import Proposal, ProposalOrigin, ProposalStatus, ProposalType
-from dayfold.scheduling.replies import withdraw_reply
+from dayfold.scheduling.replies import cancel_reply, withdraw_reply
 from dayfold.scheduling.slots import Slot
 from dayfold.users.service import lock_user
 
@@ -110,6 +110,14 @@ async def withdraw_proposals(
     """Expire the pending proposals that meet `conditions`."""
     is_pending = Proposal.status == ProposalStatus.PENDING
     for proposal in await list_proposals(context, user_id, is_pending, *conditions):
+        await close_proposal(context, proposal, ProposalStatus.EXPIRED)
+
+
+async def close_account_proposals(context: Context, user_id: UUID, account_id: UUID) -> None:
+    """End the open proposals for a calendar, whose replies may belong to another account."""
+    is_open = Proposal.is_listed & (Proposal.account_id == account_id)
+    for proposal in await list_proposals(context, user_id, is_open):
+        await cancel_reply(context, proposal)
         await close_proposal(context, proposal, ProposalStatus.EXPIRED)
 
 

@@ -7,12 +7,14 @@ import structlog
 from sqlalchemy import delete, select
 
 from dayfold.accounts.access import is_account_writable
-from dayfold.accounts.models import MailAccount
+from dayfold.accounts.connections import record_sync_failure
+from dayfold.accounts.models import AccountStatus, MailAccount
 from dayfold.agents.configs import SchedulerConfig
 from dayfold.agents.service import get_agent
 from dayfold.calendars.sync import has_synced_calendars, sync_calendar
 from dayfold.context import Context
 from dayfold.integrations.provider_errors import ProviderError
+from dayfold.scheduling.calendar_writes import complete_if_written
 from dayfold.scheduling.conflicts import propose_conflict_moves
 from dayfold.scheduling.failures import fail_proposal, find_failure_reason, propose_next_slot
 from dayfold.scheduling.focus_protector import propose_focus_blocks
@@ -23,6 +25,7 @@ from dayfold.scheduling.models import (
     ProposalStatus,
 )
 from dayfold.scheduling.proposals import close_proposal, list_proposals, lock_proposal
+from dayfold.users.jobs import REFRESH_PROPOSALS
 from dayfold.users.models import User
 from dayfold.users.service import get_user, lock_user
 
@@ -34,17 +37,30 @@ REPLANNED_ORIGINS = (ProposalOrigin.CONFLICT, ProposalOrigin.FOCUS_GOAL)
 logger = structlog.get_logger()
 
 
-async def refresh_calendar(context: Context, account_id: UUID) -> None:
+async def refresh_calendar(context: Context, account_id: UUID, *, is_poll: bool) -> None:
+    """Sync the calendars, then the proposals. A poll that finds no change leaves the proposals."""
     account = await context.session.get(MailAccount, account_id)
     if account is None or not await is_account_writable(context, account):
         return
+    user = await get_user(context, account.user_id)
     try:
-        await sync_calendar(context, await get_user(context, account.user_id), account)
+        has_changed = await sync_calendar(context, user, account)
     except ProviderError as error:
         # The next poll retries.
         logger.warning("calendar_sync_failed", account_id=str(account_id), reason=str(error))
+        record_sync_failure(context, account, error, account.calendar_synced_at)
         return
-    await refresh_proposals(context, account.user_id)
+    if has_changed or not is_poll:
+        await refresh_proposals(context, user.id)
+
+
+async def enqueue_proposal_refreshes(context: Context) -> None:
+    """Plan again as time passes, and recover refreshes whose job was lost."""
+    user_ids = await context.session.scalars(
+        select(MailAccount.user_id).where(MailAccount.status == AccountStatus.CONNECTED).distinct()
+    )
+    for user_id in user_ids:
+        context.enqueue_job(REFRESH_PROPOSALS, user_id)
 
 
 async def refresh_proposals(context: Context, user_id: UUID) -> None:
@@ -82,6 +98,8 @@ async def delete_old_proposals(context: Context) -> None:
 
 async def _revalidate_proposal(context: Context, user: User, proposal_id: UUID) -> None:
     proposal = await lock_proposal(context, user.id, proposal_id)
+    if proposal.status == ProposalStatus.FAILED and proposal.can_accept:
+        await complete_if_written(context, proposal)
     if proposal.status != ProposalStatus.PENDING:
         return
     reason = await find_failure_reason(context, user, proposal)

@@ -15,7 +15,6 @@ from dayfold.mail.classification import is_answerable
 from dayfold.mail.models import Message, MessageState, Thread
 from dayfold.scheduling import reply_notes
 from dayfold.scheduling.availability import build_slot_query
-from dayfold.scheduling.jobs import REFRESH_PROPOSALS
 from dayfold.scheduling.meeting_request import MeetingRequest
 from dayfold.scheduling.models import Proposal, ProposalOrigin
 from dayfold.scheduling.proposals import create_proposal, list_proposals, withdraw_proposals
@@ -23,6 +22,7 @@ from dayfold.scheduling.replies import request_reply
 from dayfold.scheduling.requested_meetings import RequestedMeeting, resolve_request
 from dayfold.scheduling.slots import Slot, find_requested_slot, find_slots
 from dayfold.scheduling.windows import EXTENDED_HORIZON, get_search_window
+from dayfold.users.jobs import REFRESH_PROPOSALS
 from dayfold.users.models import User
 from dayfold.users.service import lock_user
 

@@ -1,3 +1,5 @@
+import pytest
+
 from dev.emulators.faults import Failure, Faults
 from tests.support.scheduling import (
     LEE,
@@ -109,9 +111,9 @@ async def test_failed_proposal_can_be_retried(client, gmail, emulators, jobs):
     assert list_provider_events(gmail) == ["Meeting Wed 09:00-10:00"]
 
 
-async def test_retry_of_a_write_that_had_succeeded_books_nothing_more(
-    client, gmail, emulators, jobs
-):
+@pytest.fixture
+async def unconfirmed_proposal(client, gmail, emulators, jobs):
+    """A proposal that is shown as failed although its event was written."""
     proposal = await find_best_time(client)
     emulators.add_failure(Failure(**LOST_RESPONSE))
     await accept_proposal(client, proposal)
@@ -119,13 +121,23 @@ async def test_retry_of_a_write_that_had_succeeded_books_nothing_more(
     emulators.add_failure(Failure(operation="calendar", kind="server_error"))
     await jobs.run_for(minutes=15)
     emulators.set_faults(Faults())
-    await gmail.sync()
+    return proposal
 
-    await accept_proposal(client, proposal)
+
+async def test_retry_of_a_write_that_had_succeeded_books_nothing_more(
+    client, gmail, jobs, unconfirmed_proposal
+):
+    await accept_proposal(client, unconfirmed_proposal)
     await jobs.run_for(seconds=5)
 
     assert (await get_day(client))["proposals"] == []
     assert list_provider_events(gmail) == ["Meeting Wed 09:00-10:00"]
+
+
+async def test_sync_that_finds_the_event_clears_the_failure(client, gmail, unconfirmed_proposal):
+    await gmail.sync()
+
+    assert (await get_day(client))["proposals"] == []
 
 
 async def test_write_delayed_past_the_start_books_nothing(client, clock, gmail, jobs):

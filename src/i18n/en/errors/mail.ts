@@ -12,6 +12,7 @@ export const mailErrors = {
   invalid_recipient: 'One of the addresses isn’t valid.',
   invalid_snooze_time: 'Choose a time within the next year.',
   message_not_found: 'This email is no longer available.',
+  proposal_not_applied: 'This reply confirms a time that isn’t on your calendar yet.',
   recipient_required: 'Add at least one recipient.',
   send_outcome_unknown: 'This may already have been sent. Check your Sent folder.',
   thread_not_found: 'This conversation is no longer available.',

@@ -1,0 +1,32 @@
+"""Disconnecting a mail account, which deletes its data."""
+
+from uuid import UUID
+
+import structlog
+from sqlalchemy import delete
+
+from dayfold.accounts.access import get_account
+from dayfold.accounts.models import MailAccount
+from dayfold.accounts.service import revoke_tokens
+from dayfold.changes import Topic
+from dayfold.context import Context
+from dayfold.integrations.provider_errors import ProviderError
+from dayfold.scheduling.proposals import close_account_proposals
+from dayfold.users.service import lock_user
+
+logger = structlog.get_logger()
+
+
+async def disconnect_account(context: Context, user_id: UUID, account_id: UUID) -> None:
+    """Delete the account and its records, even if the provider cannot be reached."""
+    account = await get_account(context, user_id, account_id)
+    try:
+        await revoke_tokens(context, account)
+    except ProviderError as error:
+        logger.warning("revocation_failed", account_id=str(account_id), reason=str(error))
+
+    await lock_user(context, user_id)
+    await close_account_proposals(context, user_id, account_id)
+    await context.session.execute(delete(MailAccount).where(MailAccount.id == account_id))
+    for topic in Topic:
+        context.publish_change(user_id, topic)
