@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildUser } from '../../dev/api-server/features/customer';
 import { advanceTime, renderApp } from '../support/renderApp';
 
@@ -9,11 +9,12 @@ async function restartInNewYork() {
   return app;
 }
 
-it('saves the selected time zone', async () => {
+it('saves a time zone that was found by its country', async () => {
   const { user, server } = await renderApp({ url: 'dayfold://settings' });
 
   await user.press(screen.getByText('Time zone'));
-  await user.press(await screen.findByText('Kolkata'));
+  fireEvent.changeText(screen.getByLabelText('Search for a city or country'), 'india');
+  await user.press(await screen.findByRole('radio'));
   await advanceTime();
 
   expect(server.records.me.timezone).toBe('Asia/Kolkata');

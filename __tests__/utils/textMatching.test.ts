@@ -5,6 +5,7 @@ it.each([
   ['Baden-Württemberg Germany', 'germany wurtt', true],
   ['St Johns', 'St. John', true],
   ['America/New_York', 'new york', true],
+  ['Trøndelag', 'trondelag', true],
   ['London', '', true],
   ['Romania', 'oman', false],
 ])('matches %j against %j: %j', (text, query, expected) => {

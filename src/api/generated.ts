@@ -1298,6 +1298,7 @@ export type HolidayRegionResponse = {
 };
 export type TimeZoneResponse = {
   name: string;
+  countryName: string | null;
   utcOffsetMinutes: number;
 };
 export type Tier = "none" | "starter" | "worklife";

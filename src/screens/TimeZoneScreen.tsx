@@ -8,6 +8,14 @@ import { useUpdateSettings } from '../hooks/useUpdateSettings';
 import { useCurrentUser } from '../store/currentUser';
 import { formatUtcOffset, getTimeZoneCity } from '../utils/timeZones';
 
+/** `name` may be an alias, such as Asia/Calcutta, which the server accepts but does not list. */
+function resolveTimeZone(timeZones: TimeZoneResponse[], name: string): TimeZoneResponse {
+  const listedTimeZone = timeZones.find(timeZone => timeZone.name === name);
+  return (
+    listedTimeZone ?? { name, countryName: null, utcOffsetMinutes: tzOffset(name, new Date()) }
+  );
+}
+
 interface Props {
   onBack: () => void;
 }
@@ -19,20 +27,21 @@ export default function TimeZoneScreen({ onBack }: Props) {
   const updateSettings = useUpdateSettings();
   const query = useListTimeZonesQuery();
 
-  function buildChoice({ name, utcOffsetMinutes }: TimeZoneResponse): Choice<string> {
-    const detail = `${name.split('/')[0]} · ${formatUtcOffset(utcOffsetMinutes)}`;
+  function buildChoice({ name, countryName, utcOffsetMinutes }: TimeZoneResponse): Choice<string> {
+    const deviceNote = name === deviceTimeZone && t('settings.timeZone.device');
     return {
       value: name,
       label: getTimeZoneCity(name),
-      detail: name === deviceTimeZone ? `${detail} · ${t('settings.timeZone.device')}` : detail,
+      detail: [countryName, formatUtcOffset(utcOffsetMinutes), deviceNote]
+        .filter(Boolean)
+        .join(' · '),
     };
   }
 
   function buildChoices(timeZones: TimeZoneResponse[]): Choice<string>[] {
-    // Either may be an alias, such as Asia/Calcutta, which the server accepts but does not list.
     const pinnedNames = [...new Set([timezone, deviceTimeZone])];
     return [
-      ...pinnedNames.map(name => ({ name, utcOffsetMinutes: tzOffset(name, new Date()) })),
+      ...pinnedNames.map(name => resolveTimeZone(timeZones, name)),
       ...timeZones.filter(({ name }) => !pinnedNames.includes(name)),
     ].map(buildChoice);
   }

@@ -47,4 +47,5 @@ class HolidayRegionResponse(ApiModel):
 
 class TimeZoneResponse(ApiModel):
     name: str
+    country_name: str | None
     utc_offset_minutes: int

@@ -10,7 +10,7 @@ from dayfold.users.holiday_regions import normalize_holiday_region
 from dayfold.users.jobs import REFRESH_PROPOSALS
 from dayfold.users.models import User
 from dayfold.users.service import lock_user
-from dayfold.users.time_zones import list_selectable_time_zones, normalize_time_zone
+from dayfold.users.time_zones import index_country_names_by_time_zone, normalize_time_zone
 
 PROFILE_TOPICS = (Topic.ME, Topic.DAY, Topic.BRIEF, Topic.INSIGHTS)
 
@@ -51,8 +51,12 @@ def update_working_hours(user: User, request: UpdateUserRequest) -> None:
 def list_time_zones(context: Context) -> list[TimeZoneResponse]:
     now = context.get_now()
     time_zones = []
-    for name in list_selectable_time_zones():
+    for name, country_name in sorted(index_country_names_by_time_zone().items()):
         utc_offset = now.astimezone(ZoneInfo(name)).utcoffset() or timedelta()
         offset_minutes = utc_offset // timedelta(minutes=1)
-        time_zones.append(TimeZoneResponse(name=name, utc_offset_minutes=offset_minutes))
+        time_zones.append(
+            TimeZoneResponse(
+                name=name, country_name=country_name, utc_offset_minutes=offset_minutes
+            )
+        )
     return time_zones

@@ -7,6 +7,7 @@ from functools import cache, lru_cache
 import holidays
 import pycountry
 
+from dayfold.users.countries import find_country_name
 from dayfold.users.errors import InvalidHolidayRegionError
 
 
@@ -22,10 +23,9 @@ def index_holiday_regions() -> dict[str, HolidayRegion]:
     """Return, by code, each region that both the `holidays` package and ISO 3166 define."""
     regions: list[HolidayRegion] = []
     for country_code, subdivisions in holidays.list_supported_countries(False).items():
-        country = pycountry.countries.get(alpha_2=country_code)
-        if country is None:
+        country_name = find_country_name(country_code)
+        if country_name is None:
             continue
-        country_name = getattr(country, "common_name", country.name)
         regions.append(HolidayRegion(country_code, country_name, country_name))
         for subdivision_code in subdivisions:
             code = f"{country_code}-{subdivision_code}"

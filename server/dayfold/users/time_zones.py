@@ -2,6 +2,7 @@ from functools import cache
 from importlib.resources import files
 from zoneinfo import available_timezones
 
+from dayfold.users.countries import find_country_name
 from dayfold.users.errors import InvalidTimeZoneError
 
 
@@ -19,8 +20,9 @@ def normalize_time_zone(name: str) -> str:
 
 
 @cache
-def list_selectable_time_zones() -> list[str]:
-    """Return UTC and the zones of IANA's `zone.tab`, which omits obsolete aliases."""
+def index_country_names_by_time_zone() -> dict[str, str | None]:
+    """Cover UTC and the zones of IANA's `zone.tab`, which omits obsolete aliases."""
     lines = files("tzdata.zoneinfo").joinpath("zone.tab").read_text(encoding="utf-8").splitlines()
-    names = [line.split("\t")[2] for line in lines if not line.startswith("#")]
-    return sorted([*names, "UTC"])
+    rows = [line.split("\t") for line in lines if not line.startswith("#")]
+    country_names = {name: find_country_name(country_code) for country_code, _, name, *_ in rows}
+    return {**country_names, "UTC": None}

@@ -57,4 +57,8 @@ async def test_holiday_regions_include_named_subdivisions(client):
 async def test_time_zones_carry_their_current_offset(client):
     time_zones = (await client.get("/time-zones")).json()
 
-    assert {"name": "Australia/Lord_Howe", "utcOffsetMinutes": 660} in time_zones
+    assert {
+        "name": "Australia/Lord_Howe",
+        "countryName": "Australia",
+        "utcOffsetMinutes": 660,
+    } in time_zones

@@ -83,8 +83,8 @@ export const settings = {
   },
   timeZone: {
     title: 'Time zone',
-    search: 'Search for a city',
-    noMatch: 'Try the capital or the largest city near you.',
+    search: 'Search for a city or country',
+    noMatch: 'Try your country, or the largest city near you.',
     device: 'This phone',
     offerTitle: 'Switch to {{city}} time?',
     offerMessage:
@@ -140,7 +140,7 @@ export const settings = {
       service: 'Service',
       region: 'Region',
       explanation:
-        'Your mail and calendar go to this service to be sorted, summed up and answered with drafts. They never go to a consumer AI service.',
+        'This service reads your mail to sort it and draft replies, and an outline of your day to write your brief. Nothing goes to a consumer AI service.',
     },
     stored: {
       title: 'What Dayfold stores',

@@ -16,10 +16,10 @@ export const settingsRoutes: Route[] = [
     Object.assign(records.me, body),
   ),
   defineRoute<TimeZoneResponse[]>('GET /time-zones', () => [
-    { name: 'America/New_York', utcOffsetMinutes: -300 },
-    { name: 'America/Sao_Paulo', utcOffsetMinutes: -180 },
-    { name: 'Asia/Kolkata', utcOffsetMinutes: 330 },
-    { name: 'Europe/London', utcOffsetMinutes: 0 },
+    { name: 'America/New_York', countryName: 'United States', utcOffsetMinutes: -300 },
+    { name: 'America/Sao_Paulo', countryName: 'Brazil', utcOffsetMinutes: -180 },
+    { name: 'Asia/Kolkata', countryName: 'India', utcOffsetMinutes: 330 },
+    { name: 'Europe/London', countryName: 'United Kingdom', utcOffsetMinutes: 0 },
   ]),
   defineRoute<HolidayRegionResponse[]>('GET /holiday-regions', () => [
     { code: 'DE', name: 'Germany', countryName: 'Germany' },
