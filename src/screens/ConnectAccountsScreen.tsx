@@ -1,6 +1,7 @@
 import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import { useListAccountsQuery } from '../api/generated';
 import AccountCard from '../components/accounts/AccountCard';
 import AccountConnectionView from '../components/accounts/AccountConnectionView';
@@ -36,22 +37,6 @@ export default function ConnectAccountsScreen({ onOpenSettings }: Props) {
   const connection = useAccountConnection();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
 
-  const footer =
-    accounts.length > 0 ? (
-      <Button
-        label={t('onboarding.connect.finish')}
-        size="large"
-        onPress={() => dispatch(onboardingCompleted())}
-      />
-    ) : (
-      <Row $gap="sm" $justify="center" $wrap>
-        <Text variant="detail" color="labelSecondary" align="center">
-          {t('onboarding.connect.signedInAs', { email })}
-        </Text>
-        <TextButton label={t('settings.signOut.title')} onPress={() => setIsSignOutOpen(true)} />
-      </Row>
-    );
-
   return (
     <Screen
       header={
@@ -61,7 +46,15 @@ export default function ConnectAccountsScreen({ onOpenSettings }: Props) {
           }
         />
       }
-      footer={footer}
+      footer={
+        accounts.length > 0 && (
+          <Button
+            label={t('onboarding.connect.finish')}
+            size="large"
+            onPress={() => dispatch(onboardingCompleted())}
+          />
+        )
+      }
     >
       <PageIntro title={t('onboarding.connect.title')}>{t('onboarding.connect.message')}</PageIntro>
       <OfflineBanner message={t('onboarding.connect.offline')} />
@@ -75,7 +68,19 @@ export default function ConnectAccountsScreen({ onOpenSettings }: Props) {
         </Section>
       )}
       <AiDisclosure />
+      {accounts.length === 0 && (
+        <SessionNote $gap="sm" $justify="center" $wrap>
+          <Text variant="detail" color="labelSecondary" align="center">
+            {t('onboarding.connect.signedInAs', { email })}
+          </Text>
+          <TextButton label={t('settings.signOut.title')} onPress={() => setIsSignOutOpen(true)} />
+        </SessionNote>
+      )}
       {isSignOutOpen && <SignOutDialog onClose={() => setIsSignOutOpen(false)} />}
     </Screen>
   );
 }
+
+const SessionNote = styled(Row)`
+  margin-top: auto;
+`;

@@ -22,7 +22,7 @@ export default function LicensesScreen({ onBack }: Props) {
         renderRow={license => (
           <ListRow
             title={license.name}
-            value={license.type}
+            detail={license.type}
             onPress={() => setOpenLicense(license)}
           />
         )}

@@ -23,6 +23,7 @@ import ThemeRow from '../components/settings/ThemeRow';
 import { ListCard, ListRow, OfflineBanner, Screen, Section, StackHeader } from '../components/ui';
 import { useSettingsSummary } from '../hooks/useSettingsSummary';
 import { useServices } from '../services/ServicesContext';
+import { useCurrentUser } from '../store/currentUser';
 
 type Destination =
   | 'Accounts'
@@ -43,6 +44,7 @@ interface Props {
 export default function SettingsScreen({ onOpen, onBack }: Props) {
   const { t } = useTranslation();
   const { device } = useServices();
+  const { teamId } = useCurrentUser();
   const summary = useSettingsSummary();
   const [openDialog, setOpenDialog] = useState<'signOut' | 'deleteAccount' | null>(null);
 
@@ -110,7 +112,12 @@ export default function SettingsScreen({ onOpen, onBack }: Props) {
       <Section title={t('settings.sections.data')}>
         <ListCard>
           <ExportRow />
-          <ListRow icon={Timer} title={t('settings.retention.title')} value={summary.retention} />
+          <ListRow
+            icon={Timer}
+            title={t('settings.retention.title')}
+            value={summary.retention}
+            onPress={() => onOpen(teamId ? 'Team' : 'Privacy')}
+          />
           <ListRow
             icon={ShieldCheck}
             title={t('settings.privacy.title')}

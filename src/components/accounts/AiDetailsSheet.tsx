@@ -16,9 +16,7 @@ export default function AiDetailsSheet({ onClose }: Props) {
 
   return (
     <Sheet title={t('onboarding.connect.detailsTitle')} isPadded={false} onClose={onClose}>
-      <Explanation color="labelSecondary">
-        {t('settings.privacy.ai.explanation')} {t('onboarding.connect.consent')}
-      </Explanation>
+      <Explanation color="labelSecondary">{t('settings.privacy.ai.explanation')}</Explanation>
       <QueryView query={query} showsOfflineBanner={false}>
         {details => (
           <ListCard>

@@ -32,11 +32,11 @@ export const onboarding = {
     message: 'One inbox and one calendar, whichever accounts you use.',
     offline: 'You’re offline. Connecting an account needs the internet.',
     approvalPromise: 'Nothing is sent until you approve it.',
-    aiDisclosure: 'An AI service in the EU reads your mail to sort it and draft replies.',
+    aiDisclosure:
+      'By connecting, you let an AI service in the EU read your mail to sort it and draft replies.',
     deletionPromise: 'Disconnect or delete your data at any time.',
     details: 'Details',
     detailsTitle: 'How AI handles your mail',
-    consent: 'By connecting an account, you agree to this.',
     finish: 'Go to my inbox',
     signedInAs: 'Signed in as {{email}}',
   },
