@@ -1,12 +1,28 @@
 """The SQLAlchemy engine, the declarative base and shared column types."""
 
 import enum
+from collections.abc import Iterable
 from datetime import datetime
 from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
 from pydantic import TypeAdapter
-from sqlalchemy import DateTime, Dialect, Enum, ForeignKey, MetaData, Text, TypeDecorator, make_url
+from pydantic_core import from_json
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Dialect,
+    Enum,
+    ForeignKey,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    TypeDecorator,
+    Uuid,
+    any_,
+    literal,
+    make_url,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, MappedColumn, mapped_column
@@ -49,6 +65,11 @@ def define_foreign_key(target: str, *, ondelete: str = "CASCADE") -> MappedColum
     return mapped_column(ForeignKey(target, ondelete=ondelete), index=True)
 
 
+def match_ids(column: SQLColumnExpression[UUID | None], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Like `column.in_(ids)`, but with one parameter, so that the driver can cache the SQL."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
 class PydanticJson(TypeDecorator[Any]):
     """A JSONB column that holds `value_type`. Assign a new value; mutation is not tracked."""
 
@@ -72,6 +93,7 @@ def create_database_engine(database_url: str, *, pool_size: int = 5) -> AsyncEng
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=pool_size,
         pool_pre_ping=True,
+        json_deserializer=from_json,
         # Bound parameters hold mail content, which must not reach logs through exception text.
         hide_parameters=True,
         connect_args={"options": "-c timezone=UTC"},

@@ -27,6 +27,7 @@ class Stack:
     def __init__(self, settings: StackSettings) -> None:
         number = settings.dayfold_stack
         port_offset = number * PORTS_PER_STACK
+        self.number = number
         self.api_port = 8000 + port_offset
         self.emulator_port = 8025 + port_offset
         self.smtp_port = 8026 + port_offset

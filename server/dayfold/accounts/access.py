@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from dayfold.accounts.errors import AccountExpiredError, AccountPausedError
 from dayfold.accounts.models import AccountStatus, MailAccount
@@ -15,6 +15,13 @@ from dayfold.teams.policies import get_policies
 from dayfold.users.models import User
 from dayfold.users.service import get_user
 
+ACCOUNTS_QUERY = (
+    select(MailAccount)
+    .where(MailAccount.user_id == bindparam("user_id"))
+    .order_by(MailAccount.created_at, MailAccount.color_index)
+    .execution_options(populate_existing=True)
+)
+
 
 class PauseReason(StrEnum):
     TIER_LIMIT = "tier_limit"
@@ -22,13 +29,7 @@ class PauseReason(StrEnum):
 
 
 async def list_accounts(context: Context, user_id: UUID) -> list[MailAccount]:
-    accounts = await context.session.scalars(
-        select(MailAccount)
-        .where(MailAccount.user_id == user_id)
-        .order_by(MailAccount.created_at, MailAccount.color_index)
-        .execution_options(populate_existing=True)
-    )
-    return list(accounts)
+    return list(await context.session.scalars(ACCOUNTS_QUERY, {"user_id": user_id}))
 
 
 async def get_account(context: Context, user_id: UUID, account_id: UUID) -> MailAccount:

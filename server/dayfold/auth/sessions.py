@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from dayfold.auth.models import UserSession
 from dayfold.context import Context
@@ -13,6 +13,11 @@ from dayfold.users.models import User
 
 SESSION_LIFETIME = timedelta(days=180)
 TOKEN_PURPOSE = "session"
+SESSION_USER_QUERY = (
+    select(User)
+    .join(UserSession)
+    .where(UserSession.id == bindparam("session_id"), User.deleted_at.is_(None))
+)
 
 
 async def create_session_token(context: Context, user_id: UUID) -> str:
@@ -32,11 +37,7 @@ async def authenticate_token(context: Context, token: str) -> User:
 
 
 async def authenticate_session(context: Context, session_id: UUID) -> User:
-    user = await context.session.scalar(
-        select(User)
-        .join(UserSession)
-        .where(UserSession.id == session_id, User.deleted_at.is_(None))
-    )
+    user = await context.session.scalar(SESSION_USER_QUERY, {"session_id": session_id})
     if user is None:
         raise UnauthorizedError("The session was revoked")
     return user

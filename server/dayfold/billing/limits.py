@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from dayfold.billing.errors import SchedulingLimitError, TeamLimitError
 from dayfold.billing.models import Subscription
@@ -28,17 +28,21 @@ LIMITS_BY_TIER = {
     ),
 }
 
+ENTITLING_SUBSCRIPTION_QUERY = (
+    select(Subscription)
+    .where(
+        Subscription.user_id == bindparam("user_id"),
+        Subscription.access_expires_at > bindparam("now"),
+    )
+    .order_by((Subscription.tier == Tier.WORKLIFE).desc(), Subscription.access_expires_at.desc())
+    .limit(1)
+)
+
 
 async def find_entitling_subscription(context: Context, user_id: UUID) -> Subscription | None:
     """Return the subscription with the highest tier among those that grant access now."""
-    return await context.session.scalar(
-        select(Subscription)
-        .where(Subscription.user_id == user_id, Subscription.access_expires_at > context.get_now())
-        .order_by(
-            (Subscription.tier == Tier.WORKLIFE).desc(), Subscription.access_expires_at.desc()
-        )
-        .limit(1)
-    )
+    parameters = {"user_id": user_id, "now": context.get_now()}
+    return await context.session.scalar(ENTITLING_SUBSCRIPTION_QUERY, parameters)
 
 
 async def get_limits(context: Context, user_id: UUID) -> TierLimits:

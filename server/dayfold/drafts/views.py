@@ -8,6 +8,7 @@ from sqlalchemy import or_, select
 from dayfold.agents.configs import DraftingConfig
 from dayfold.agents.service import get_agent
 from dayfold.context import Context
+from dayfold.database import match_ids
 from dayfold.drafts.approval_mode import get_approval_mode
 from dayfold.drafts.models import (
     ACTIVE_STATUSES,
@@ -35,7 +36,7 @@ async def build_draft_responses(
     threshold = await load_auto_send_threshold(context, user.id) if has_confidence else None
     return [
         DraftResponse(
-            **dict(DraftFields.model_validate(draft)),
+            **vars(DraftFields.model_validate(draft)),
             placeholders=find_placeholders(draft.body),
             approval_mode=get_approval_mode(draft, threshold),
         )
@@ -58,7 +59,7 @@ async def load_active_drafts(
         .where(
             Draft.user_id == user.id,
             Draft.status.in_(ACTIVE_STATUSES),
-            Draft.thread_id.in_(thread_ids),
+            match_ids(Draft.thread_id, thread_ids),
         )
         .order_by(Draft.sequence_number)
     )

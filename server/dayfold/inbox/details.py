@@ -9,9 +9,10 @@ from sqlalchemy.orm import undefer
 
 from dayfold.accounts.access import list_own_addresses
 from dayfold.context import Context
+from dayfold.database import match_ids
 from dayfold.drafts.reply_defaults import build_reply_defaults
 from dayfold.inbox.home import list_home
-from dayfold.inbox.rows import InboxScope, load_rows, select_row_sources
+from dayfold.inbox.rows import ROW_QUERY, InboxScope, load_rows
 from dayfold.inbox.schemas import ThreadResponse, ThreadRow
 from dayfold.mail.errors import ThreadNotFoundError
 from dayfold.mail.models import Message, Thread
@@ -25,7 +26,7 @@ MAX_OFFLINE_HTML_LENGTH = 400_000
 async def get_thread_details(
     context: Context, scope: InboxScope, thread_id: UUID
 ) -> ThreadResponse:
-    rows = await load_rows(context, scope, select_row_sources().where(Thread.id == thread_id))
+    rows = await load_rows(context, scope, ROW_QUERY.where(Thread.id == thread_id))
     threads = await _add_details(context, scope, rows)
     if not threads:
         raise ThreadNotFoundError(f"Thread {thread_id} does not exist")
@@ -53,7 +54,7 @@ async def _add_details(
     own_addresses = await list_own_addresses(context, scope.user.id)
     return [
         ThreadResponse(
-            **dict(row),
+            **vars(row),
             messages=[MessageResponse.model_validate(each) for each in messages[row.thread_id]],
             memory=memories[row.thread_id],
             reply_defaults=build_reply_defaults(
@@ -68,7 +69,7 @@ async def _add_details(
 async def _load_messages(context: Context, thread_ids: list[UUID]) -> dict[UUID, list[Message]]:
     messages = await context.session.scalars(
         select(Message)
-        .where(Message.thread_id.in_(thread_ids))
+        .where(match_ids(Message.thread_id, thread_ids))
         .order_by(Message.received_at, Message.id)
         .options(undefer(Message.html))
     )

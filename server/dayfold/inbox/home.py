@@ -15,20 +15,24 @@ from sqlalchemy import (
     DateTime,
     Integer,
     Select,
+    Subquery,
     Text,
     Uuid,
+    any_,
     bindparam,
     column,
     func,
+    literal,
+    null,
     select,
     true,
     tuple_,
 )
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 
 from dayfold.context import Context
 from dayfold.drafts.models import UNSENT_STATUSES, Draft
-from dayfold.inbox.rows import InboxScope, build_rows, select_row_sources
+from dayfold.inbox.rows import ROW_QUERY, InboxScope, RowQuery, RowSource, build_rows
 from dayfold.inbox.schemas import ThreadRow
 from dayfold.mail.cursors import Cursor
 from dayfold.mail.models import Message, Thread
@@ -36,6 +40,7 @@ from dayfold.mail.threads import PRIORITY_ORDER
 from dayfold.schemas import Page
 
 DEFAULT_PAGE_SIZE = 50
+UNSENT_SECTION_INDEX = -1
 SECTIONS = [(is_older, priority) for is_older in (False, True) for priority in PRIORITY_ORDER]
 
 
@@ -53,7 +58,15 @@ def _select_unsent_thread_ids() -> Select[UUID | None]:
     )
 
 
-def _select_page() -> Select[Thread, Message]:
+def _select_unsent_entries() -> RowQuery:
+    return select(Thread.id, null(), literal(UNSENT_SECTION_INDEX)).where(
+        Thread.id.in_(_select_unsent_thread_ids()),
+        Thread.account_id == any_(bindparam("account_ids", type_=ARRAY(Uuid))),
+        Thread.snoozed_until.is_(None),
+    )
+
+
+def _select_ranked_entries() -> RowQuery:
     ranges = (
         func.jsonb_to_recordset(bindparam("ranges", type_=JSONB))
         .table_valued(
@@ -79,31 +92,28 @@ def _select_page() -> Select[Thread, Message]:
         .limit(bindparam("limit"))
         .lateral()
     )
-    page = (
+    return (
         select(range_heads.c.id, range_heads.c.home_at, ranges.c.section_index)
         .select_from(ranges.join(range_heads, true()))
         .order_by(ranges.c.section_index, range_heads.c.home_at.desc(), range_heads.c.id.desc())
         .limit(bindparam("limit"))
-        .subquery()
     )
+
+
+def _select_page(entries: Subquery) -> RowQuery:
+    sort_time = func.coalesce(entries.c.home_at, Message.received_at)
     return (
-        select_row_sources()
-        .join(page, page.c.id == Thread.id)
-        .order_by(page.c.section_index, page.c.home_at.desc(), page.c.id.desc())
+        ROW_QUERY.add_columns(entries.c.section_index)
+        .join(entries, entries.c.id == Thread.id)
+        .order_by(entries.c.section_index, sort_time.desc(), entries.c.id.desc())
     )
 
 
 # Built once, because building them costs more than running them.
-PAGE_QUERY = _select_page()
-UNSENT_QUERY = (
-    select_row_sources()
-    .where(
-        Thread.id.in_(_select_unsent_thread_ids()),
-        Thread.account_id.in_(bindparam("account_ids")),
-        Thread.snoozed_until.is_(None),
-    )
-    .order_by(Message.received_at.desc())
+FIRST_PAGE_QUERY = _select_page(
+    _select_ranked_entries().union_all(_select_unsent_entries()).subquery()
 )
+LATER_PAGE_QUERY = _select_page(_select_ranked_entries().subquery())
 
 
 async def list_home(
@@ -124,12 +134,13 @@ async def list_home(
         "ranges": to_jsonable_python(_list_ranges(scope, account_ids, cursor)),
         "limit": limit + 1,
     }
-    unsent = [] if cursor else (await context.session.execute(UNSENT_QUERY, parameters)).all()
-    ranked = (await context.session.execute(PAGE_QUERY, parameters)).all()
-    return Page(
-        items=await build_rows(context, scope, [*unsent, *ranked[:limit]]),
-        next_cursor=_encode_cursor(scope, ranked[limit - 1][0]) if len(ranked) > limit else None,
-    )
+    query = LATER_PAGE_QUERY if cursor else FIRST_PAGE_QUERY
+    sources = list(await context.session.execute(query, parameters))
+    next_cursor = None
+    if sum(source.section_index != UNSENT_SECTION_INDEX for source in sources) > limit:
+        sources.pop()
+        next_cursor = _encode_cursor(scope, sources[-1])
+    return Page(items=await build_rows(context, scope, sources), next_cursor=next_cursor)
 
 
 def _list_ranges(
@@ -151,10 +162,10 @@ def _list_ranges(
     return [{**section, "account_id": each} for section in sections for each in account_ids]
 
 
-def _encode_cursor(scope: InboxScope, thread: Thread) -> str:
+def _encode_cursor(scope: InboxScope, last: RowSource) -> str:
     return HomeCursor(
-        time=thread.home_at,
-        id=thread.id,
-        section_index=SECTIONS.index((scope.is_older(thread), thread.priority)),
+        time=last.home_at,
+        id=last.thread_id,
+        section_index=last.section_index,
         recent_since=scope.recent_since,
     ).encode()

@@ -4,7 +4,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import aliased
 
 from dayfold.context import Context
-from dayfold.inbox.rows import InboxScope, load_rows, select_row_sources
+from dayfold.inbox.rows import ROW_QUERY, InboxScope, load_rows
 from dayfold.inbox.schemas import ThreadRow
 from dayfold.mail.lookup import find_latest_message_ids
 from dayfold.mail.models import Message, Thread
@@ -16,8 +16,7 @@ MAX_PERSON_MESSAGE_COUNT = 50
 
 async def list_snoozed_threads(context: Context, scope: InboxScope) -> list[ThreadRow]:
     query = (
-        select_row_sources()
-        .where(Thread.snoozed_until.is_not(None))
+        ROW_QUERY.where(Thread.snoozed_until.is_not(None))
         .order_by(Thread.snoozed_until, Thread.id)
         .limit(MAX_SNOOZED_THREAD_COUNT)
     )
@@ -33,8 +32,7 @@ async def list_person_threads(context: Context, scope: InboxScope, address: str)
     )
     match = aliased(Message)
     query = (
-        select_row_sources()
-        .where(Thread.id.in_(select(match.thread_id).where(match.id.in_(message_ids))))
+        ROW_QUERY.where(Thread.id.in_(select(match.thread_id).where(match.id.in_(message_ids))))
         .order_by(Message.received_at.desc())
         .limit(MAX_PERSON_THREAD_COUNT)
     )

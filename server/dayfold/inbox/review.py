@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from dayfold.context import Context
+from dayfold.database import match_ids
 from dayfold.drafts.models import (
     IN_FLIGHT_STATUSES,
     READY_STATUSES,
@@ -12,7 +13,7 @@ from dayfold.drafts.models import (
     Draft,
     DraftKind,
 )
-from dayfold.inbox.rows import InboxScope, load_rows, select_row_sources
+from dayfold.inbox.rows import ROW_QUERY, InboxScope, load_rows
 from dayfold.inbox.schemas import ReviewCard, ReviewCardKind, ThreadRow
 from dayfold.mail.models import Message, Priority, Thread
 from dayfold.memory.follow_ups import list_follow_ups
@@ -62,15 +63,15 @@ async def _load_candidate_rows(
         .limit(MAX_CARD_COUNT)
     )
     home_thread_ids = [*draft_thread_ids, *(each.thread_id for each in proposals if each.thread_id)]
-    is_on_home = Thread.id.in_(home_thread_ids) & Thread.home_at.is_not(None)
-    query = select_row_sources().where(is_on_home | Thread.id.in_(follow_up_thread_ids))
+    is_on_home = match_ids(Thread.id, home_thread_ids) & Thread.home_at.is_not(None)
+    query = ROW_QUERY.where(is_on_home | match_ids(Thread.id, follow_up_thread_ids))
     return await load_rows(context, scope, query.order_by(Message.received_at.desc()))
 
 
 async def _load_request_texts(context: Context, rows: list[ThreadRow]) -> dict[UUID, str]:
     texts = await context.session.execute(
         select(Message.id, func.left(Message.text, MAX_REQUEST_TEXT_LENGTH)).where(
-            Message.id.in_([row.id for row in rows])
+            match_ids(Message.id, [row.id for row in rows])
         )
     )
     return dict(texts.all())

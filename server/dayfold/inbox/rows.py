@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
-from sqlalchemy.orm import load_only
+from sqlalchemy import Row, Select, select
 
 from dayfold.accounts.access import get_pause_reasons, list_accounts
 from dayfold.accounts.models import AccountStatus, MailAccount
@@ -18,6 +18,7 @@ from dayfold.drafts.schemas import DraftResponse
 from dayfold.drafts.views import load_active_drafts
 from dayfold.errors import NotFoundError
 from dayfold.inbox.schemas import RankingStatus, SuggestedAction, ThreadRow
+from dayfold.mail.addresses import Participant
 from dayfold.mail.models import AnalysisStatus, Message, Priority, Thread
 from dayfold.scheduling.models import ProposalType
 from dayfold.scheduling.schemas import ProposalResponse
@@ -25,6 +26,20 @@ from dayfold.scheduling.views import load_pending_proposals
 from dayfold.users.models import User
 
 RECENT_PERIOD = timedelta(hours=48)
+
+RowSource = Row[*tuple[Any, ...]]
+RowQuery = Select[*tuple[Any, ...]]
+
+# Threads with the message that each one's row describes. Columns load much faster than entities.
+ROW_QUERY: RowQuery = select(
+    *(Message.id, Message.thread_id, Message.account_id, Message.provider_message_id),
+    *(Message.received_at, Message.state, Message.is_outgoing),
+    *(Message.sender_name, Message.sender_address, Message.to),
+    *(Message.subject, Message.snippet, Message.attachments),
+    *(Thread.priority, Thread.priority_score, Thread.reason, Thread.analysis_status),
+    *(Thread.home_at, Thread.snoozed_until, Thread.woken_at, Thread.is_read),
+    *(Thread.message_count, Thread.archivable_message_ids, Thread.latest_message_id),
+).join_from(Thread, Message, Message.id == Thread.display_message_id)
 
 
 @dataclass(frozen=True)
@@ -38,8 +53,8 @@ class InboxScope:
     # A thread with an earlier `home_at` is below the "Older" divider.
     recent_since: datetime
 
-    def is_older(self, thread: Thread) -> bool:
-        return thread.home_at is not None and thread.home_at < self.recent_since
+    def is_older(self, source: RowSource) -> bool:
+        return source.home_at is not None and source.home_at < self.recent_since
 
     def list_account_ids(self, account_id: UUID | None) -> list[UUID]:
         """Apply the optional filter `account_id` to the user's accounts."""
@@ -63,77 +78,61 @@ async def load_scope(context: Context, user: User) -> InboxScope:
     )
 
 
-def select_row_sources() -> Select[Thread, Message]:
-    """Select threads with the message that each one's row describes."""
-    return (
-        select(Thread, Message)
-        .join(Message, Message.id == Thread.display_message_id)
-        .options(
-            load_only(
-                *(Message.provider_message_id, Message.received_at, Message.state),
-                *(Message.is_outgoing, Message.sender_name, Message.sender_address, Message.to),
-                *(Message.subject, Message.snippet, Message.attachments),
-            )
-        )
-    )
-
-
-async def load_rows(
-    context: Context, scope: InboxScope, query: Select[Thread, Message]
-) -> list[ThreadRow]:
-    """Return the user's rows of `query`, which extends `select_row_sources()`."""
+async def load_rows(context: Context, scope: InboxScope, query: RowQuery) -> list[ThreadRow]:
+    """Return the user's rows of `query`, which extends `ROW_QUERY`."""
     sources = await context.session.execute(query.where(Thread.user_id == scope.user.id))
     return await build_rows(context, scope, sources.all())
 
 
 async def build_rows(
-    context: Context, scope: InboxScope, sources: Sequence[tuple[Thread, Message]]
+    context: Context, scope: InboxScope, sources: Sequence[RowSource]
 ) -> list[ThreadRow]:
-    thread_ids = [thread.id for thread, _ in sources]
+    thread_ids = [source.thread_id for source in sources]
     drafts = await load_active_drafts(context, scope.user, thread_ids)
     proposals = await load_pending_proposals(context, scope.user.id, thread_ids)
     return [
-        _build_row(scope, thread, message, drafts.get(thread.id), proposals.get(thread.id))
-        for thread, message in sources
+        _build_row(scope, source, drafts.get(source.thread_id), proposals.get(source.thread_id))
+        for source in sources
     ]
 
 
 def _build_row(
     scope: InboxScope,
-    thread: Thread,
-    message: Message,
+    source: RowSource,
     draft: DraftResponse | None,
     proposal: ProposalResponse | None,
 ) -> ThreadRow:
     action = _choose_action(draft, proposal)
     is_unsent = action is SuggestedAction.RESOLVE_SEND
     return ThreadRow(
-        id=message.id,
-        account_id=thread.account_id,
-        thread_id=thread.id,
-        provider_message_id=message.provider_message_id,
-        sender_address=message.sender_address,
-        to=[recipient.address for recipient in message.to],
-        correspondent=message.correspondent,
-        subject=message.subject,
-        snippet=message.snippet,
-        received_at=message.received_at,
-        state=message.state,
-        is_outgoing=message.is_outgoing,
-        has_attachments=message.has_attachments,
-        priority=thread.priority,
-        priority_score=thread.priority_score,
-        reason=thread.reason,
-        ranking_status=_get_ranking_status(scope, thread, message),
-        is_older=scope.is_older(thread) and not is_unsent,
-        is_read=thread.is_read,
-        is_read_only=thread.account_id not in scope.writable_account_ids,
-        is_on_home=thread.home_at is not None or is_unsent,
-        snoozed_until=thread.snoozed_until,
-        woken_at=thread.woken_at,
-        message_count=thread.message_count,
-        message_ids=thread.archivable_message_ids,
-        latest_message_id=thread.latest_message_id,
+        id=source.id,
+        account_id=source.account_id,
+        thread_id=source.thread_id,
+        provider_message_id=source.provider_message_id,
+        sender_address=source.sender_address,
+        to=[recipient.address for recipient in source.to],
+        correspondent=source.to[0]
+        if source.is_outgoing and source.to
+        else Participant(name=source.sender_name, address=source.sender_address),
+        subject=source.subject,
+        snippet=source.snippet,
+        received_at=source.received_at,
+        state=source.state,
+        is_outgoing=source.is_outgoing,
+        has_attachments=any(not each.is_inline for each in source.attachments),
+        priority=source.priority,
+        priority_score=source.priority_score,
+        reason=source.reason,
+        ranking_status=_get_ranking_status(scope, source),
+        is_older=scope.is_older(source) and not is_unsent,
+        is_read=source.is_read,
+        is_read_only=source.account_id not in scope.writable_account_ids,
+        is_on_home=source.home_at is not None or is_unsent,
+        snoozed_until=source.snoozed_until,
+        woken_at=source.woken_at,
+        message_count=source.message_count,
+        message_ids=source.archivable_message_ids,
+        latest_message_id=source.latest_message_id,
         suggested_action=action,
         approval_mode=draft.approval_mode if draft else None,
         draft=draft,
@@ -155,14 +154,14 @@ def _choose_action(
     return SuggestedAction.ARCHIVE
 
 
-def _get_ranking_status(scope: InboxScope, thread: Thread, message: Message) -> RankingStatus:
+def _get_ranking_status(scope: InboxScope, source: RowSource) -> RankingStatus:
     if not scope.is_triage_enabled:
         return RankingStatus.OFF
     # A sender rule sets the priority without a score.
-    if thread.priority_score is not None or thread.priority is not Priority.NORMAL:
+    if source.priority_score is not None or source.priority is not Priority.NORMAL:
         return RankingStatus.RANKED
-    if message.is_outgoing:
+    if source.is_outgoing:
         return RankingStatus.OFF
-    if thread.analysis_status is AnalysisStatus.PENDING:
+    if source.analysis_status is AnalysisStatus.PENDING:
         return RankingStatus.PENDING
     return RankingStatus.NOT_RANKED

@@ -3,11 +3,12 @@
 from collections.abc import Collection, Iterable, Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
+from sqlalchemy import ARRAY, Select, Text, func, literal, select, true
 from sqlalchemy.orm import aliased
 
 from dayfold.accounts.access import list_own_addresses
 from dayfold.context import Context
+from dayfold.database import match_ids
 from dayfold.mail.addresses import Participant
 from dayfold.mail.models import Contact, Message
 from dayfold.memory.counterparts import find_thread_counterpart
@@ -42,7 +43,7 @@ async def load_thread_memories(
     addresses = {person.address for person in people.values() if person}
     items = await context.session.scalars(
         select_items(user.id, MemoryKind.THREAD, MemoryKind.COMMITMENT).where(
-            MemoryItem.thread_id.in_(people)
+            match_ids(MemoryItem.thread_id, people)
         )
     )
     all_items = {*items, *await _list_latest_person_items(context, user.id, addresses)}
@@ -61,9 +62,9 @@ async def get_person(context: Context, user: User, address: str) -> PersonRespon
     )
     items = await _list_latest_items(
         context,
-        select_items(user.id, MemoryKind.PERSON, MemoryKind.COMMITMENT).where(
-            MemoryItem.person_address == address
-        ),
+        select_items(user.id, MemoryKind.PERSON, MemoryKind.COMMITMENT)
+        .where(MemoryItem.person_address == address)
+        .order_by(MemoryItem.completed_at.is_not(None)),
     )
     follow_ups = await list_follow_ups(context, user)
     return PersonResponse(
@@ -96,27 +97,29 @@ async def _list_latest_person_items(
     context: Context, user_id: UUID, addresses: Collection[str]
 ) -> list[MemoryItem]:
     """List the latest facts and open commitments of each of `addresses`."""
-    row_number = func.row_number().over(
-        partition_by=(MemoryItem.person_address, MemoryItem.kind),
-        order_by=MemoryItem.source_at.desc(),
+    kinds = [MemoryKind.PERSON, MemoryKind.COMMITMENT]
+    address = func.unnest(literal(list(addresses), ARRAY(Text))).column_valued(
+        joins_implicitly=True
     )
-    numbered = (
-        select_open_items(user_id, MemoryKind.PERSON, MemoryKind.COMMITMENT)
-        .add_columns(row_number.label("row_number"))
-        .where(MemoryItem.person_address.in_(addresses))
-        .subquery()
+    kind = func.unnest(literal(kinds, ARRAY(Text))).column_valued(joins_implicitly=True)
+    groups = select(address.label("address"), kind.label("kind")).subquery()
+    # Each group is one range of ix_memory_items_person.
+    latest = (
+        select_open_items(user_id, *kinds)
+        .where(MemoryItem.person_address == groups.c.address, MemoryItem.kind == groups.c.kind)
+        .order_by(MemoryItem.source_at.desc())
+        .limit(MAX_PANEL_ITEM_COUNT)
+        .lateral()
     )
     items = await context.session.scalars(
-        select(aliased(MemoryItem, numbered)).where(numbered.c.row_number <= MAX_PANEL_ITEM_COUNT)
+        select(aliased(MemoryItem, latest)).select_from(groups).join(latest, true())
     )
     return list(items)
 
 
 async def _list_latest_items(context: Context, query: Select[MemoryItem]) -> list[MemoryItem]:
     items = await context.session.scalars(
-        query.order_by(MemoryItem.completed_at.is_not(None), MemoryItem.source_at.desc()).limit(
-            MAX_LISTED_ITEM_COUNT
-        )
+        query.order_by(MemoryItem.source_at.desc()).limit(MAX_LISTED_ITEM_COUNT)
     )
     return list(items)
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, or_, select
 
 from dayfold.context import Context
+from dayfold.database import match_ids
 from dayfold.scheduling.models import Proposal, ProposalStatus
 from dayfold.scheduling.schemas import ProposalResponse
 
@@ -39,5 +40,6 @@ async def load_pending_proposals(
     context: Context, user_id: UUID, thread_ids: Collection[UUID]
 ) -> dict[UUID, ProposalResponse]:
     """Map each of `thread_ids` that has an acceptable proposal to that proposal."""
-    proposals = await list_pending_proposals(context, user_id, Proposal.thread_id.in_(thread_ids))
+    is_in_threads = match_ids(Proposal.thread_id, thread_ids)
+    proposals = await list_pending_proposals(context, user_id, is_in_threads)
     return {proposal.thread_id: proposal for proposal in proposals if proposal.thread_id}
