@@ -3,7 +3,6 @@ import { customerErrors } from './customer';
 import { dayErrors } from './day';
 import { generalErrors } from './general';
 import { mailErrors } from './mail';
-import { reviewErrors } from './review';
 
 /** Keyed by the `code` of the server's error response. */
 export const errors = {
@@ -12,5 +11,4 @@ export const errors = {
   ...dayErrors,
   ...generalErrors,
   ...mailErrors,
-  ...reviewErrors,
 };
