@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRegenerateDraftMutation } from '../api/generated';
@@ -34,6 +35,7 @@ function findValidationError({ to, subject, body }: DraftContent, isForward: boo
 
 export function useComposeEditor(initialContent: DraftContent, isForward: boolean) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
   const { saveDraft } = useSavedDraftActions();
@@ -76,7 +78,8 @@ export function useComposeEditor(initialContent: DraftContent, isForward: boolea
       draftId,
       regenerateDraftRequest: { instruction },
     }).unwrap();
-    if (latestContent.current.body !== previousBody) {
+    // Text typed meanwhile wins, also in a second editor that was opened after this one closed.
+    if (latestContent.current.body !== previousBody || !navigation.isFocused()) {
       return;
     }
     updateContent({ body, subject: latestContent.current.subject || subject });

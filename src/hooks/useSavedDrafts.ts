@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
 import { useListSavedDraftsQuery } from '../api/generated';
+import { useAppSelector } from '../store/hooks';
+import { selectIsQueueBlocked } from '../store/queue/selectors';
 import { buildSavedDrafts } from '../utils/savedDrafts';
 import { useUnconfirmedActions } from './useUnconfirmedActions';
 
@@ -7,7 +9,11 @@ export function useSavedDrafts() {
   // `useOfflineSubscriptions` keeps this query up to date.
   const query = useListSavedDraftsQuery(undefined, { refetchOnMountOrArgChange: false });
   const actions = useUnconfirmedActions(query);
-  const drafts = useMemo(() => buildSavedDrafts(query.data ?? [], actions), [query.data, actions]);
+  const isQueueBlocked = useAppSelector(selectIsQueueBlocked);
+  const drafts = useMemo(
+    () => buildSavedDrafts(query.data ?? [], actions, isQueueBlocked),
+    [query.data, actions, isQueueBlocked],
+  );
 
   return { query, drafts };
 }

@@ -26,7 +26,7 @@ export interface SavedDraft {
   sendActionId?: string;
 }
 
-export function isEmptyContent({ to, cc, subject, body }: DraftContent): boolean {
+function isEmptyContent({ to, cc, subject, body }: DraftContent): boolean {
   return to.length + cc.length === 0 && !subject?.trim() && !body.trim();
 }
 
@@ -88,6 +88,7 @@ function applyAction(draft: SavedDraft | undefined, action: QueuedAction): Saved
 export function buildSavedDrafts(
   serverDrafts: DraftResponse[],
   actions: QueuedAction[],
+  isQueueBlocked: boolean,
 ): SavedDraft[] {
   const draftsById = new Map<string, SavedDraft | undefined>(
     serverDrafts.map(serverDraft => [serverDraft.id, convertServerDraft(serverDraft)]),
@@ -97,6 +98,11 @@ export function buildSavedDrafts(
   }
   return [...draftsById.values()]
     .filter(draft => draft !== undefined)
-    .filter(draft => !isEmptyContent(draft.content))
+    .filter(draft => draft.sendStatus || !isEmptyContent(draft.content))
+    .map<SavedDraft>(draft =>
+      draft.sendStatus === 'queued' && !isQueueBlocked
+        ? { ...draft, sendStatus: 'sending' }
+        : draft,
+    )
     .sort((a, b) => b.updatedAt - a.updatedAt);
 }

@@ -95,7 +95,11 @@ export default function ComposeEditor({
     >
       <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedRecipient && !isFinished} />
       <OfflineBanner message={t('compose.offline')} />
-      {savedDraft?.unsentReason ? <Banner message={savedDraft.unsentReason} /> : null}
+      {savedDraft?.sendStatus && savedDraft.unsentReason ? (
+        <Banner
+          message={`${t(`compose.drafts.statuses.${savedDraft.sendStatus}`)}. ${savedDraft.unsentReason}`}
+        />
+      ) : null}
       <HeaderFields editor={editor} fixedFromAddress={fixedFromAddress} />
       <BodyField editor={editor} isForward={isForward} />
       {isForward && <ForwardedMessage original={original} serverDraft={savedDraft?.serverDraft} />}

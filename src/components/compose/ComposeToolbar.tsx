@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_INSTRUCTION_LENGTH } from '../../constants/drafts';
 import type { ComposeEditorState } from '../../hooks/useComposeEditor';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { DraftContent } from '../../store/queue/draftActions';
 import type { SavedDraft } from '../../utils/savedDrafts';
 import { buildTextSchema } from '../../utils/textSchema';
@@ -29,6 +30,7 @@ export default function ComposeToolbar({
   onDiscard,
 }: Props) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const [overlay, setOverlay] = useState<'assistant' | 'discard' | 'resend'>();
   const [isValidating, setIsValidating] = useState(false);
   const closeOverlay = () => setOverlay(undefined);
@@ -57,14 +59,14 @@ export default function ComposeToolbar({
         onPress={savedDraft ? () => setOverlay('discard') : handleDiscard}
       />
       <Button
-        icon={Sparkles}
+        icon={isNarrow ? undefined : Sparkles}
         label={t('compose.assistant.title')}
         variant="card"
         isDisabled={isDisabled}
         onPress={() => setOverlay('assistant')}
       />
       <Button
-        icon={ArrowUp}
+        icon={isNarrow ? undefined : ArrowUp}
         label={t(savedDraft?.sendStatus === 'held' ? 'compose.sendAnyway' : 'compose.send')}
         fillsRow
         isBusy={isValidating}
