@@ -1,9 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildEvent } from '../../dev/api-server/features/day';
-import { advanceTime, renderApp } from '../support/renderApp';
+import { advanceTime, renderApp, TEST_NOW } from '../support/renderApp';
 
 const url = 'dayfold://day';
 const eventUrl = 'dayfold://day?eventId=event-planning';
+
+// The builders date their records from the clock, before `renderApp` sets it.
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(TEST_NOW) });
+});
 
 it('labels events and proposals with their times', async () => {
   await renderApp({ url });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildThread } from '../../dev/api-server/features/mail/builders';
 import type { ApiServer } from '../../dev/api-server/server';
 import { advanceTime, renderApp } from '../support/renderApp';
 
@@ -76,6 +77,17 @@ it('opens the Paywall when the tier has no scheduling', async () => {
   await openFindTime(server => server.failRoute(SEARCH, 403, 'tier_limit_scheduling'));
 
   expect(await screen.findByText(/^Restore/)).toBeOnTheScreen();
+});
+
+it('starts from the subject and the sender of a thread', async () => {
+  const threads = [buildThread({ subject: 'Re: Budget' })];
+  const { user } = await renderApp({ url: 'dayfold://threads/renewal', threads });
+
+  await user.press(screen.getByLabelText('More'));
+  await user.press(screen.getByText('Find a time'));
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Budget');
+  expect(screen.getByLabelText('Book and invite Priya')).toBeOnTheScreen();
 });
 
 describe('attendees', () => {

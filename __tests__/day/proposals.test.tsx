@@ -1,11 +1,17 @@
 import { screen } from '@testing-library/react-native';
 import { buildProposal } from '../../dev/api-server/features/day';
 import { buildThreadWithDraft } from '../../dev/api-server/features/mail/builders';
-import { advanceTime, renderApp } from '../support/renderApp';
+import type { ApprovalMode } from '../../src/api/generated';
+import { advanceTime, renderApp, TEST_NOW } from '../support/renderApp';
 
 const url = 'dayfold://day';
 const ACCEPT = 'POST /proposals/{id}/accept';
 const PROPOSAL_TITLE = 'Protect 11:15–12:45 for focus';
+
+// The builders date their records from the clock, before `renderApp` sets it.
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(TEST_NOW) });
+});
 
 it('shows an accepted proposal as being booked, with haptic feedback', async () => {
   const { user, services } = await renderApp({ url });
@@ -86,7 +92,6 @@ it('explains a failure that cannot be retried', async () => {
     status: 'failed',
     canAccept: false,
     failureReason: 'event_changed',
-    newStart: '2027-01-12T11:15:00Z',
   });
 
   await renderApp({ url, proposals: [proposal] });
@@ -96,10 +101,10 @@ it('explains a failure that cannot be retried', async () => {
 });
 
 describe('a proposal from mail', () => {
-  async function pressAcceptWithReply(body: string) {
-    const thread = buildThreadWithDraft();
-    const proposal = buildProposal({ threadId: thread.threadId, newStart: '2027-01-12T11:15:00Z' });
-    const threads = [{ ...thread, proposal, draft: { ...thread.draft!, body } }];
+  async function pressAcceptWithReply(body: string, approvalMode: ApprovalMode = 'one_tap') {
+    const thread = buildThreadWithDraft({}, { body, approvalMode });
+    const proposal = buildProposal({ threadId: thread.threadId });
+    const threads = [{ ...thread, proposal }];
     const app = await renderApp({ url, threads, proposals: [proposal] });
     await app.user.press(screen.getByLabelText('Accept'));
     await advanceTime();
@@ -125,7 +130,7 @@ describe('a proposal from mail', () => {
   });
 
   it('opens its thread instead while its reply has a placeholder', async () => {
-    await pressAcceptWithReply('See you in [[room]].');
+    await pressAcceptWithReply('See you in [[room]].', 'edit');
 
     expect(screen.getByText(/^Hi Alex, legal agreed/)).toBeVisible();
   });

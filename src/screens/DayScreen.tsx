@@ -144,6 +144,7 @@ const Content = styled(Column)`
 const TimelineCard = styled(SwipePager)`
   flex: 1;
   overflow: hidden;
+  padding-top: ${spacing.sm}px;
   border-top-left-radius: ${radius.card}px;
   border-top-right-radius: ${radius.card}px;
   background-color: ${getColor('card')};

@@ -59,6 +59,7 @@ export default function AllDayRow({ day, onOpenEvent }: Props) {
 }
 
 const Container = styled(Row)`
+  margin-top: -${spacing.sm}px;
   border-bottom-width: 1px;
   border-bottom-color: ${getColor('separator')};
 `;

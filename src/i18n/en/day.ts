@@ -55,7 +55,7 @@ export const day = {
     queued: 'Will update your calendar when you’re back online',
     declined: 'Proposal declined',
     overlaps: 'It overlaps {{title}}',
-    replacesTakenSlot: '{{time}} was taken. This is the next free time',
+    replacesTakenSlot: '{{time}} was taken. This is the next free time.',
     nextSlotOffered: 'That time was taken, so nothing was booked. The next free time is in Day.',
     attemptsExhausted: 'Not booked. Tried {{count}} times.',
     declineFailed: 'Couldn’t decline.',
