@@ -121,3 +121,12 @@ div:has(> input[role='switch']) {
   background: none;
   font: 17px Inter-Medium;
 }
+
+/*
+ * A phone keeps the layout of a covered screen. Under `display: none`, FlashList would measure
+ * every row as empty and mount the whole list.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
