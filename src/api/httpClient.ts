@@ -1,7 +1,7 @@
 import axios, { type AxiosInstance } from 'axios';
 import type { Services } from '../services/types';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 export function createHttpClient({ apiUrl, httpAdapter }: Services): AxiosInstance {
   return axios.create({

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { REQUEST_TIMEOUT_MS } from '../api/httpClient';
 import { useAppSelector } from '../store/hooks';
 import { selectQueuedActions } from '../store/queue/selectors';
 import type { QueuedAction } from '../store/queue/types';
@@ -19,7 +20,7 @@ export function useUnconfirmedActions(query: QueryTimes): QueuedAction[] {
   const actions = useAppSelector(selectQueuedActions);
 
   // A refetch overwrites `startedTimeStamp` while the previous data is still shown.
-  const [lastStartTime, setLastStartTime] = useState(0);
+  const [lastStartTime, setLastStartTime] = useState(fulfilledTimeStamp - REQUEST_TIMEOUT_MS);
   if (!isFetching && !isError && startedTimeStamp !== lastStartTime) {
     setLastStartTime(startedTimeStamp);
   }

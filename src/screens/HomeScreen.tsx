@@ -45,7 +45,7 @@ export default function HomeScreen({ onOpen, onOpenThread }: Props) {
       {conflicts.map(view => (
         <ProposalCard key={view.proposal.id} view={view} />
       ))}
-      {summary && (
+      {summary && inbox.threads && (
         <InboxShortcuts
           summary={summary}
           onShowOlder={list.scrollToOlder}

@@ -74,7 +74,7 @@ export default function ReplyToolbar({
 
   return (
     <Container $gap="xs" $justify="flex-end" $wrap>
-      <Actions $gap="md">
+      <Actions $gap="sm">
         <EditorAction
           icon={Trash}
           label={t('common.discard')}

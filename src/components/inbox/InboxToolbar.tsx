@@ -21,11 +21,11 @@ export default function InboxToolbar({ inbox, onOpenReview }: Props) {
   const reviewCount = summaryQuery.data?.reviewCount ?? 0;
   const canFilter = accounts.length > 1 && (accountId !== undefined || Boolean(threads?.length));
 
-  if (!canFilter && reviewCount === 0) {
+  if (!canFilter && (!threads || reviewCount === 0)) {
     return null;
   }
   return (
-    <Row $gap="sm">
+    <Row $gap="sm" $justify="flex-end">
       {canFilter && (
         <FilterScrollView
           horizontal

@@ -12,7 +12,7 @@ import { Button, Chip, Row } from '../ui';
 import { TEXT_INSET } from './rowMetrics';
 import RowStatus from './RowStatus';
 
-const MIN_STATUS_WIDTH = 130;
+const MIN_STATUS_WIDTH = 120;
 
 const BUTTON_VARIANTS = {
   approve: 'primary',

@@ -28,7 +28,7 @@ export default function RowStatus({ thread, reply: { status, unsentReason } }: P
       ) : (
         <PriorityChip thread={thread} />
       )}
-      <Reason variant="detail" color="labelSecondary" numberOfLines={2}>
+      <Reason variant="detail" color="labelSecondary" numberOfLines={unsentReason ? undefined : 2}>
         {unsentReason ?? rankingReason}
       </Reason>
     </Row>
