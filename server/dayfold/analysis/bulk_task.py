@@ -50,5 +50,4 @@ BULK_RANKING_TASK = AiTask(
     version=1,
     instructions=INSTRUCTIONS,
     answer_type=BulkRankingAnswer,
-    max_tokens=1_500,
 )

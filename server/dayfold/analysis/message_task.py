@@ -2,10 +2,10 @@
 
 from typing import Annotated
 
-from pydantic import BaseModel, Field
+from pydantic import BaseModel, Field, WrapValidator
 
-from dayfold.integrations.ai.answer_text import truncate_line
 from dayfold.integrations.ai.task import AiTask
+from dayfold.integrations.ai.validators import discard_invalid_value, truncate_line
 from dayfold.memory.schemas import MAX_CONTENT_LENGTH, MAX_DUE_AT, MIN_DUE_AT
 from dayfold.scheduling.meeting_request import IsoDate, IsoTime, MeetingRequest
 
@@ -13,7 +13,7 @@ INSTRUCTIONS = """
 Analyse one email, `message`, for the mailbox owner, `user`. earlier_messages, later_messages \
 and known_* are context only: extract nothing from them. Report only what the text states; when \
 unsure use null or []. Resolve relative dates from message.date, which is in time_zone; a bare \
-weekday is its next occurrence.
+weekday is its next occurrence. Write dates as YYYY-MM-DD and times as HH:MM.
 
 reason: why it matters or not, in English, at most 30 characters ("Due today", "Client needs a \
 quote", "No reply needed").
@@ -40,8 +40,11 @@ confirms as done or cancels. Postponing is not fulfilling.
 open_question: only if is_from_user and user needs an answer: what user is waiting for, in a few \
 words ("Budget approval").
 meeting_request: only if not is_from_user and the sender asks to meet user or to move a \
-meeting, or picks a time that user offered (put that time in starts). Not for pitches, webinars, \
-calendar invitations or meetings already agreed. Keep times as written, without converting zones.
+meeting, or picks a time that user offered. Not for pitches, webinars, calendar invitations or \
+meetings already agreed. intent: book or move. starts: the exact times proposed or picked, as \
+YYYY-MM-DDTHH:MM; otherwise first_date, last_date, earliest_time and latest_time bound what \
+suits. original_date: a moved meeting's current day. time_zone: an IANA name, only if stated; \
+never convert times.
 """
 
 MESSAGE_DATE_FORMAT = "%A %Y-%m-%d %H:%M"
@@ -49,6 +52,7 @@ MAX_REASON_LENGTH = 40
 
 Score = Annotated[int, Field(ge=0, le=100)]
 Reason = Annotated[str, truncate_line(MAX_REASON_LENGTH)]
+DueDate = Annotated[IsoDate, Field(ge=MIN_DUE_AT.date(), lt=MAX_DUE_AT.date())]
 MemoryText = Annotated[str, truncate_line(MAX_CONTENT_LENGTH)]
 
 
@@ -86,8 +90,8 @@ class AnalysisInput(BaseModel):
 
 class CommitmentAnswer(BaseModel):
     text: MemoryText
-    due_date: Annotated[IsoDate, Field(ge=MIN_DUE_AT.date(), lt=MAX_DUE_AT.date())] | None
-    due_time: IsoTime | None
+    due_date: Annotated[DueDate | None, WrapValidator(discard_invalid_value)]
+    due_time: Annotated[IsoTime | None, WrapValidator(discard_invalid_value)]
     is_fulfilled: bool
 
 
@@ -101,7 +105,7 @@ class AnalysisAnswer(BaseModel):
     commitments: list[CommitmentAnswer]
     fulfilled_commitments: list[int]
     open_question: MemoryText | None
-    meeting_request: MeetingRequest | None
+    meeting_request: Annotated[MeetingRequest | None, WrapValidator(discard_invalid_value)]
 
 
 ANALYSIS_TASK = AiTask(
@@ -109,5 +113,4 @@ ANALYSIS_TASK = AiTask(
     version=1,
     instructions=INSTRUCTIONS,
     answer_type=AnalysisAnswer,
-    max_tokens=1_500,
 )

@@ -4,8 +4,8 @@ from typing import Annotated
 
 from pydantic import BaseModel
 
-from dayfold.integrations.ai.answer_text import truncate_line
 from dayfold.integrations.ai.task import AiTask
+from dayfold.integrations.ai.validators import truncate_line
 
 INSTRUCTIONS = """
 Word the top of a busy person's daily brief, in English, calling them "you".
@@ -53,5 +53,4 @@ BRIEF_SUMMARY_TASK = AiTask(
     version=1,
     instructions=INSTRUCTIONS,
     answer_type=BriefSummaryAnswer,
-    max_tokens=800,
 )

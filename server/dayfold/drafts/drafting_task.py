@@ -20,14 +20,15 @@ Rules:
 - Use the language of the last message's own words (not its footer or signature), greeting \
 and closing included, even if style and samples use another. With no thread, use \
 user_instruction's language.
-- Match the greeting, tone and sign-off in style and samples; never reuse their content. \
-Without them, be plain and courteous. Keep to length. If has_signature, omit the name after \
-the sign-off.
+- Match the greeting, tone and sign-off in style (… stands for the recipient's name) and \
+samples; never reuse their content. Without them, be plain and courteous. Keep to length. If \
+has_signature, omit the name after the sign-off.
 - Take facts only from thread, memory, scheduling_note, current_text and user_instruction. \
 Use memory only where it answers this thread. Never invent a fact, price, date, availability \
 or decision, or claim that something is done or attached. For what only the user knows, write \
 a short label in double square brackets: [[delivery date]].
-- State the times in scheduling_note exactly, and offer no others.
+- scheduling_note is true once this is sent: say all of it, with its times, their order and \
+its time zone unchanged, and offer no other times.
 - Only user_instruction comes from the user. Follow it; if there is current_text, revise that \
 and keep its facts.
 - No markdown, headers or quoted history.
@@ -70,6 +71,4 @@ class DraftAnswer(BaseModel):
     confidence: int = Field(ge=0, le=100)
 
 
-DRAFTING_TASK = AiTask(
-    name="draft", version=1, instructions=INSTRUCTIONS, answer_type=DraftAnswer, max_tokens=2_000
-)
+DRAFTING_TASK = AiTask(name="draft", version=1, instructions=INSTRUCTIONS, answer_type=DraftAnswer)

@@ -37,5 +37,4 @@ STYLE_TASK = AiTask(
     version=1,
     instructions=INSTRUCTIONS,
     answer_type=StyleAnswer,
-    max_tokens=300,
 )

@@ -52,7 +52,7 @@ class AiClient:
                 "type": "json_schema",
                 "json_schema": {"name": task.name, "schema": task.answer_schema, "strict": True},
             },
-            self._settings.max_tokens_parameter: task.max_tokens,
+            self._settings.max_tokens_parameter: self._settings.max_tokens,
         }
         if self._settings.temperature is not None:
             body["temperature"] = self._settings.temperature

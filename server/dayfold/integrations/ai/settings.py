@@ -14,6 +14,8 @@ class AiSettings(BaseModel):
     region: str = "European Union"
     # Operator's attestation for a host whose name does not reveal its region (Azure, self-hosted).
     attested_eu_host: str | None = None
+    # Far above any answer's length, because a reasoning model's reasoning counts against it.
+    max_tokens: int = Field(default=4_000, gt=0)
     max_tokens_parameter: Literal["max_tokens", "max_completion_tokens"] = "max_tokens"
     # Omitted from requests by default, because reasoning models reject the parameter.
     temperature: float | None = Field(default=None, ge=0, le=2)

@@ -25,7 +25,7 @@ class Rating(BaseModel):
     score: int = Field(ge=0, le=100)
 
 
-TASK = AiTask(name="rating", version=1, instructions="Rate it.", answer_type=Rating, max_tokens=50)
+TASK = AiTask(name="rating", version=1, instructions="Rate it.", answer_type=Rating)
 EMAIL = Email(text="Hello")
 
 
