@@ -91,7 +91,7 @@ class CalendarClient(Protocol):
         """Move one occurrence and notify its attendees. An event already at `period` is returned.
 
         Etags change whenever an attendee responds, so pass one from a recent read. Raises
-        `EventChangedError`, `NotOrganizerError` or `ProviderNotFoundError`.
+        `PreconditionFailedError`, `NotOrganizerError` or `ProviderNotFoundError`.
         """
 
     async def fetch_availability(

@@ -42,7 +42,8 @@ class OAuthConfig:
     authorization_url: str
     token_url: str
     scopes: Sequence[str]
-    authorization_parameters: Mapping[str, str]
+    prompts: Sequence[str] = ()
+    authorization_parameters: Mapping[str, str] = field(default_factory=dict)
     revocation_url: str | None = None
 
 
@@ -71,17 +72,28 @@ class OAuthClient:
         self._transport = transport
 
     def create_authorization_url(
-        self, *, redirect_uri: str, state: str, code_verifier: str | None, **parameters: str | None
+        self,
+        *,
+        redirect_uri: str,
+        state: str,
+        code_verifier: str | None,
+        login_hint: str | None = None,
+        nonce: str | None = None,
     ) -> str:
-        """Extra `parameters`, such as `login_hint`, are omitted when they are None."""
+        prompts = self._config.prompts
+        if login_hint is not None:
+            # Microsoft does not support `login_hint` together with `select_account`.
+            prompts = [prompt for prompt in prompts if prompt != "select_account"]
         url, _ = self._create_session().create_authorization_url(
             self._config.authorization_url,
             state,
             code_verifier,
             redirect_uri=redirect_uri,
             scope=" ".join(self._config.scopes),
+            prompt=" ".join(prompts) or None,
+            login_hint=login_hint,
+            nonce=nonce,
             **self._config.authorization_parameters,
-            **parameters,
         )
         return url
 

@@ -2,7 +2,7 @@
 
 import asyncio
 import json
-from collections.abc import Callable, Iterator, Mapping
+from collections.abc import Awaitable, Callable, Iterator, Mapping
 from contextlib import aclosing, contextmanager
 from dataclasses import dataclass, field
 from http import HTTPStatus
@@ -17,6 +17,7 @@ from pydantic.alias_generators import to_camel
 from dayfold.integrations.oauth import TokenSource
 from dayfold.integrations.provider_errors import (
     AmbiguousSendError,
+    PreconditionFailedError,
     ProviderError,
     ProviderNotFoundError,
     ProviderResponseError,
@@ -136,11 +137,14 @@ class ProviderApi:
         return response, bytes(content)
 
 
-def create_http_client(transport: httpx2.AsyncBaseTransport) -> httpx2.AsyncClient:
+def create_http_client(
+    transport: httpx2.AsyncBaseTransport,
+    *response_hooks: Callable[[httpx2.Response], Awaitable[None]],
+) -> httpx2.AsyncClient:
     return httpx2.AsyncClient(
         transport=transport,
         timeout=REQUEST_TIMEOUT,
-        event_hooks={"response": [raise_for_transient_status]},
+        event_hooks={"response": [*response_hooks, raise_for_transient_status]},
         # The client serves every account, so it must not carry cookies from one to another.
         cookies=CookieJar(DefaultCookiePolicy(allowed_domains=[])),
     )
@@ -163,8 +167,8 @@ def omit_null_values(**values: ParameterValue | None) -> dict[str, ParameterValu
 
 @contextmanager
 def detect_ambiguous_send() -> Iterator[None]:
-    """A missing draft is ambiguous too, because an earlier attempt may have consumed it."""
+    """A missing or changed draft is ambiguous too, because an earlier attempt may have sent it."""
     try:
         yield
-    except (ProviderResponseError, ProviderNotFoundError) as error:
+    except (ProviderResponseError, ProviderNotFoundError, PreconditionFailedError) as error:
         raise AmbiguousSendError(str(error)) from error

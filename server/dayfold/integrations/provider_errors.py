@@ -25,6 +25,10 @@ class TokenRejectedError(TransientProviderError):
     """The API refused a token that was just refreshed, so the grant itself is still valid."""
 
 
+class PreconditionFailedError(TransientProviderError):
+    """An etag is stale. Both providers also report this sporadically for requests without one."""
+
+
 class AccessDeniedError(ProviderError):
     """Graph returns 403 for some purged items too, so it does not prove a missing scope."""
 
@@ -71,10 +75,6 @@ class DuplicateEventError(ProviderError):
     def __init__(self, message: str, existing_event_id: str | None = None) -> None:
         super().__init__(message)
         self.existing_event_id = existing_event_id
-
-
-class EventChangedError(ProviderError):
-    """The event's etag is stale."""
 
 
 class NotOrganizerError(ProviderError):

@@ -22,6 +22,8 @@ from dayfold.outbox.service import enqueue_entry
 
 RETRY_DELAYS_SECONDS = (2, 5, 15, 30, 60, 120, 300)
 MAX_ATTEMPT_COUNT = len(RETRY_DELAYS_SECONDS) + 1
+# A daily sending limit lasts for hours, during which the user could neither undo nor retry.
+MAX_RETRY_AFTER_SECONDS = 20 * 60
 # How long a due entry may wait for its job before the sweep assumes that the job was lost.
 RECOVERY_DELAY = timedelta(seconds=20)
 
@@ -78,7 +80,7 @@ async def handle_failure(
 async def retry_with_backoff(
     context: Context, handler: OutboxHandler, lease: Lease, min_delay_seconds: float
 ) -> None:
-    if lease.attempt_count >= MAX_ATTEMPT_COUNT:
+    if lease.attempt_count >= MAX_ATTEMPT_COUNT or min_delay_seconds > MAX_RETRY_AFTER_SECONDS:
         await abandon_entry(context, handler, lease, AbandonReason.ATTEMPTS_EXHAUSTED)
         return
     delay_seconds = max(RETRY_DELAYS_SECONDS[lease.attempt_count - 1], min_delay_seconds)

@@ -16,10 +16,8 @@ from dayfold.insights.models import ActionType
 from dayfold.insights.service import record_time_saved
 from dayfold.integrations.calendar import CalendarClient, NewEvent, ProviderEvent, TimeRange
 from dayfold.integrations.provider_errors import (
-    EventChangedError,
     NotOrganizerError,
     ProviderNotFoundError,
-    TransientProviderError,
 )
 from dayfold.outbox.handlers import AbandonReason
 from dayfold.scheduling.failures import fail_proposal, find_failure_reason
@@ -130,9 +128,6 @@ async def _move_event(
         return await calendar.move_event(
             event.calendar_id, event.provider_event_id, etag=current.etag, period=period
         )
-    except EventChangedError as error:
-        # An attendee's response also changes the etag, so the next attempt compares the times.
-        raise TransientProviderError("The event's etag changed during the move") from error
     except (NotOrganizerError, ProviderNotFoundError):
         return None
 

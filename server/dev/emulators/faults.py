@@ -11,6 +11,7 @@ FailureKind = Literal[
     "rate_limit",
     "quota_exceeded",
     "server_error",
+    "precondition_failed",
     "rejected",
     "timeout",
     "timeout_after_commit",

@@ -157,3 +157,17 @@ async def test_own_addresses_include_aliases(connect_mailbox, emulators, context
     addresses = await list_own_addresses(context, user.id)
 
     assert addresses == {"mia@example.com", "work@example.com", "sales@example.com"}
+
+
+@pytest.mark.parametrize(
+    ("provider", "expected_prompt"), [(Provider.GMAIL, "consent"), (Provider.OUTLOOK, None)]
+)
+async def test_reconnection_names_the_mailbox_instead_of_asking_for_an_account(
+    begin_authorization, connect_mailbox, provider, expected_prompt
+):
+    connection = await connect_mailbox(provider, "mia@example.com")
+
+    response = await begin_authorization(provider, accountId=str(connection.account.id))
+
+    query = httpx2.URL(response.json()["authorizationUrl"]).params
+    assert (query["login_hint"], query.get("prompt")) == ("mia@example.com", expected_prompt)

@@ -119,6 +119,16 @@ async def test_each_gmail_response_for_a_consumed_draft_is_reconciled(
     assert (await reload_draft(client, draft))["status"] == "sent"
 
 
+async def test_a_sending_limit_of_several_hours_fails_the_send(client, draft, emulators, jobs):
+    failure = Failure(operation="mail.send", kind="rate_limit", retry_after_seconds=8 * 3600)
+    emulators.add_failure(failure)
+
+    await approve_draft(client, draft)
+    await jobs.run_for(seconds=5)
+
+    assert (await reload_draft(client, draft))["failureReason"] == "provider_unavailable"
+
+
 async def test_a_send_whose_job_was_lost_is_recovered(account, client, clock, draft, jobs):
     await approve_draft(client, draft, body="Done.")
     jobs.clear()

@@ -1,3 +1,6 @@
+import re
+from datetime import datetime
+from email.utils import parsedate_to_datetime
 from http import HTTPStatus
 
 import httpx2
@@ -6,11 +9,11 @@ from pydantic import ValidationError
 from dayfold.integrations.provider_api import WireModel
 from dayfold.integrations.provider_errors import (
     DuplicateEventError,
-    EventChangedError,
     MailboxUnavailableError,
     MessageTooLargeError,
     MissingScopesError,
     NotOrganizerError,
+    PreconditionFailedError,
     ProviderConfigurationError,
     ProviderError,
     ProviderNotFoundError,
@@ -18,6 +21,7 @@ from dayfold.integrations.provider_errors import (
 )
 from dayfold.integrations.transient_failures import read_retry_after_seconds
 
+RETRY_TIME_PATTERN = re.compile(r"Retry after (\d{4}-\d\d-\d\dT[\d:.]+Z)")
 THROTTLING_REASONS = {
     "dailyLimitExceeded",
     "quotaExceeded",
@@ -35,11 +39,12 @@ ERRORS_BY_REASON: dict[str, type[ProviderError]] = {
 ERRORS_BY_MESSAGE: dict[str, type[ProviderError]] = {
     "Mail service not enabled": MailboxUnavailableError,
     "Message not a draft": ProviderNotFoundError,
+    "Precondition check failed.": PreconditionFailedError,
 }
 ERRORS_BY_STATUS: dict[int, type[ProviderError]] = {
     HTTPStatus.NOT_FOUND: ProviderNotFoundError,
     HTTPStatus.GONE: ProviderNotFoundError,
-    HTTPStatus.PRECONDITION_FAILED: EventChangedError,
+    HTTPStatus.PRECONDITION_FAILED: PreconditionFailedError,
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: MessageTooLargeError,
 }
 
@@ -74,3 +79,13 @@ def create_google_error(response: httpx2.Response, content: bytes) -> ProviderEr
         or ERRORS_BY_STATUS.get(response.status_code, ProviderError)
     )
     return error_class(message)
+
+
+async def raise_for_retry_time(response: httpx2.Response) -> None:
+    """An httpx2 response hook. Gmail names the end of a rate limit in its message, not a header."""
+    if response.status_code != HTTPStatus.TOO_MANY_REQUESTS or "Date" not in response.headers:
+        return
+    await response.aread()
+    if match := RETRY_TIME_PATTERN.search(response.text):
+        delay = datetime.fromisoformat(match[1]) - parsedate_to_datetime(response.headers["Date"])
+        raise TransientProviderError("Google returned HTTP 429", max(delay.total_seconds(), 1))

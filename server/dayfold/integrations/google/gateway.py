@@ -2,7 +2,7 @@ import httpx2
 
 from dayfold.integrations.calendar import CalendarClient
 from dayfold.integrations.google.calendar import GoogleCalendarClient
-from dayfold.integrations.google.errors import create_google_error
+from dayfold.integrations.google.errors import create_google_error, raise_for_retry_time
 from dayfold.integrations.google.gmail_api import GmailApi
 from dayfold.integrations.google.mailbox import GmailClient
 from dayfold.integrations.google.settings import GoogleSettings
@@ -20,7 +20,7 @@ REQUIRED_SCOPES = (
 )
 # A workload stops when all workloads together have spent its share, which reserves units to send.
 QUOTA_PERCENT_BY_WORKLOAD = {Workload.IMPORT: 70, Workload.SYNC: 85, Workload.INTERACTIVE: 100}
-MAX_CONCURRENCY_BY_WORKLOAD = {Workload.IMPORT: 3, Workload.SYNC: 2, Workload.INTERACTIVE: 1}
+MAX_CONCURRENCY_BY_WORKLOAD = {Workload.IMPORT: 3, Workload.SYNC: 3, Workload.INTERACTIVE: 1}
 
 
 class GoogleGateway:
@@ -28,7 +28,7 @@ class GoogleGateway:
 
     def __init__(self, settings: GoogleSettings, transport: httpx2.AsyncBaseTransport) -> None:
         self._settings = settings
-        self._http_client = create_http_client(transport)
+        self._http_client = create_http_client(transport, raise_for_retry_time)
         config = OAuthConfig(
             client_id=settings.client_id,
             client_secret=settings.client_secret.get_secret_value(),
@@ -36,7 +36,8 @@ class GoogleGateway:
             token_url=settings.token_url,
             revocation_url=settings.revocation_url,
             scopes=("openid", "email", "profile", *REQUIRED_SCOPES),
-            authorization_parameters={"access_type": "offline", "prompt": "consent select_account"},
+            prompts=["consent", "select_account"],
+            authorization_parameters={"access_type": "offline"},
         )
         self.oauth = OAuthClient(config, transport)
 

@@ -46,7 +46,7 @@ class GoogleIdentityProvider(OpenIdProvider):
             authorization_url=self._settings.authorization_url,
             token_url=GOOGLE_TOKEN_URL,
             scopes=["openid", "email", "profile"],
-            authorization_parameters={"prompt": "select_account"},
+            prompts=["select_account"],
         )
 
     def _has_expected_issuer(self, claims: IdTokenClaims) -> bool:

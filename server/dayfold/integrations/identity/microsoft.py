@@ -49,7 +49,7 @@ class MicrosoftIdentityProvider(OpenIdProvider):
             authorization_url=self._settings.authorization_url,
             token_url=f"{AUTHORITY_URL}/common/oauth2/v2.0/token",
             scopes=["openid", "email", "profile"],
-            authorization_parameters={"prompt": "select_account"},
+            prompts=["select_account"],
         )
 
     def _has_expected_issuer(self, claims: IdTokenClaims) -> bool:

@@ -22,6 +22,8 @@ from dayfold.integrations.provider_errors import (
 MEETING_PROVIDER = "teamsForBusiness"
 PAGE_SIZE = 250
 MAX_SCHEDULE_ADDRESS_COUNT = 20
+# Graph refuses a window shorter than this interval, whose default is 30 minutes.
+AVAILABILITY_INTERVAL_MINUTES = 5
 
 
 class GraphCalendarClient:
@@ -109,6 +111,7 @@ class GraphCalendarClient:
             "schedules": list(addresses),
             "startTime": serialize_time(window.start),
             "endTime": serialize_time(window.end),
+            "availabilityViewInterval": AVAILABILITY_INTERVAL_MINUTES,
         }
         try:
             return (await self._api.fetch(Page[wire.Schedule], "POST", path, json=body)).value

@@ -7,9 +7,9 @@ from dayfold.integrations.provider_api import WireModel
 from dayfold.integrations.provider_errors import (
     AccessDeniedError,
     DuplicateEventError,
-    EventChangedError,
     MailboxUnavailableError,
     MessageTooLargeError,
+    PreconditionFailedError,
     ProviderError,
     ProviderNotFoundError,
     SyncCursorExpiredError,
@@ -17,6 +17,7 @@ from dayfold.integrations.provider_errors import (
 
 ERRORS_BY_LOWER_CASE_CODE: dict[str, type[ProviderError]] = {
     "erroraccessdenied": AccessDeniedError,
+    "errorirresolvableconflict": PreconditionFailedError,
     "errormessagesizeexceeded": MessageTooLargeError,
     "mailboxnotenabledforrestapi": MailboxUnavailableError,
     "mailboxnotsupportedforrestapi": MailboxUnavailableError,
@@ -27,7 +28,7 @@ ERRORS_BY_LOWER_CASE_CODE: dict[str, type[ProviderError]] = {
 ERRORS_BY_STATUS: dict[int, type[ProviderError]] = {
     HTTPStatus.NOT_FOUND: ProviderNotFoundError,
     HTTPStatus.GONE: SyncCursorExpiredError,
-    HTTPStatus.PRECONDITION_FAILED: EventChangedError,
+    HTTPStatus.PRECONDITION_FAILED: PreconditionFailedError,
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: MessageTooLargeError,
 }
 

@@ -18,8 +18,9 @@ from dayfold.integrations.provider_errors import MissingScopesError
 from dayfold.integrations.quota import QuotaCounter, Workload
 
 REQUIRED_SCOPES = ("User.Read", "Mail.ReadWrite", "Mail.Send", "Calendars.ReadWrite")
-# Graph allows four concurrent requests per mailbox, across all workers.
-MAX_CONCURRENCY_BY_WORKLOAD = {Workload.IMPORT: 2, Workload.SYNC: 1, Workload.INTERACTIVE: 1}
+# Graph allows four concurrent requests per mailbox, across all workers. An import and a sync
+# never overlap, so two remain for the calendar and a send.
+MAX_CONCURRENCY_BY_WORKLOAD = {Workload.IMPORT: 2, Workload.SYNC: 2, Workload.INTERACTIVE: 1}
 
 
 class MicrosoftGateway:
@@ -34,7 +35,7 @@ class MicrosoftGateway:
             authorization_url=settings.authorization_url,
             token_url=settings.token_url,
             scopes=("openid", "email", "profile", "offline_access", *REQUIRED_SCOPES),
-            authorization_parameters={"prompt": "select_account"},
+            prompts=["select_account"],
         )
         self.oauth = OAuthClient(config, transport)
 

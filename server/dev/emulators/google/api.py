@@ -15,6 +15,7 @@ ERRORS: dict[ErrorKind, tuple[int, str, str]] = {
     "rate_limit": (429, "rateLimitExceeded", "Too many concurrent requests for user"),
     "quota_exceeded": (403, "userRateLimitExceeded", "User Rate Limit Exceeded"),
     "server_error": (503, "backendError", "The service is currently unavailable."),
+    "precondition_failed": (400, "failedPrecondition", "Precondition check failed."),
     "rejected": (400, "invalidArgument", "Invalid argument"),
 }
 

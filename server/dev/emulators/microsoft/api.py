@@ -22,6 +22,7 @@ ERRORS: dict[ErrorKind, tuple[int, str]] = {
     "rate_limit": (429, "ApplicationThrottled"),
     "quota_exceeded": (429, "ApplicationThrottled"),
     "server_error": (503, "ServiceUnavailable"),
+    "precondition_failed": (409, "ErrorIrresolvableConflict"),
     "rejected": (400, "ErrorInvalidRequest"),
 }
 

@@ -1,5 +1,6 @@
 """Graph's calendars, events and schedules."""
 
+from datetime import timedelta
 from typing import Annotated
 
 from fastapi import APIRouter, Header, Query, Request
@@ -46,6 +47,7 @@ class ScheduleRequest(ApiModel):
     schedules: list[str] = Field(max_length=20)
     start_time: EventTime
     end_time: EventTime
+    availability_view_interval: int = Field(default=30, ge=5, le=1440)
 
 
 def require_calendar(mailbox: Mailbox, calendar_id: str) -> None:
@@ -159,7 +161,10 @@ async def get_schedules(
 ) -> Json:
     if mailbox.is_personal_account:
         raise create_graph_error(400, "ErrorInvalidRequest")
-    if (body.end_time.utc_time - body.start_time.utc_time).days >= MAX_SCHEDULE_DAYS:
+    duration = body.end_time.utc_time - body.start_time.utc_time
+    if duration < timedelta(minutes=body.availability_view_interval):
+        raise create_graph_error(400, "ErrorInvalidMergedFreeBusyInterval")
+    if duration.days >= MAX_SCHEDULE_DAYS:
         raise create_graph_error(400, "ErrorTimeIntervalTooBig")
     return {"value": [build_schedule(mailbox, address, body) for address in body.schedules]}
 

@@ -12,7 +12,7 @@ from starlette.datastructures import URL
 from dayfold.schemas import EmailAddress
 from dev.emulators.oauth import pages
 from dev.emulators.oauth.grants import Grant, encode_grant
-from dev.emulators.oauth.vendors import APPLE, GOOGLE, Vendor, derive_display_name
+from dev.emulators.oauth.vendors import APPLE, GOOGLE, MICROSOFT, Vendor, derive_display_name
 from dev.emulators.state import Emulators, EmulatorState
 
 ADDRESS_ADAPTER: TypeAdapter[str] = TypeAdapter(EmailAddress)
@@ -41,6 +41,7 @@ class AuthorizationRequest(BaseModel):
     code_challenge_method: Literal["S256"] | None = None
     nonce: str | None = None
     login_hint: str = ""
+    prompt: str = ""
 
 
 def create_consent_router(vendor: Vendor) -> APIRouter:
@@ -55,7 +56,9 @@ def create_consent_router(vendor: Vendor) -> APIRouter:
             return pages.render_error_page(vendor, 403, "disallowed_useragent")
         if vendor is APPLE and request.scope and request.response_mode != "form_post":
             return pages.render_error_page(vendor, 400, "invalid_request")
-        return pages.render_consent_page(vendor, request.scope, request.login_hint)
+        is_hint_ignored = vendor is MICROSOFT and request.prompt == "select_account"
+        address = "" if is_hint_ignored else request.login_hint
+        return pages.render_consent_page(vendor, request.scope, address)
 
     @router.post(vendor.authorization_path)
     async def submit_consent(

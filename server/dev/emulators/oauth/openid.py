@@ -1,4 +1,4 @@
-"""OpenID Connect: discovery, signing keys and ID tokens."""
+"""OpenID Connect: signing keys and ID tokens."""
 
 import jwt
 from fastapi import APIRouter
@@ -7,7 +7,7 @@ from jwt.algorithms import RSAAlgorithm
 from dev.emulators.errors import Json
 from dev.emulators.oauth.grants import Grant
 from dev.emulators.oauth.keys import get_key_id
-from dev.emulators.oauth.vendors import Vendor
+from dev.emulators.oauth.vendors import MICROSOFT, Vendor
 from dev.emulators.state import Emulators, EmulatorState
 
 ID_TOKEN_LIFETIME_SECONDS = 3600
@@ -34,20 +34,11 @@ def create_id_token(emulators: Emulators, vendor: Vendor, grant: Grant) -> str:
 def create_openid_router(vendor: Vendor) -> APIRouter:
     router = APIRouter()
 
-    @router.get(vendor.discovery_path)
-    async def get_configuration() -> Json:
-        return {
-            "issuer": vendor.issuer,
-            "authorization_endpoint": f"https:/{vendor.authorization_path}",
-            "token_endpoint": f"https:/{vendor.token_path}",
-            "jwks_uri": f"https:/{vendor.keys_path}",
-            "id_token_signing_alg_values_supported": ["RS256"],
-        }
-
     @router.get(vendor.keys_path)
     async def get_keys(emulators: EmulatorState) -> Json:
         key = emulators.signing_key
         public_key = RSAAlgorithm.to_jwk(key.public_key(), as_dict=True)
-        return {"keys": [{**public_key, "kid": get_key_id(key), "alg": "RS256", "use": "sig"}]}
+        algorithm = {} if vendor is MICROSOFT else {"alg": "RS256"}
+        return {"keys": [{**public_key, **algorithm, "kid": get_key_id(key), "use": "sig"}]}
 
     return router

@@ -24,7 +24,6 @@ class Vendor:
     authorization_path: str
     token_path: str
     keys_path: str
-    discovery_path: str
     build_claims: Callable[[str], Json]
     revocation_path: str | None = None
     provider: Provider | None = None
@@ -88,7 +87,6 @@ GOOGLE = Vendor(
     authorization_path="/accounts.google.com/o/oauth2/v2/auth",
     token_path="/oauth2.googleapis.com/token",
     keys_path="/www.googleapis.com/oauth2/v3/certs",
-    discovery_path="/accounts.google.com/.well-known/openid-configuration",
     revocation_path="/oauth2.googleapis.com/revoke",
     build_claims=build_google_claims,
     provider=Provider.GMAIL,
@@ -100,7 +98,6 @@ MICROSOFT = Vendor(
     authorization_path="/login.microsoftonline.com/common/oauth2/v2.0/authorize",
     token_path="/login.microsoftonline.com/common/oauth2/v2.0/token",
     keys_path="/login.microsoftonline.com/common/discovery/v2.0/keys",
-    discovery_path="/login.microsoftonline.com/common/v2.0/.well-known/openid-configuration",
     build_claims=build_microsoft_claims,
     provider=Provider.OUTLOOK,
     mail_scope="mail.readwrite",
@@ -111,7 +108,6 @@ APPLE = Vendor(
     authorization_path="/appleid.apple.com/auth/authorize",
     token_path="/appleid.apple.com/auth/token",
     keys_path="/appleid.apple.com/auth/keys",
-    discovery_path="/appleid.apple.com/.well-known/openid-configuration",
     revocation_path="/appleid.apple.com/auth/revoke",
     build_claims=build_apple_claims,
 )

@@ -135,3 +135,12 @@ async def test_availability_is_unknown_on_a_personal_account(calendar_client, ma
     availability = await calendar_client.fetch_availability(["lee@example.org"], WINDOW)
 
     assert availability == {"lee@example.org": None}
+
+
+async def test_availability_is_known_for_a_fifteen_minute_window(calendar_client, calendar):
+    calendar.attendee_busy_periods["lee@example.org"] = []
+    window = TimeRange(START, START.replace(minute=15))
+
+    availability = await calendar_client.fetch_availability(["lee@example.org"], window)
+
+    assert availability == {"lee@example.org": []}

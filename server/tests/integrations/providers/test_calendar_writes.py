@@ -6,8 +6,8 @@ import pytest
 
 from dayfold.integrations.calendar import NewEvent, TimeRange
 from dayfold.integrations.provider_errors import (
-    EventChangedError,
     NotOrganizerError,
+    PreconditionFailedError,
     ProviderNotFoundError,
 )
 from dev.emulators.calendar import Attendee
@@ -68,7 +68,7 @@ async def test_repeated_move_notifies_attendees_once(calendar, move_to_afternoon
 async def test_move_with_a_stale_etag_is_refused(calendar, event, move_to_afternoon):
     calendar.update_event(event.id, title="Edited elsewhere")
 
-    with pytest.raises(EventChangedError):
+    with pytest.raises(PreconditionFailedError):
         await move_to_afternoon()
 
 

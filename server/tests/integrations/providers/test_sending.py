@@ -73,7 +73,8 @@ async def test_new_message_delivers_its_attachment(mail_client, mailbox, byte_co
 
 
 @pytest.mark.parametrize(
-    ("kind", "delivery_count"), [("timeout", 0), ("server_error", 0), ("timeout_after_commit", 1)]
+    ("kind", "delivery_count"),
+    [("timeout", 0), ("server_error", 0), ("precondition_failed", 0), ("timeout_after_commit", 1)],
 )
 async def test_unanswered_send_is_ambiguous_and_not_retried(
     mail_client, mailbox, emulators, draft, kind, delivery_count

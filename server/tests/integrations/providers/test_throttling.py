@@ -15,7 +15,9 @@ def message_id(mailbox):
     return mailbox.add_message(build_message()).id
 
 
-@pytest.mark.parametrize("kind", ["rate_limit", "quota_exceeded", "server_error", "timeout"])
+@pytest.mark.parametrize(
+    "kind", ["rate_limit", "quota_exceeded", "server_error", "precondition_failed", "timeout"]
+)
 async def test_temporary_failure_is_transient(mail_client, emulators, message_id, kind):
     emulators.add_failure(Failure(operation="mail", kind=kind))
 
