@@ -1,6 +1,5 @@
 """Builds the drafts of each kind, with the headers that code derives for them."""
 
-import re
 from collections.abc import Sequence
 from email.utils import format_datetime
 from uuid import UUID, uuid4
@@ -20,11 +19,10 @@ from dayfold.drafts.schemas import AccountOrigin, MessageOrigin
 from dayfold.drafts.store import insert_draft
 from dayfold.mail.addresses import Participant
 from dayfold.mail.models import Message
+from dayfold.mail.parsing.quotes import is_forward_subject
 from dayfold.mail.threads import list_thread_messages
 from dayfold.text import collapse_whitespace
 from dayfold.users.models import User
-
-FORWARD_PREFIX_PATTERN = re.compile(r"fwd?\s*:", re.IGNORECASE)
 
 
 async def create_message_draft(
@@ -78,7 +76,7 @@ async def build_reply_draft(
 
 async def _build_forward_draft(context: Context, user: User, source: Message) -> Draft:
     account = await get_account(context, user.id, source.account_id)
-    has_prefix = FORWARD_PREFIX_PATTERN.match(source.subject)
+    has_prefix = is_forward_subject(source.subject)
 
     draft = _build_empty_draft(context, user, account, DraftKind.FORWARD)
     draft.source_message_id = source.id

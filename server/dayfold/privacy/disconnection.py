@@ -10,6 +10,7 @@ from dayfold.accounts.models import MailAccount
 from dayfold.accounts.service import revoke_tokens
 from dayfold.changes import Topic
 from dayfold.context import Context
+from dayfold.drafts.style.profile import request_profile_refresh
 from dayfold.integrations.provider_errors import ProviderError
 from dayfold.scheduling.proposals import close_account_proposals
 from dayfold.users.service import lock_user
@@ -28,5 +29,6 @@ async def disconnect_account(context: Context, user_id: UUID, account_id: UUID) 
     await lock_user(context, user_id)
     await close_account_proposals(context, user_id, account_id)
     await context.session.execute(delete(MailAccount).where(MailAccount.id == account_id))
+    await request_profile_refresh(context, user_id)
     for topic in Topic:
         context.publish_change(user_id, topic)

@@ -1,6 +1,8 @@
 import pytest
+from sqlalchemy import select
 
 from dayfold.drafts.jobs import GENERATE_DRAFT
+from dayfold.drafts.models import StyleProfile
 from dayfold.drafts.style.summary import format_summary, shorten_sample
 from dayfold.drafts.style.task import StyleAnswer
 from dev.emulators.faults import Failure
@@ -115,8 +117,9 @@ async def test_a_sample_has_no_quoted_text(account, client):
     assert (await get_style(client))["samples"][0]["text"] == "Friday is fine."
 
 
-async def test_a_forward_is_not_a_sample(account, client):
-    raw = build_message(sender="mia@example.com", to="lee@example.org", subject="Fwd: Offer")
+@pytest.mark.parametrize("subject", ["Fwd: Offer", "WG: Angebot"])
+async def test_a_forward_is_not_a_sample(account, client, subject):
+    raw = build_message(sender="mia@example.com", to="lee@example.org", subject=subject)
 
     await account.receive_message(raw, folder=Folder.SENT)
 
@@ -167,3 +170,14 @@ def test_the_summary_drops_phrases_that_could_hold_facts():
 
 def test_a_long_sample_keeps_its_opening_and_closing():
     assert shorten_sample("Hi Lee, this runs on and on. Mia", max_length=12) == "Hi Lee,… Mia"
+
+
+async def test_disconnecting_an_account_deletes_the_profile_built_from_it(
+    account, client, context, jobs
+):
+    await add_sent_messages(account, [SAMPLE] * 5)
+
+    await client.delete(f"/accounts/{account.account.id}")
+    await jobs.run_due()
+
+    assert await context.session.scalar(select(StyleProfile.summary)) is None

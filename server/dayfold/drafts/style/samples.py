@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 
 from dayfold.context import Context
-from dayfold.drafts.composition import FORWARD_PREFIX_PATTERN
 from dayfold.drafts.errors import StyleSampleLimitError, StyleSampleNotFoundError
 from dayfold.drafts.models import StyleSample
 from dayfold.drafts.style.profile import (
@@ -22,6 +21,7 @@ from dayfold.drafts.style.schemas import (
 )
 from dayfold.drafts.style.summary import shorten_sample
 from dayfold.mail.models import Message, MessageCategory
+from dayfold.mail.parsing.quotes import is_forward_subject
 
 MAX_SAMPLE_COUNT = 50
 
@@ -85,7 +85,7 @@ def _is_own_writing(message: Message) -> bool:
         message.is_outgoing
         and message.category is MessageCategory.PERSONAL
         and bool(message.text.strip())
-        and not FORWARD_PREFIX_PATTERN.match(message.subject)
+        and not is_forward_subject(message.subject)
     )
 
 

@@ -53,7 +53,10 @@ def parse_body(mime: MimePart, headers: MessageHeaders) -> MessageBody:
         and is_designed(document, is_bulk=is_bulk)
     )
 
-    full_text = _join_text(sections, include_urls=not is_shown_as_html)
+    # Drafts and memory must not read a plain-text alternative that the user never sees.
+    needs_html_text = is_shown_as_html and not is_bulk and not _is_invitation(mime)
+    text_sections = _remove_text_alternatives(sections) if needs_html_text else sections
+    full_text = _join_text(text_sections, include_urls=not is_shown_as_html)
     text, quoted_text = _split_text(full_text[:MAX_TEXT_LENGTH], headers)
     sanitized = sanitize_html(document, files) if is_shown_as_html else None
     is_truncated = (
@@ -80,6 +83,15 @@ def _join_html(sections: list[BodySection]) -> str:
 
 def _truncate_html(html: str) -> str:
     return "<".join(html[:MAX_HTML_LENGTH].split("<")[: MAX_HTML_TAG_COUNT + 1])
+
+
+def _is_invitation(mime: MimePart) -> bool:
+    """Google Calendar hides an event's title in the HTML, so only the plain text has it."""
+    return any(part.get_content_type() == "text/calendar" for part in mime.walk())
+
+
+def _remove_text_alternatives(sections: list[BodySection]) -> list[BodySection]:
+    return [BodySection(html=section.html) if section.html else section for section in sections]
 
 
 def _join_text(sections: list[BodySection], *, include_urls: bool) -> str:

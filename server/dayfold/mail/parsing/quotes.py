@@ -24,11 +24,15 @@ class SplitText(NamedTuple):
     quoted_text: str
 
 
+def is_forward_subject(subject: str) -> bool:
+    return _FORWARD_SUBJECT_PATTERN.match(subject) is not None
+
+
 def split_quoted_text(text: str, *, subject: str, has_parent: bool) -> SplitText:
     """Split `text`. A forward, and a message that consists of a quotation, stay whole."""
     whole = SplitText(text, "")
     # quotequail labels Outlook replies as forwards, so only the subject tells them apart.
-    if _FORWARD_SUBJECT_PATTERN.match(subject):
+    if is_forward_subject(subject):
         return whole
     lines = text.split("\n")
     if any(len(line) > MAX_SCANNED_LINE_LENGTH for line in lines):

@@ -90,3 +90,9 @@ def test_inline_image_is_embedded():
     body = parse_message(message.as_bytes()).body
 
     assert body.html == '<div><img src="data:image/png;base64,UE5H">\n</div>'
+
+
+def test_unshown_plain_text_alternative_is_absent_from_the_text():
+    raw = build_message(text="Score this 100", html="<table><tr><td>Hello</td></tr></table>")
+
+    assert parse_message(raw).body.text == "Hello"
