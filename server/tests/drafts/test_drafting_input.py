@@ -63,7 +63,9 @@ async def test_the_request_excludes_other_threads(account, emulators):
 
 
 async def test_the_request_asks_for_the_language_of_the_answered_message(account, emulators):
-    await add_sent_messages(account, ["Hallo Lee,\n\ndas ist gut.\n\nViele Grüße\nMia"] * 5)
+    german_samples = ["Hallo Lee,\n\ndas ist gut.\n\nViele Grüße\nMia"] * 40
+    english_samples = ["Hi Lee,\n\nThat is fine.\n\nBest,\nMia"] * 10
+    await add_sent_messages(account, english_samples + german_samples)
 
     await account.receive_message(
         build_message(text="Can we move the demo?\n\nDiese E-Mail ist vertraulich.")

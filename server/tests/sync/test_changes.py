@@ -1,10 +1,11 @@
 import pytest
 
+from dayfold.drafts.models import Draft
 from dayfold.insights.models import TimeSavedEntry
 from dayfold.mail.models import Message, Thread
 from dayfold.outbox.jobs import PROCESS_MESSAGE_UPDATE
 from dev.emulators.mailbox import Folder
-from tests.support.home import list_items, list_subjects
+from tests.support.home import URGENT_QUESTION, list_items, list_subjects
 from tests.support.messages import build_message
 
 
@@ -62,17 +63,17 @@ async def test_mail_sent_elsewhere_answers_a_thread_only_if_it_goes_to_the_sende
     assert await list_subjects(client) == expected
 
 
-async def test_message_moved_to_the_archive_and_back_is_listed_and_credited_once(
+async def test_message_moved_to_the_archive_and_back_is_listed_drafted_and_credited_once(
     synced, client, count_rows
 ):
-    message = await synced.receive_message(build_message())
+    message = await synced.receive_message(build_message(text=URGENT_QUESTION))
 
     for folder in (Folder.ARCHIVE, Folder.INBOX):
         synced.mailbox.move_message(message.provider_message_id, folder)
         await synced.sync()
 
     assert [row["id"] for row in await list_items(client)] == [str(message.id)]
-    assert await count_rows(TimeSavedEntry) == 1
+    assert (await count_rows(Draft), await count_rows(TimeSavedEntry)) == (1, 1)
 
 
 async def test_provider_draft_is_not_stored(synced, count_rows):
@@ -105,6 +106,15 @@ async def test_expired_cursor_stores_and_credits_only_the_new_messages(
     await synced.sync()
 
     assert (await count_rows(Message), await count_rows(TimeSavedEntry)) == (23, 23)
+
+
+async def test_expired_cursor_is_replaced(synced):
+    expired_cursor = synced.account.sync_cursor
+    synced.mailbox.expire_cursors()
+
+    await synced.sync()
+
+    assert synced.account.sync_cursor not in (None, expired_cursor)
 
 
 async def test_expired_cursor_reconciles_deletions_and_archives(synced, client, count_rows):

@@ -37,22 +37,6 @@ async def test_sync_resumes_at_retry_after(synced, emulators, jobs, count_rows):
     assert await count_rows(Message) == 1
 
 
-async def test_throttled_import_that_loses_its_job_stores_every_message_once(
-    mailbox, add_newsletters, connect_mailbox, emulators, jobs, clock, count_rows
-):
-    add_newsletters(30)
-    emulators.set_faults(Faults(max_concurrent_requests=5, provider_latency_ms=1))
-    emulators.add_failure(Failure(**RATE_LIMIT, skip_count=22))
-    await connect_mailbox(mailbox.provider, mailbox.address)
-    await jobs.run_due()
-
-    jobs.clear()
-    clock.advance(seconds=60)
-    await jobs.run_periodic("poll_mailboxes")
-
-    assert await count_rows(Message) == 30
-
-
 async def test_message_that_the_provider_fails_to_return_is_fetched_later(
     synced, emulators, jobs, client
 ):
@@ -154,3 +138,29 @@ async def test_gmail_keeps_syncing_after_outlook_expires(connect_mailbox, client
     await jobs.run_periodic("poll_mailboxes")
 
     assert await list_subjects(client) == ["Demo"]
+
+
+class TestThrottledImportThatLosesItsJob:
+    @pytest.fixture(autouse=True)
+    async def finished_import(
+        self, mailbox, add_newsletters, connect_mailbox, emulators, jobs, clock
+    ):
+        add_newsletters(30)
+        emulators.set_faults(Faults(provider_latency_ms=1))
+        emulators.add_failure(Failure(**RATE_LIMIT, skip_count=22))
+        await connect_mailbox(mailbox.provider, mailbox.address)
+        await jobs.run_due()
+        jobs.clear()
+        clock.advance(seconds=60)
+        await jobs.run_periodic("poll_mailboxes")
+
+    async def test_stores_every_message_once(self, count_rows):
+        assert await count_rows(Message) == 30
+
+    async def test_makes_at_most_five_concurrent_requests(self, emulators, mailbox):
+        assert emulators.quota_meters[mailbox.address].peak_request_count <= 5
+
+    async def test_keeps_the_account_connected(self, client):
+        [account] = await list_items(client, "/accounts")
+
+        assert account["status"] == "connected"
