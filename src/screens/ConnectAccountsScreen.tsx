@@ -10,10 +10,10 @@ import ProviderList from '../components/accounts/ProviderList';
 import SignOutDialog from '../components/settings/SignOutDialog';
 import {
   Button,
+  Column,
   IconButton,
   OfflineBanner,
   PageIntro,
-  Row,
   Screen,
   Section,
   StackHeader,
@@ -69,7 +69,7 @@ export default function ConnectAccountsScreen({ onOpenSettings }: Props) {
       )}
       <AiDisclosure />
       {accounts.length === 0 && (
-        <SessionNote $gap="sm" $justify="center" $wrap>
+        <SessionNote $gap="sm" $align="center">
           <Text variant="detail" color="labelSecondary" align="center">
             {t('onboarding.connect.signedInAs', { email })}
           </Text>
@@ -81,6 +81,6 @@ export default function ConnectAccountsScreen({ onOpenSettings }: Props) {
   );
 }
 
-const SessionNote = styled(Row)`
+const SessionNote = styled(Column)`
   margin-top: auto;
 `;

@@ -92,4 +92,5 @@ const Identity = styled(Row)`
 
 const Address = styled(Text)`
   flex-shrink: 1;
+  min-width: 0;
 `;
