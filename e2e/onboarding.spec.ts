@@ -5,6 +5,7 @@ import {
   createUser,
   expect,
   getMailbox,
+  getTextsInVisualOrder,
   openApp,
   signInByEmail,
   test,
@@ -33,10 +34,10 @@ for (const providerName of ['Gmail', 'Outlook']) {
     await answerConsent(page, email);
     await page.getByRole('button', { name: 'Go to my inbox' }).click();
 
-    await expect(page.getByText('High', { exact: true })).toBeVisible();
-    await expect(page.getByText(/^(Contract deadline|Weekly offers)$/).first()).toHaveText(
-      'Contract deadline',
-    );
+    const subjectsAndPriorities = page.getByText(/^(Contract deadline|Weekly offers|High|Low)$/);
+    await expect
+      .poll(() => getTextsInVisualOrder(subjectsAndPriorities))
+      .toEqual(['Contract deadline', 'High', 'Weekly offers', 'Low']);
   });
 }
 

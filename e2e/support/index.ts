@@ -1,5 +1,5 @@
 export { expect } from '@playwright/test';
-export { answerConsent, openApp } from './app';
+export { answerConsent, getTextsInVisualOrder, openApp } from './app';
 export { control } from './clients';
 export { test } from './fixtures';
 export { getMailbox, type TestMessage } from './mailbox';
