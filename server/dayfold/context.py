@@ -58,8 +58,10 @@ class Context:
     def get_now(self) -> datetime:
         return self.runtime.clock.get_now()
 
-    def enqueue_job(self, job: Job, record_id: UUID, delay_seconds: float = 0) -> None:
-        self._job_requests.append(JobRequest(job, record_id, delay_seconds))
+    def enqueue_job(
+        self, job: Job, record_id: UUID, delay_seconds: float = 0, *, is_low_priority: bool = False
+    ) -> None:
+        self._job_requests.append(JobRequest(job, record_id, delay_seconds, is_low_priority))
 
     def publish_change(self, user_id: UUID, topic: Topic, record_id: UUID | None = None) -> None:
         self._changes.add((user_id, Change(topic=topic, id=record_id)))

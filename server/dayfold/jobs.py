@@ -31,6 +31,8 @@ class JobRequest:
     job: Job
     record_id: UUID
     delay_seconds: float = 0
+    # For polls, which come for every account at once. Other jobs of the queue overtake them.
+    is_low_priority: bool = False
 
 
 class JobQueue(Protocol):

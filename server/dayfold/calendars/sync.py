@@ -11,6 +11,7 @@ from dayfold.accounts.access import list_own_addresses, list_writable_accounts, 
 from dayfold.accounts.connections import open_calendar
 from dayfold.accounts.models import AccountStatus, MailAccount
 from dayfold.calendars.conversion import copy_provider_event
+from dayfold.calendars.digests import calculate_digest, load_digest, save_digest
 from dayfold.calendars.jobs import POLL_CALENDAR
 from dayfold.calendars.models import CalendarEvent
 from dayfold.calendars.sync_window import get_sync_window
@@ -24,6 +25,7 @@ from dayfold.users.models import User
 
 # The provider's calendar ID and event ID.
 EventKey = tuple[str, str]
+EventTimes = set[tuple[EventKey, datetime, datetime]]
 
 
 async def enqueue_calendar_syncs(context: Context) -> None:
@@ -36,7 +38,7 @@ async def enqueue_calendar_syncs(context: Context) -> None:
         )
     )
     for account_id in account_ids:
-        context.enqueue_job(POLL_CALENDAR, account_id)
+        context.enqueue_job(POLL_CALENDAR, account_id, is_low_priority=True)
 
 
 async def sync_all_calendars(context: Context, user: User) -> None:
@@ -64,10 +66,9 @@ async def sync_calendar(context: Context, user: User, account: MailAccount) -> b
 
     if await lock_account(context, account.id) is None:
         return False
-    # An event that was booked, moved or synced during the read is newer than the read.
-    times_after_read = await _load_event_times(context, account.id)
-    newer_keys = {key for key, _, _ in times_before_read ^ times_after_read}
-    has_changed = await _replace_events(context, user, account, window, provider_events, newer_keys)
+    has_changed = await _apply_read(
+        context, user, account, window, provider_events, times_before_read
+    )
     if has_changed:
         _publish_calendar_change(context, user.id)
     is_first_read = account.calendar_synced_at is None
@@ -102,9 +103,7 @@ async def _get_retained_window(context: Context, user: User) -> TimeRange:
     return TimeRange(max(window.start, await get_retention_cutoff(context, user)), window.end)
 
 
-async def _load_event_times(
-    context: Context, account_id: UUID
-) -> set[tuple[EventKey, datetime, datetime]]:
+async def _load_event_times(context: Context, account_id: UUID) -> EventTimes:
     rows = await context.session.execute(
         select(
             CalendarEvent.calendar_id,
@@ -116,16 +115,25 @@ async def _load_event_times(
     return {((calendar_id, event_id), start, end) for calendar_id, event_id, start, end in rows}
 
 
-async def _replace_events(
+async def _apply_read(
     context: Context,
     user: User,
     account: MailAccount,
     window: TimeRange,
     provider_events: Sequence[ProviderEvent],
-    skipped_keys: set[EventKey],
+    times_before_read: EventTimes,
 ) -> bool:
     """Return whether any event was added, changed or deleted."""
     own_addresses = await list_own_addresses(context, user.id)
+    times_after_read = await _load_event_times(context, account.id)
+    digest = calculate_digest(
+        window, provider_events, sorted(times_after_read), sorted(own_addresses)
+    )
+    if digest == await load_digest(context, account.id):
+        return False
+
+    # An event that was booked, moved or synced during the read is newer than the read.
+    skipped_keys = {key for key, _, _ in times_before_read ^ times_after_read}
     stored_events = await _load_stored_events(context, account.id, window, provider_events)
     current_events = {
         (event.calendar_id, event.id): event for event in provider_events if not event.is_declined
@@ -143,6 +151,9 @@ async def _replace_events(
         if stored_events[key].get_period(user.zone).end > window.start:
             await context.session.delete(stored_events[key])
             has_changed = True
+
+    if not has_changed and not skipped_keys:
+        await save_digest(context, account.id, digest)
     return has_changed
 
 

@@ -117,6 +117,29 @@ async def test_window_rolls_forward_and_keeps_past_events(client, clock, gmail, 
     assert await list_event_values(client, "title", "2027-04-13") == ["Gym"]
 
 
+async def test_change_after_an_unchanged_read_is_stored(client, any_account):
+    event = add_event(any_account, "10:00", "11:00")
+    await any_account.sync()
+    await any_account.sync()
+
+    any_account.mailbox.calendar.update_event(event.id, title="Budget")
+    await any_account.sync()
+
+    assert await list_event_values(client, "title") == ["Budget"]
+
+
+async def test_booking_deleted_before_the_next_read_is_removed(client, gmail, jobs):
+    await gmail.sync()
+    await accept_proposal(client, await find_best_time(client))
+    await jobs.run_for(seconds=10)
+    [event_id] = gmail.mailbox.calendar.events
+
+    gmail.mailbox.calendar.delete_event(event_id)
+    await gmail.sync()
+
+    assert await list_event_values(client, "title") == []
+
+
 async def test_failed_read_keeps_the_stored_events(client, emulators, gmail):
     add_event(gmail, "10:00", "11:00")
     await gmail.sync()

@@ -32,7 +32,7 @@ class Calendar(WireModel):
     access_role: str
     primary: bool = False
     data_owner: str | None = None
-    conference_properties: ConferenceProperties = ConferenceProperties()
+    conference_properties: ConferenceProperties = Field(default_factory=ConferenceProperties)
 
 
 class Page(WireModel, Generic[Model]):
@@ -76,14 +76,14 @@ class Event(WireModel):
     ical_uid: str = Field(default="", alias="iCalUID")
     summary: str = ""
     location: str = ""
-    start: EventTime = EventTime()
-    end: EventTime = EventTime()
+    start: EventTime = Field(default_factory=EventTime)
+    end: EventTime = Field(default_factory=EventTime)
     organizer: Person | None = None
     attendees: tuple[Person, ...] = ()
     transparency: str = "opaque"
     event_type: str = "default"
     hangout_link: str | None = None
-    conference_data: ConferenceData = ConferenceData()
+    conference_data: ConferenceData = Field(default_factory=ConferenceData)
 
     @property
     def period(self) -> TimeRange | DateRange | None:

@@ -37,7 +37,7 @@ class Calendar(GraphModel):
     id: str
     can_edit: bool = False
     is_default_calendar: bool = False
-    owner: EmailAddress = EmailAddress()
+    owner: EmailAddress = Field(default_factory=EmailAddress)
     allowed_online_meeting_providers: tuple[str, ...] = ()
 
 
@@ -65,7 +65,7 @@ class ResponseStatus(GraphModel):
 
 
 class Person(GraphModel):
-    email_address: EmailAddress = EmailAddress()
+    email_address: EmailAddress = Field(default_factory=EmailAddress)
     attendee_type: str = Field(default="required", alias="type")
     # An organiser has no status.
     status: ResponseStatus = ResponseStatus(response="organizer")
@@ -88,15 +88,15 @@ class Event(Period):
     etag: str = Field(default="", alias="@odata.etag")
     ical_uid: str = Field(default="", alias="iCalUId")
     subject: str = ""
-    location: Location = Location()
+    location: Location = Field(default_factory=Location)
     is_all_day: bool = False
     is_cancelled: bool = False
     is_organizer: bool = False
     organizer: Person | None = None
     attendees: tuple[Person, ...] = ()
-    response_status: ResponseStatus = ResponseStatus()
+    response_status: ResponseStatus = Field(default_factory=ResponseStatus)
     show_as: str = "unknown"
-    online_meeting: OnlineMeeting = OnlineMeeting()
+    online_meeting: OnlineMeeting = Field(default_factory=OnlineMeeting)
     online_meeting_url: str | None = None
 
     def convert_to_event(self, calendar_id: str) -> ProviderEvent | None:
