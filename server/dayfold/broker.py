@@ -8,6 +8,10 @@ from celery import Celery
 from dayfold.jobs import JobRequest, Queue
 from dayfold.settings import Settings
 
+# The range of the Redis transport.
+HIGHEST_PRIORITY = 0
+LOWEST_PRIORITY = 9
+
 
 def create_celery_app(settings: Settings) -> Celery:
     celery_app = Celery("dayfold", broker=settings.redis_url, set_as_current=False)
@@ -38,4 +42,5 @@ class CeleryJobQueue:
                 args=[str(request.record_id)],
                 queue=request.job.queue.value,
                 countdown=request.delay_seconds or None,
+                priority=LOWEST_PRIORITY if request.is_low_priority else HIGHEST_PRIORITY,
             )

@@ -60,7 +60,7 @@ async def enqueue_proposal_refreshes(context: Context) -> None:
         select(MailAccount.user_id).where(MailAccount.status == AccountStatus.CONNECTED).distinct()
     )
     for user_id in user_ids:
-        context.enqueue_job(REFRESH_PROPOSALS, user_id)
+        context.enqueue_job(REFRESH_PROPOSALS, user_id, is_low_priority=True)
 
 
 async def refresh_proposals(context: Context, user_id: UUID) -> None:

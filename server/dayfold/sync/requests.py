@@ -35,4 +35,4 @@ async def poll_mailboxes(context: Context) -> None:
         select(MailAccount.id).where(MailAccount.status == AccountStatus.CONNECTED)
     )
     for account_id in account_ids:
-        context.enqueue_job(SYNC_MAILBOX, account_id)
+        context.enqueue_job(SYNC_MAILBOX, account_id, is_low_priority=True)
