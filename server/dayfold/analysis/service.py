@@ -8,6 +8,7 @@ from sqlalchemy import select
 
 from dayfold.analysis.jobs import get_analysis_job
 from dayfold.context import Context
+from dayfold.integrations.import_cursor import FIRST_PAGE_SIZE
 from dayfold.mail.models import Message, Priority
 from dayfold.mail.threads import refresh_threads
 from dayfold.triage.priorities import resolve_priority
@@ -15,7 +16,6 @@ from dayfold.triage.rules import load_priority_rules
 
 # Incremental sync also delivers old mail, such as a mailbox moved in from another provider.
 MAX_NEW_MAIL_AGE = timedelta(hours=48)
-FIRST_PAGE_SIZE = 10
 
 
 async def request_analysis(

@@ -7,7 +7,8 @@ from pydantic import BaseModel, TypeAdapter
 
 from dayfold.integrations.mailbox import ImportPage, MessageLocation
 
-FIRST_PAGE_SIZE = 10
+# Enough for ten rows on Home, although some messages share a thread.
+FIRST_PAGE_SIZE = 15
 PAGE_SIZE = 25
 SENT_MESSAGE_COUNT = 50
 

@@ -5,6 +5,7 @@ from dayfold.analysis.service import request_analysis
 from dayfold.changes import Topic
 from dayfold.context import Context
 from dayfold.drafts.reconciliation import handle_new_messages
+from dayfold.integrations.import_cursor import FIRST_PAGE_SIZE
 from dayfold.integrations.mailbox import MailboxClient
 from dayfold.mail.threads import refresh_threads
 from dayfold.sync.changes import pull_changes, queue_import_page
@@ -33,8 +34,9 @@ async def sync_new_mail(context: Context, lease: Lease, mailbox: MailboxClient) 
     is_first_page = account.last_sync_at is None
     if is_first_page:
         await _continue_import(context, lease, mailbox)
+    batch_size = FIRST_PAGE_SIZE if is_first_page else NEW_MAIL_BATCH_SIZE
     downloads = await list_due_downloads(
-        context, account.id, NEW_MAIL_BATCH_SIZE, include_import=is_first_page
+        context, account.id, batch_size, include_import=is_first_page
     )
     await _process_batch(context, lease, mailbox, downloads, is_backlog=False)
 

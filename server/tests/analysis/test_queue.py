@@ -30,21 +30,21 @@ async def list_ranked_subjects(client):
     return [row["subject"] for row in rows if row["rankingStatus"] == "ranked"]
 
 
-async def test_the_first_ten_rows_do_not_wait_for_the_import_queue(gmail, client, jobs, clock):
-    add_backlog(gmail, clock, 12)
+async def test_the_first_page_does_not_wait_for_the_import_queue(gmail, client, jobs, clock):
+    add_backlog(gmail, clock, 17)
 
     await jobs.run_due(excluding=[ANALYZE_BACKLOG])
 
-    assert await list_ranked_subjects(client) == [str(age_hours) for age_hours in range(1, 11)]
+    assert await list_ranked_subjects(client) == [str(age_hours) for age_hours in range(1, 16)]
 
 
 async def test_a_backlog_job_takes_only_the_newest_ten_messages(gmail, client, jobs, clock):
-    add_backlog(gmail, clock, 22)
+    add_backlog(gmail, clock, 27)
     await jobs.run_due(excluding=ANALYSIS_JOBS)
 
     await jobs.run_job(ANALYZE_BACKLOG, gmail.account.id)
 
-    assert await list_ranked_subjects(client) == [str(age_hours) for age_hours in range(11, 21)]
+    assert await list_ranked_subjects(client) == [str(age_hours) for age_hours in range(16, 26)]
 
 
 async def test_the_calls_of_a_job_are_concurrent(gmail, client, jobs, clock, runtime, monkeypatch):
@@ -64,7 +64,7 @@ async def test_the_calls_of_a_job_are_concurrent(gmail, client, jobs, clock, run
 
 
 async def test_new_mail_does_not_wait_for_a_backlog(gmail, client, jobs, clock):
-    add_backlog(gmail, clock, 12)
+    add_backlog(gmail, clock, 17)
     await jobs.run_due(excluding=[ANALYZE_BACKLOG])
     Conversation(gmail, "New").add_received_message("Ready.")
 
@@ -72,17 +72,17 @@ async def test_new_mail_does_not_wait_for_a_backlog(gmail, client, jobs, clock):
     await jobs.run_due(excluding=[ANALYZE_BACKLOG])
 
     subjects = await list_ranked_subjects(client)
-    assert (subjects[0], len(subjects)) == ("New", 11)
+    assert (subjects[0], len(subjects)) == ("New", 16)
 
 
 async def test_bulk_mail_is_ranked_up_to_twenty_messages_a_call(gmail, jobs, clock, emulators):
-    add_backlog(gmail, clock, 32, headers=BULK_HEADERS)
+    add_backlog(gmail, clock, 37, headers=BULK_HEADERS)
     await jobs.run_due(excluding=ANALYSIS_JOBS)
 
     await jobs.run_due()
 
     bulk_inputs = list_ai_inputs(emulators, "bulk_ranking")
-    assert [len(bulk_input["messages"]) for bulk_input in bulk_inputs] == [10, 20, 2]
+    assert [len(bulk_input["messages"]) for bulk_input in bulk_inputs] == [15, 20, 2]
 
 
 async def test_concurrent_workers_analyze_and_credit_each_message_once(

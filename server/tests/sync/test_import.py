@@ -7,42 +7,42 @@ from tests.support.home import list_items, list_subjects
 from tests.support.messages import build_message
 
 
-async def test_ten_newest_rows_are_ranked_before_the_import_queue_runs(
+async def test_newest_rows_are_ranked_before_the_import_queue_runs(
     mailbox, add_newsletters, connect_mailbox, jobs, client
 ):
-    add_newsletters(12)
+    add_newsletters(17)
     await connect_mailbox(mailbox.provider, mailbox.address)
 
     await jobs.run_due(excluding=[SYNC_BACKLOG])
 
     rows = await list_items(client)
-    assert rows[0]["subject"] == "Issue 12"
-    assert [row["rankingStatus"] for row in rows] == ["ranked"] * 10
+    assert rows[0]["subject"] == "Issue 17"
+    assert [row["rankingStatus"] for row in rows] == ["ranked"] * 15
 
 
 async def test_import_reports_its_progress(
     mailbox, add_newsletters, connect_mailbox, jobs, context
 ):
-    add_newsletters(12)
+    add_newsletters(17)
     account = (await connect_mailbox(mailbox.provider, mailbox.address)).account
 
     await jobs.run_due(excluding=[SYNC_BACKLOG])
 
     await context.session.refresh(account)
-    assert (account.imported_count, account.import_total_count) == (10, 12)
+    assert (account.imported_count, account.import_total_count) == (15, 17)
     assert account.import_completed_at is None
 
 
 async def test_import_completes_with_inbox_and_sent_mail(
     mailbox, add_newsletters, connect_mailbox, count_rows, clock
 ):
-    add_newsletters(12)
+    add_newsletters(17)
     mailbox.add_message(build_message(sender=mailbox.address, to="lee@example.org"), Folder.SENT)
     connected = await connect_mailbox(mailbox.provider, mailbox.address)
 
     await connected.sync()
 
-    assert await count_rows(Message) == 13
+    assert await count_rows(Message) == 18
     assert connected.account.import_completed_at == clock.get_now()
 
 

@@ -31,16 +31,16 @@ def flatten_pages(pages):
     return [message_id for page in pages for message_id in page]
 
 
-async def test_import_lists_ten_inbox_messages_then_sent_mail_then_the_rest(
+async def test_import_lists_15_inbox_messages_then_sent_mail_then_the_rest(
     mail_client, add_messages, since
 ):
-    inbox_ids = add_messages(40)
+    inbox_ids = add_messages(45)
     sent_ids = add_messages(3, Folder.SENT)
     start = await mail_client.start_sync(since)
 
     pages = await list_pages(mail_client, start.import_cursor)
 
-    assert pages == [inbox_ids[:10], sent_ids, inbox_ids[10:35], inbox_ids[35:]]
+    assert pages == [inbox_ids[:15], sent_ids, inbox_ids[15:40], inbox_ids[40:]]
 
 
 async def test_import_excludes_inbox_mail_before_since(mail_client, add_messages, since):
@@ -87,11 +87,11 @@ async def test_messages_with_equal_timestamps_are_each_listed_once(
 async def test_archiving_during_the_import_skips_no_message(
     mail_client, mailbox, add_messages, since
 ):
-    inbox_ids = add_messages(12)
+    inbox_ids = add_messages(17)
     start = await mail_client.start_sync(since)
     first_page = await mail_client.list_import_page(start.import_cursor)
     mailbox.move_message(inbox_ids[0], Folder.ARCHIVE)
 
     pages = await list_pages(mail_client, first_page.next_cursor)
 
-    assert flatten_pages(pages) == inbox_ids[10:]
+    assert flatten_pages(pages) == inbox_ids[15:]
