@@ -1,5 +1,6 @@
 """The FastAPI application, built around the runtime that an entry point hands in."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -16,7 +17,9 @@ MAX_REQUEST_BYTES = 1024 * 1024
 
 
 @asynccontextmanager
-async def close_runtime_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Otherwise each full garbage collection scans every imported object while requests wait.
+    gc.freeze()
     yield
     await app.state.runtime.close()
 
@@ -31,7 +34,7 @@ def define_api() -> FastAPI:
         responses={"4XX": {"model": ErrorResponse, "description": "Refused"}},
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
-        lifespan=close_runtime_on_shutdown,
+        lifespan=manage_lifespan,
     )
     for router in ROUTERS:
         app.include_router(router)

@@ -9,6 +9,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from redis import RedisError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from dayfold.errors import DayfoldError, InvalidRequestError, RateLimitedError, UnavailableError
@@ -60,5 +61,6 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_exception)
     app.exception_handler(OperationalError)(handle_storage_error)
+    app.exception_handler(PoolTimeoutError)(handle_storage_error)
     app.exception_handler(RedisError)(handle_storage_error)
     app.exception_handler(Exception)(handle_unexpected_error)

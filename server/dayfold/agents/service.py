@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from dayfold.agents.configs import (
     AgentKey,
@@ -22,6 +22,11 @@ from dayfold.users.service import get_user, lock_user
 
 # The responses that depend on an agent's switch or settings.
 AGENT_TOPICS = (Topic.AGENTS, Topic.INBOX, Topic.THREAD, Topic.BRIEF)
+SETTING_QUERY = (
+    select(AgentSetting)
+    .where(AgentSetting.user_id == bindparam("user_id"), AgentSetting.agent_key == bindparam("key"))
+    .execution_options(populate_existing=True)
+)
 
 
 async def get_agent(context: Context, user_id: UUID, config_type: type[Config]) -> Agent[Config]:
@@ -83,11 +88,7 @@ async def update_agent(
 
 async def load_setting(context: Context, user_id: UUID, key: AgentKey) -> AgentSetting:
     """Return the stored setting, or an unsaved one with the defaults."""
-    setting = await context.session.scalar(
-        select(AgentSetting)
-        .where(AgentSetting.user_id == user_id, AgentSetting.agent_key == key)
-        .execution_options(populate_existing=True)
-    )
+    setting = await context.session.scalar(SETTING_QUERY, {"user_id": user_id, "key": key})
     return setting or AgentSetting(user_id=user_id, agent_key=key, enabled=True, config={})
 
 

@@ -62,7 +62,7 @@ async def list_matters(
             thread_id=thread.id,
             title=titles.get(thread.id) or thread.subject,
             subject=thread.subject,
-            sender=message.to[0] if message.is_outgoing and message.to else message.sender,
+            sender=message.correspondent,
             priority=thread.priority,
             reason=thread.reason,
             action=_get_action(drafts.get(thread.id), proposals.get(thread.id)),

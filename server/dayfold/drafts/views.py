@@ -3,12 +3,11 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, or_, select
 
 from dayfold.agents.configs import DraftingConfig
 from dayfold.agents.service import get_agent
 from dayfold.context import Context
-from dayfold.database import match_ids
 from dayfold.drafts.approval_mode import get_approval_mode
 from dayfold.drafts.models import (
     ACTIVE_STATUSES,
@@ -21,6 +20,16 @@ from dayfold.drafts.schemas import DraftFields, DraftResponse
 from dayfold.users.models import User
 
 MAX_SAVED_DRAFT_COUNT = 200
+ACTIVE_DRAFTS_QUERY = (
+    select(Draft)
+    .where(
+        Draft.user_id == bindparam("user_id"),
+        Draft.status.in_(ACTIVE_STATUSES),
+        Draft.thread_id == any_(bindparam("thread_ids", type_=ARRAY(Uuid))),
+    )
+    # Two devices can each type a reply offline. The newest is active, and the other is kept.
+    .order_by(Draft.sequence_number)
+)
 
 
 async def load_auto_send_threshold(context: Context, user_id: UUID) -> int | None:
@@ -53,16 +62,8 @@ async def load_active_drafts(
     context: Context, user: User, thread_ids: Collection[UUID]
 ) -> dict[UUID, DraftResponse]:
     """Return the active draft of each thread that has one, by thread ID."""
-    # Two devices can each type a reply offline. The newest is active, and the other is kept.
-    drafts = await context.session.scalars(
-        select(Draft)
-        .where(
-            Draft.user_id == user.id,
-            Draft.status.in_(ACTIVE_STATUSES),
-            match_ids(Draft.thread_id, thread_ids),
-        )
-        .order_by(Draft.sequence_number)
-    )
+    parameters = {"user_id": user.id, "thread_ids": list(thread_ids)}
+    drafts = await context.session.scalars(ACTIVE_DRAFTS_QUERY, parameters)
     responses = await build_draft_responses(context, user, drafts.all())
     return {response.thread_id: response for response in responses if response.thread_id}
 

@@ -18,8 +18,8 @@ from dayfold.drafts.schemas import DraftResponse
 from dayfold.drafts.views import load_active_drafts
 from dayfold.errors import NotFoundError
 from dayfold.inbox.schemas import RankingStatus, SuggestedAction, ThreadRow
-from dayfold.mail.addresses import Participant
-from dayfold.mail.models import AnalysisStatus, Message, Priority, Thread
+from dayfold.mail.addresses import Participant, choose_correspondent
+from dayfold.mail.models import AnalysisStatus, Message, Priority, Thread, has_listed_attachment
 from dayfold.scheduling.models import ProposalType
 from dayfold.scheduling.schemas import ProposalResponse
 from dayfold.scheduling.views import load_pending_proposals
@@ -104,6 +104,7 @@ def _build_row(
 ) -> ThreadRow:
     action = _choose_action(draft, proposal)
     is_unsent = action is SuggestedAction.RESOLVE_SEND
+    sender = Participant(name=source.sender_name, address=source.sender_address)
     return ThreadRow(
         id=source.id,
         account_id=source.account_id,
@@ -111,15 +112,13 @@ def _build_row(
         provider_message_id=source.provider_message_id,
         sender_address=source.sender_address,
         to=[recipient.address for recipient in source.to],
-        correspondent=source.to[0]
-        if source.is_outgoing and source.to
-        else Participant(name=source.sender_name, address=source.sender_address),
+        correspondent=choose_correspondent(sender, source.to, source.is_outgoing),
         subject=source.subject,
         snippet=source.snippet,
         received_at=source.received_at,
         state=source.state,
         is_outgoing=source.is_outgoing,
-        has_attachments=any(not each.is_inline for each in source.attachments),
+        has_attachments=has_listed_attachment(source.attachments),
         priority=source.priority,
         priority_score=source.priority_score,
         reason=source.reason,

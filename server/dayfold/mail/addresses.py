@@ -28,6 +28,12 @@ class Participant(ApiModel):
         return self.name or self.address
 
 
+def choose_correspondent(
+    sender: Participant, to: list[Participant], is_outgoing: bool
+) -> Participant:
+    return to[0] if is_outgoing and to else sender
+
+
 def parse_address_list(text: str) -> list[Participant]:
     """Parse entries separated by commas, semicolons or line breaks, without duplicates.
 

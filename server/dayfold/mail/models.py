@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dayfold.database import PydanticJson, Record, define_foreign_key
-from dayfold.mail.addresses import Participant
+from dayfold.mail.addresses import Participant, choose_correspondent
 from dayfold.schemas import ApiModel
 
 
@@ -57,6 +57,10 @@ class Attachment(ApiModel):
     content_type: str
     size_bytes: int
     is_inline: bool
+
+
+def has_listed_attachment(attachments: list[Attachment]) -> bool:
+    return any(not attachment.is_inline for attachment in attachments)
 
 
 class Thread(Record):
@@ -183,11 +187,11 @@ class Message(Record):
 
     @property
     def correspondent(self) -> Participant:
-        return self.to[0] if self.is_outgoing and self.to else self.sender
+        return choose_correspondent(self.sender, self.to, self.is_outgoing)
 
     @property
     def has_attachments(self) -> bool:
-        return any(not attachment.is_inline for attachment in self.attachments)
+        return has_listed_attachment(self.attachments)
 
 
 class Contact(Record):

@@ -36,6 +36,13 @@ class MemoryItem(Record):
             *("user_id", "kind", "due_at", "source_at"),
             postgresql_where=text("completed_at IS NULL AND NOT is_deleted"),
         ),
+        Index(
+            "ix_memory_items_awaited",
+            *("user_id", "source_at"),
+            postgresql_where=text(
+                "completed_at IS NULL AND NOT is_deleted AND kind IN ('commitment', 'question')"
+            ),
+        ),
     )
 
     user_id: Mapped[UUID] = define_foreign_key("users.id", ondelete="CASCADE")

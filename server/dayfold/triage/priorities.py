@@ -28,6 +28,8 @@ async def refresh_priorities(context: Context, changed_rule: SenderRule) -> None
     rules = await load_priority_rules(context, changed_rule.user_id)
     patterns = {changed_rule.pattern, changed_rule.ascii_pattern}
     domains = [pattern.rpartition("@")[2] for pattern in patterns]
+    # Empty for a domain rule. An address rule also covers the address with a +tag.
+    local_part = changed_rule.pattern.rpartition("@")[0]
     rows = await context.session.execute(
         select(
             Message.id,
@@ -38,6 +40,7 @@ async def refresh_priorities(context: Context, changed_rule: SenderRule) -> None
         ).where(
             Message.user_id == changed_rule.user_id,
             ~Message.is_outgoing,
+            Message.sender_address.startswith(local_part, autoescape=True),
             or_(*(Message.sender_address.endswith(domain) for domain in domains)),
         )
     )
