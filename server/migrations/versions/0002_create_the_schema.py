@@ -457,6 +457,7 @@ def upgrade() -> None:
             "kind",
             sa.Enum(
                 "send_draft",
+                "delete_draft",
                 "update_message",
                 "apply_proposal",
                 name="outboxkind",
@@ -1001,6 +1002,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_memory_items")),
     )
     op.create_index(
+        "ix_memory_items_awaited",
+        "memory_items",
+        ["user_id", "source_at"],
+        unique=False,
+        postgresql_where=sa.text(
+            "completed_at IS NULL AND NOT is_deleted AND kind IN ('commitment', 'question')"
+        ),
+    )
+    op.create_index(
         "ix_memory_items_open",
         "memory_items",
         ["user_id", "kind", "due_at", "source_at"],
@@ -1219,6 +1229,13 @@ def downgrade() -> None:
         "ix_memory_items_open",
         table_name="memory_items",
         postgresql_where=sa.text("completed_at IS NULL AND NOT is_deleted"),
+    )
+    op.drop_index(
+        "ix_memory_items_awaited",
+        table_name="memory_items",
+        postgresql_where=sa.text(
+            "completed_at IS NULL AND NOT is_deleted AND kind IN ('commitment', 'question')"
+        ),
     )
     op.drop_table("memory_items")
     op.drop_index(
