@@ -36,7 +36,7 @@ CONSTRAINT_NAMING_CONVENTION = {
 }
 
 
-def list_enum_values(enum_class: type[enum.StrEnum]) -> list[str]:
+def _list_enum_values(enum_class: type[enum.StrEnum]) -> list[str]:
     return [member.value for member in enum_class]
 
 
@@ -48,7 +48,7 @@ class Base(DeclarativeBase):
         list[str]: ARRAY(Text),
         dict[str, Any]: JSONB,
         enum.StrEnum: Enum(
-            enum.StrEnum, native_enum=False, length=32, values_callable=list_enum_values
+            enum.StrEnum, native_enum=False, length=32, values_callable=_list_enum_values
         ),
     }
 

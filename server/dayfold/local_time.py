@@ -17,11 +17,6 @@ def get_day_start(day: date, zone: ZoneInfo) -> datetime:
     return convert_local_time_to_utc(datetime.combine(day, time.min), zone)
 
 
-def get_day_bounds(day: date, zone: ZoneInfo) -> tuple[datetime, datetime]:
-    """Return the start and the exclusive end of `day`, in UTC."""
-    return get_day_start(day, zone), get_day_start(day + timedelta(days=1), zone)
-
-
 def get_local_date(instant: datetime, zone: ZoneInfo) -> date:
     return instant.astimezone(zone).date()
 

@@ -7,7 +7,7 @@ from dayfold.privacy.stored_secrets import reencrypt_secrets
 from dayfold.production import build_production_runtime, load_production_settings
 
 
-async def rotate_keys() -> None:
+async def _rotate_keys() -> None:
     runtime = build_production_runtime(load_production_settings())
     try:
         async with runtime.open_context() as context:
@@ -18,4 +18,4 @@ async def rotate_keys() -> None:
 
 
 if __name__ == "__main__":
-    asyncio.run(rotate_keys())
+    asyncio.run(_rotate_keys())

@@ -5,6 +5,7 @@ from sqlalchemy import select
 
 from dayfold.accounts.router import router as accounts_router
 from dayfold.agents.router import router as agents_router
+from dayfold.auth.oauth_router import router as oauth_router
 from dayfold.auth.router import router as auth_router
 from dayfold.billing.router import router as billing_router
 from dayfold.briefs.router import router as briefs_router
@@ -43,6 +44,7 @@ async def get_health(context: RequestContext) -> HealthResponse:
 ROUTERS = [
     health_router,
     auth_router,
+    oauth_router,
     profile_router,
     realtime_router,
     billing_router,

@@ -14,17 +14,17 @@ from dayfold.integrations.microsoft.settings import MicrosoftSettings
 from dayfold.integrations.smtp import SmtpSettings
 
 
-def validate_encryption_key(key: SecretStr) -> SecretStr:
+def _validate_encryption_key(key: SecretStr) -> SecretStr:
     Fernet(key.get_secret_value())
     return key
 
 
-def remove_trailing_slash(url: str) -> str:
+def _remove_trailing_slash(url: str) -> str:
     return url.rstrip("/")
 
 
-EncryptionKey = Annotated[SecretStr, AfterValidator(validate_encryption_key)]
-WebUrl = Annotated[str, Field(pattern=r"^https?://\S+$"), AfterValidator(remove_trailing_slash)]
+EncryptionKey = Annotated[SecretStr, AfterValidator(_validate_encryption_key)]
+WebUrl = Annotated[str, Field(pattern=r"^https?://\S+$"), AfterValidator(_remove_trailing_slash)]
 
 
 class SignInLimits(BaseModel):

@@ -14,9 +14,9 @@ from dayfold.sync import tasks as sync_tasks
 from dayfold.tasks import PeriodicTask, Task
 
 OUTBOX_HANDLERS = [
-    mail_tasks.OUTBOX_HANDLER,
+    *mail_tasks.OUTBOX_HANDLERS,
     *drafts_tasks.OUTBOX_HANDLERS,
-    scheduling_tasks.OUTBOX_HANDLER,
+    *scheduling_tasks.OUTBOX_HANDLERS,
 ]
 
 TASKS: list[Task | PeriodicTask] = [

@@ -5,3 +5,8 @@ def remove_unstorable_characters(text: str) -> str:
 
 def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
+
+
+def normalize_line(text: str) -> str:
+    """Return `text` as one line that PostgreSQL can store."""
+    return collapse_whitespace(remove_unstorable_characters(text))

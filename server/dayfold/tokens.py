@@ -10,13 +10,13 @@ from dayfold.errors import UnauthorizedError
 SIGNING_ALGORITHM = "HS256"
 
 
-def load_signing_key(context: Context) -> jwt.Key:
+def _load_signing_key(context: Context) -> jwt.Key:
     return jwt.Key.load(context.settings.signing_key.get_secret_value(), SIGNING_ALGORITHM)
 
 
 def sign_token(context: Context, purpose: str, subject: str, lifetime: timedelta) -> str:
     claims = {"aud": purpose, "sub": subject, "exp": context.get_now() + lifetime}
-    return jwt.encode(claims, load_signing_key(context), SIGNING_ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(context), SIGNING_ALGORITHM)
 
 
 def verify_token(context: Context, purpose: str, token: str) -> str:
@@ -24,7 +24,7 @@ def verify_token(context: Context, purpose: str, token: str) -> str:
     try:
         claims = jwt.decode(
             token,
-            load_signing_key(context),
+            _load_signing_key(context),
             algorithms=[SIGNING_ALGORITHM],
             audience=purpose,
             # PyJWT would compare `exp` with the system time instead of the injected clock.

@@ -16,25 +16,25 @@ REGION_CODE = "GB-ENG"
 DIVISION_KEY = "common.nations.england-and-wales_slug"
 
 
-def read_bank_holidays(path: Path) -> set[date]:
+def _read_bank_holidays(path: Path) -> set[date]:
     division = json.loads(path.read_text(encoding="utf-8"))["divisions"][DIVISION_KEY]
     years = [key for key in division if key.isdigit()]
-    return {parse_british_date(entry["date"]) for year in years for entry in division[year]}
+    return {_parse_british_date(entry["date"]) for year in years for entry in division[year]}
 
 
-def parse_british_date(text: str) -> date:
+def _parse_british_date(text: str) -> date:
     day, month, year = map(int, text.split("/"))
     return date(year, month, day)
 
 
-def format_dates(dates: set[date]) -> str:
+def _format_dates(dates: set[date]) -> str:
     return ", ".join(map(str, sorted(dates))) or "none"
 
 
 def main() -> int:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("path", type=Path, help="the government's bank-holidays.json")
-    expected = read_bank_holidays(parser.parse_args().path)
+    expected = _read_bank_holidays(parser.parse_args().path)
     years = {day.year for day in expected}
     actual = {day for year in years for day in list_holidays(REGION_CODE, year)}
 
@@ -42,9 +42,9 @@ def main() -> int:
     # For a holiday on a weekend, the government lists only its substitute weekday.
     unexpected = {day for day in actual - expected if day.isoweekday() in MONDAY_TO_FRIDAY}
     print(f"{len(expected & actual)} of {len(expected)} dates match, {min(years)}-{max(years)}")
-    print(f"Missing: {format_dates(missing)}")
-    print(f"Unexpected weekdays: {format_dates(unexpected)}")
-    print(f"Additional weekend dates: {format_dates(actual - expected - unexpected)}")
+    print(f"Missing: {_format_dates(missing)}")
+    print(f"Unexpected weekdays: {_format_dates(unexpected)}")
+    print(f"Additional weekend dates: {_format_dates(actual - expected - unexpected)}")
     return 1 if missing or unexpected else 0
 
 

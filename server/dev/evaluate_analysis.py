@@ -88,7 +88,7 @@ def build_input(example: Example) -> AnalysisInput:
     )
 
 
-async def request_answer(
+async def _request_answer(
     ai: AiClient, example: Example, semaphore: asyncio.Semaphore
 ) -> AnalysisAnswer | AiError:
     async with semaphore:
@@ -104,7 +104,9 @@ async def request_answer(
 async def evaluate_examples(ai: AiClient, examples: list[Example]) -> list[str]:
     """Return one report line per answer field and per cause of failed calls."""
     semaphore = asyncio.Semaphore(CONCURRENT_CALL_COUNT)
-    answers = await asyncio.gather(*(request_answer(ai, each, semaphore) for each in examples))
+    answers = await asyncio.gather(
+        *(_request_answer(ai, example, semaphore) for example in examples)
+    )
     failure_counts: Counter[str] = Counter()
     confusion_matrices: dict[str, Counter[tuple[bool, bool]]] = defaultdict(Counter)
     for example, answer in zip(examples, answers, strict=True):
@@ -114,25 +116,25 @@ async def evaluate_examples(ai: AiClient, examples: list[Example]) -> list[str]:
         for field_name, expected in get_expected_outcomes(example).items():
             confusion_matrices[field_name][expected, bool(getattr(answer, field_name))] += 1
     return [
-        *(format_metrics(name, matrix) for name, matrix in confusion_matrices.items()),
+        *(_format_metrics(name, matrix) for name, matrix in confusion_matrices.items()),
         *(f"{count} failed: {cause}" for cause, count in failure_counts.items()),
     ]
 
 
-def format_metrics(field_name: str, matrix: Counter[tuple[bool, bool]]) -> str:
+def _format_metrics(field_name: str, matrix: Counter[tuple[bool, bool]]) -> str:
     """Format a confusion matrix whose keys are (expected, actual)."""
     true_positive_count = matrix[True, True]
-    precision = format_ratio(true_positive_count, true_positive_count + matrix[False, True])
-    recall = format_ratio(true_positive_count, true_positive_count + matrix[True, False])
-    accuracy = format_ratio(true_positive_count + matrix[False, False], matrix.total())
+    precision = _format_ratio(true_positive_count, true_positive_count + matrix[False, True])
+    recall = _format_ratio(true_positive_count, true_positive_count + matrix[True, False])
+    accuracy = _format_ratio(true_positive_count + matrix[False, False], matrix.total())
     return f"{field_name}: precision {precision}, recall {recall}, accuracy {accuracy}"
 
 
-def format_ratio(numerator: int, denominator: int) -> str:
+def _format_ratio(numerator: int, denominator: int) -> str:
     return f"{numerator / denominator:.0%} ({numerator}/{denominator})" if denominator else "n/a"
 
 
-def read_examples(path: Path, max_count: int) -> list[Example]:
+def _read_examples(path: Path, max_count: int) -> list[Example]:
     lines = [line for line in path.read_bytes().splitlines() if line.strip()]
     examples = [Example.model_validate_json(line) for line in lines[:max_count]]
     if not all(get_expected_outcomes(example) for example in examples):
@@ -140,7 +142,9 @@ def read_examples(path: Path, max_count: int) -> list[Example]:
     return examples
 
 
-async def print_reports(settings: EvaluationSettings, data_sets: dict[Path, list[Example]]) -> None:
+async def _print_reports(
+    settings: EvaluationSettings, data_sets: dict[Path, list[Example]]
+) -> None:
     print(f"model {settings.ai.model}, prompt version {ANALYSIS_TASK.version}")
     async with httpx2.AsyncClient() as http_client, Redis.from_url(settings.redis_url) as redis:
         ai = AiClient(settings.ai, http_client, redis, redis_key_prefix="dayfold-evaluation:")
@@ -162,10 +166,10 @@ def main() -> None:
     except AiResidencyError as error:
         parser.error(str(error))
     try:
-        data_sets = {path: read_examples(path, arguments.limit) for path in arguments.paths}
+        data_sets = {path: _read_examples(path, arguments.limit) for path in arguments.paths}
     except (OSError, ValueError) as error:
         parser.error(str(error))
-    asyncio.run(print_reports(settings, data_sets))
+    asyncio.run(_print_reports(settings, data_sets))
 
 
 if __name__ == "__main__":

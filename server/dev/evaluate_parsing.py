@@ -20,34 +20,34 @@ from dayfold.text import collapse_whitespace
 BODY_CONTENT_TYPES = {".txt": "text/plain", ".html": "text/html"}
 
 
-def normalize_text(text: str | None) -> str:
+def _normalize_text(text: str | None) -> str:
     return collapse_whitespace(unicodedata.normalize("NFC", text or ""))
 
 
-def read_message(path: Path) -> bytes:
+def _read_message(path: Path) -> bytes:
     if path.suffix not in BODY_CONTENT_TYPES:
         return path.read_bytes()
     headers = f"Subject: Re: Fixture\nContent-Type: {BODY_CONTENT_TYPES[path.suffix]}\n\n"
     return headers.encode() + path.read_bytes()
 
 
-def check_mime(message: ParsedMessage, expected: dict[str, Any]) -> dict[str, bool]:
-    text = normalize_text(f"{message.body.text}\n{message.body.quoted_text}")
+def _check_mime(message: ParsedMessage, expected: dict[str, Any]) -> dict[str, bool]:
+    text = _normalize_text(f"{message.body.text}\n{message.body.quoted_text}")
     filenames = sorted(file.filename for file in message.body.attachments if file.filename)
     return {
-        "subject": message.headers.subject == normalize_text(expected["subject"]),
-        "sender": message.headers.sender.address == normalize_text(expected["from_address"]),
-        "text": all(normalize_text(part) in text for part in expected["text_contains"]),
-        "attachment names": filenames == sorted(map(normalize_text, expected["attachment_names"])),
+        "subject": message.headers.subject == _normalize_text(expected["subject"]),
+        "sender": message.headers.sender.address == _normalize_text(expected["from_address"]),
+        "text": all(_normalize_text(part) in text for part in expected["text_contains"]),
+        "attachment names": filenames == sorted(map(_normalize_text, expected["attachment_names"])),
     }
 
 
-def check_quote_stripping(message: ParsedMessage, expected: dict[str, Any]) -> dict[str, bool]:
-    text = normalize_text(message.body.text)
+def _check_quote_stripping(message: ParsedMessage, expected: dict[str, Any]) -> dict[str, bool]:
+    text = _normalize_text(message.body.text)
     return {
-        "new text kept": all(normalize_text(part) in text for part in expected["must_contain"]),
+        "new text kept": all(_normalize_text(part) in text for part in expected["must_contain"]),
         "quotation removed": all(
-            normalize_text(part) not in text for part in expected["must_not_contain"]
+            _normalize_text(part) not in text for part in expected["must_not_contain"]
         ),
     }
 
@@ -62,8 +62,8 @@ def main() -> None:
 
     results: dict[str, list[bool]] = defaultdict(list)
     for filename, expected in json.loads(expectations_path.read_bytes()).items():
-        message = parse_message(read_message(fixture_directory / filename))
-        check_message = check_quote_stripping if "must_contain" in expected else check_mime
+        message = parse_message(_read_message(fixture_directory / filename))
+        check_message = _check_quote_stripping if "must_contain" in expected else _check_mime
         checks = {"parsed": message.body.notice is None, **check_message(message, expected)}
         if failed_names := [name for name, has_passed in checks.items() if not has_passed]:
             print(f"FAIL {filename}: {', '.join(failed_names)}")

@@ -44,10 +44,10 @@ class FakeReceiptVerifier:
         )
 
     async def fetch_purchase(self, purchase_id: str) -> Purchase:
-        raise StoreVerificationError("the fake store keeps no purchases")
+        raise StoreVerificationError("The fake store keeps no purchases")
 
     async def verify_notification(self, body: bytes, authorization: str | None) -> str | None:
-        raise StoreVerificationError("the fake store sends no notifications")
+        raise StoreVerificationError("The fake store sends no notifications")
 
     async def acknowledge_purchase(self, purchase: Purchase) -> None:
         """Do nothing: the fake store needs no acknowledgement."""

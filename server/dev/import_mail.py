@@ -14,14 +14,14 @@ from dev.emulators.headers import parse_headers, replace_header
 from dev.stack import load_stack
 
 
-def read_messages(path: Path) -> list[bytes]:
+def _read_messages(path: Path) -> list[bytes]:
     if path.suffix.lower() != ".mbox":
         return [path.read_bytes()]
     with closing(mailbox.mbox(path, create=False)) as archive:
         return [archive.get_bytes(key) for key in archive.iterkeys()]
 
 
-def parse_date(raw: bytes) -> datetime | None:
+def _parse_date(raw: bytes) -> datetime | None:
     try:
         date = parsedate_to_datetime(parse_headers(raw).get("Date", ""))
     except ValueError:
@@ -29,30 +29,30 @@ def parse_date(raw: bytes) -> datetime | None:
     return date if date.tzinfo else date.replace(tzinfo=UTC)
 
 
-def get_label(raw: bytes) -> str:
+def _get_label(raw: bytes) -> str:
     labels = parse_headers(raw).get("X-Gmail-Labels", "").lower().split(",")
     return "sent" if "sent" in map(str.strip, labels) else "inbox"
 
 
-def find_newest_date(messages: list[bytes]) -> datetime:
-    return max(filter(None, map(parse_date, messages)), default=datetime.fromtimestamp(0, UTC))
+def _find_newest_date(messages: list[bytes]) -> datetime:
+    return max(filter(None, map(_parse_date, messages)), default=datetime.fromtimestamp(0, UTC))
 
 
 def shift_dates(messages: list[bytes], now: datetime) -> list[tuple[datetime, bytes]]:
     """Shift all dates equally, so that the newest is `now`, and sort the messages oldest first."""
-    newest_date = find_newest_date(messages)
+    newest_date = _find_newest_date(messages)
     shifted_messages = []
     for raw in messages:
-        received_at = now - (newest_date - (parse_date(raw) or newest_date))
+        received_at = now - (newest_date - (_parse_date(raw) or newest_date))
         shifted_raw = replace_header(raw, "Date", format_datetime(received_at))
         shifted_messages.append((received_at, shifted_raw))
     return sorted(shifted_messages, key=lambda message: message[0])
 
 
-def import_messages(client: httpx2.Client, address: str, messages: list[bytes]) -> None:
+def _import_messages(client: httpx2.Client, address: str, messages: list[bytes]) -> None:
     now = datetime.fromisoformat(client.get("/clock").raise_for_status().json()["now"])
     for received_at, raw in shift_dates(messages, now):
-        parameters = {"label": get_label(raw), "receivedAt": received_at.isoformat()}
+        parameters = {"label": _get_label(raw), "receivedAt": received_at.isoformat()}
         response = client.post(f"/mailboxes/{address}/messages", content=raw, params=parameters)
         response.raise_for_status()
 
@@ -66,13 +66,13 @@ def main() -> None:
         if not path.is_file():
             parser.error(f"{path} is not a file")
 
-    files = sorted(map(read_messages, arguments.paths), key=find_newest_date)
+    files = sorted(map(_read_messages, arguments.paths), key=_find_newest_date)
     emulator_origin = load_stack().emulator_origin
     try:
         with httpx2.Client(base_url=f"{emulator_origin}/control", trust_env=False) as client:
             # Each file is shifted on its own, so that an old one stays within the retention period.
             for messages in files:
-                import_messages(client, arguments.address, messages)
+                _import_messages(client, arguments.address, messages)
     except httpx2.ConnectError:
         sys.exit(
             f"The emulators are not running at {emulator_origin}. Start them with npm run dev."

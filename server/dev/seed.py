@@ -26,15 +26,15 @@ POLL_INTERVAL_SECONDS = 0.25
 EMULATED_SETTINGS_FIELDS = {"ai", "google", "microsoft", "smtp"}
 
 
-async def wait_until(condition: Callable[[], Awaitable[bool]], description: str) -> None:
+async def _wait_until(condition: Callable[[], Awaitable[bool]], description: str) -> None:
     for _ in range(round(TIMEOUT_SECONDS / POLL_INTERVAL_SECONDS)):
         if await condition():
             return
         await asyncio.sleep(POLL_INTERVAL_SECONDS)
-    raise TimeoutError(f"waited {TIMEOUT_SECONDS} seconds for {description}")
+    raise TimeoutError(f"Waited {TIMEOUT_SECONDS} seconds for {description}")
 
 
-async def is_stack_running(stack: Stack, client: httpx2.AsyncClient) -> bool:
+async def _is_stack_running(stack: Stack, client: httpx2.AsyncClient) -> bool:
     try:
         await client.get(f"{stack.api_origin}/health")
         await client.get(f"{stack.emulator_origin}/control/clock")
@@ -43,7 +43,7 @@ async def is_stack_running(stack: Stack, client: httpx2.AsyncClient) -> bool:
     return True
 
 
-async def is_sample_mail_processed(runtime: Runtime) -> bool:
+async def _is_sample_mail_processed(runtime: Runtime) -> bool:
     has_pending_analysis = exists().where(
         Message.account_id == MailAccount.id, Message.analysis_status == AnalysisStatus.PENDING
     )
@@ -65,7 +65,7 @@ async def is_sample_mail_processed(runtime: Runtime) -> bool:
         return await context.session.scalar(unfinished_account_ids) is None
 
 
-async def sign_in(stack: Stack, controller: StackController, email: str) -> httpx2.AsyncClient:
+async def _sign_in(stack: Stack, controller: StackController, email: str) -> httpx2.AsyncClient:
     url = f"{stack.emulator_origin}/control/users"
     body = {"email": email, "provider": None, "tier": Tier.NONE}
     response = await call_api(controller.create_http_client(), "POST", url, body)
@@ -75,14 +75,14 @@ async def sign_in(stack: Stack, controller: StackController, email: str) -> http
 async def seed_stack(stack: Stack) -> None:
     controller = StackController(stack)
     client = controller.create_http_client()
-    await wait_until(partial(is_stack_running, stack, client), "the API and the emulators")
+    await _wait_until(partial(_is_stack_running, stack, client), "the API and the emulators")
     runtime = build_dev_runtime(stack, load_dev_settings(stack))
-    is_processed = partial(is_sample_mail_processed, runtime)
+    is_processed = partial(_is_sample_mail_processed, runtime)
     seeder = Seeder(
         runtime,
         emulator_client=client,
-        sign_in=partial(sign_in, stack, controller),
-        wait_for_jobs=partial(wait_until, is_processed, "the workers to process the sample mail"),
+        sign_in=partial(_sign_in, stack, controller),
+        wait_for_jobs=partial(_wait_until, is_processed, "the workers to process the sample mail"),
     )
     await seeder.seed_test_user()
 

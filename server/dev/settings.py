@@ -18,7 +18,7 @@ def list_configured_fields() -> set[str]:
     return {*EnvSettingsSource(Settings)(), *DotEnvSettingsSource(Settings, ENV_FILE_PATH)()}
 
 
-def build_default_settings(stack: Stack) -> dict[str, Any]:
+def _build_default_settings(stack: Stack) -> dict[str, Any]:
     preview_return_urls = [f"{origin}{PREVIEW_RETURN_PATH}" for origin in stack.preview_origins]
     return {
         "database_pool_size": 5,
@@ -38,7 +38,7 @@ def load_dev_settings(stack: Stack) -> Settings:
     configured_fields = list_configured_fields()
     defaults = {
         name: value
-        for name, value in build_default_settings(stack).items()
+        for name, value in _build_default_settings(stack).items()
         if name not in configured_fields
     }
     return Settings(

@@ -51,7 +51,7 @@ async def list_own_addresses(context: Context, user_id: UUID) -> set[str]:
     user = await get_user(context, user_id)
     addresses = {user.email}
     for account in await list_accounts(context, user_id):
-        addresses.update([account.address, *account.aliases, *account.receive_only_aliases])
+        addresses.update(account.receiving_addresses)
     return addresses
 
 

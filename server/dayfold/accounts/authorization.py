@@ -26,10 +26,10 @@ async def begin_authorization(
     context: Context, user: User, provider: Provider, return_url: str, account_id: UUID | None
 ) -> str:
     """Return the URL of the provider's consent page. `account_id` names an account to reconnect."""
-    await require_allowed_provider(context, user, provider)
+    await _require_allowed_provider(context, user, provider)
     login_hint = None
     if account_id is None:
-        await require_account_capacity(context, user)
+        await _require_account_capacity(context, user)
     else:
         login_hint = (await get_account(context, user.id, account_id)).address
 
@@ -48,11 +48,11 @@ async def connect_account(context: Context, user_id: UUID, one_time_code: str) -
     consent = await exchange_authorization_code(context, user_id, result)
 
     user = await lock_user(context, user_id)
-    await require_allowed_provider(context, user, consent.provider)
-    account = await find_existing_account(context, user, consent.provider, consent.profile)
+    await _require_allowed_provider(context, user, consent.provider)
+    account = await _find_existing_account(context, user, consent.provider, consent.profile)
     if account is None:
-        account = await create_account(context, user, consent.provider, consent.profile)
-    record_connection(context, account, consent.profile)
+        account = await _create_account(context, user, consent.provider, consent.profile)
+    _record_connection(context, account, consent.profile)
     await context.session.flush()
     await replace_grant(context, account.id, consent.tokens, consent.scopes)
 
@@ -64,12 +64,12 @@ async def connect_account(context: Context, user_id: UUID, one_time_code: str) -
     return account
 
 
-async def require_allowed_provider(context: Context, user: User, provider: Provider) -> None:
+async def _require_allowed_provider(context: Context, user: User, provider: Provider) -> None:
     if provider not in (await get_policies(context, user)).providers:
         raise ProviderPolicyError(f"The team's policy does not allow provider={provider}")
 
 
-async def require_account_capacity(context: Context, user: User) -> None:
+async def _require_account_capacity(context: Context, user: User) -> None:
     """Accounts that a team policy pauses do not count, so that a member can replace them."""
     max_account_count = (await get_limits(context, user.id)).max_account_count
     allowed_providers = (await get_policies(context, user)).providers
@@ -78,7 +78,7 @@ async def require_account_capacity(context: Context, user: User) -> None:
         raise AccountLimitError(f"The tier has max_account_count={max_account_count}")
 
 
-async def find_existing_account(
+async def _find_existing_account(
     context: Context, user: User, provider: Provider, profile: MailboxProfile
 ) -> MailAccount | None:
     for account in await list_accounts(context, user.id):
@@ -87,10 +87,10 @@ async def find_existing_account(
     return None
 
 
-async def create_account(
+async def _create_account(
     context: Context, user: User, provider: Provider, profile: MailboxProfile
 ) -> MailAccount:
-    await require_account_capacity(context, user)
+    await _require_account_capacity(context, user)
     other_accounts = await list_accounts(context, user.id)
     account = MailAccount(
         user_id=user.id,
@@ -104,7 +104,7 @@ async def create_account(
     return account
 
 
-def record_connection(context: Context, account: MailAccount, profile: MailboxProfile) -> None:
+def _record_connection(context: Context, account: MailAccount, profile: MailboxProfile) -> None:
     account.status = AccountStatus.CONNECTED
     account.address = profile.address
     account.aliases = profile.aliases

@@ -68,7 +68,7 @@ async def open_token_source(
         grant = await find_grant(context, account_id)
         was_reconnected = grant is not None and token_source.grant_id not in (None, grant.id)
         if locked_account is not None and not was_reconnected:
-            mark_account_unusable(context, locked_account, error)
+            _mark_account_unusable(context, locked_account, error)
         await context.commit()
         if was_reconnected:
             raise TransientProviderError(f"Account {account_id} was reconnected") from error
@@ -82,10 +82,10 @@ def record_sync_failure(
     # Reconnecting renews the consent, which starts a new period.
     refused_since = max(account.ai_consent_at, last_success_at or account.ai_consent_at)
     if isinstance(error, REFUSAL_ERRORS) and context.get_now() - refused_since > MAX_REFUSAL_PERIOD:
-        mark_account_unusable(context, account, error)
+        _mark_account_unusable(context, account, error)
 
 
-def mark_account_unusable(context: Context, account: MailAccount, error: ProviderError) -> None:
+def _mark_account_unusable(context: Context, account: MailAccount, error: ProviderError) -> None:
     if isinstance(error, (MailboxUnavailableError, *REFUSAL_ERRORS)):
         account.status = AccountStatus.ERROR
     elif isinstance(error, MissingScopesError):

@@ -33,11 +33,11 @@ async def replace_grant(
 ) -> None:
     await context.session.execute(delete(OAuthGrant).where(OAuthGrant.account_id == account_id))
     grant = OAuthGrant(account_id=account_id, scopes=scopes)
-    store_tokens(context, grant, tokens)
+    _store_tokens(context, grant, tokens)
     context.session.add(grant)
 
 
-def store_tokens(context: Context, grant: OAuthGrant, tokens: OAuthTokens) -> None:
+def _store_tokens(context: Context, grant: OAuthGrant, tokens: OAuthTokens) -> None:
     grant.encrypted_access_token = encrypt_text(context.settings, tokens.access_token)
     grant.access_token_expires_at = context.get_now() + timedelta(seconds=tokens.expires_in)
     if tokens.refresh_token is not None:
@@ -110,6 +110,6 @@ class StoredTokenSource:
         async with self._runtime.open_context() as context:
             grant = await context.session.get(OAuthGrant, grant_id, with_for_update=True)
             if grant is not None:
-                store_tokens(context, grant, tokens)
+                _store_tokens(context, grant, tokens)
         # A missing row means that the user reconnected or disconnected during the refresh.
         return grant or await self._load_grant()

@@ -1,4 +1,4 @@
-"""The default label and colour of a new account."""
+"""The default label and color of a new account."""
 
 import re
 from collections.abc import Collection

@@ -52,6 +52,10 @@ class MailAccount(Record):
     import_completed_at: Mapped[datetime | None]
     calendar_synced_at: Mapped[datetime | None]
 
+    @property
+    def receiving_addresses(self) -> list[str]:
+        return [self.address, *self.aliases, *self.receive_only_aliases]
+
 
 class OAuthGrant(Record):
     """An account's tokens. Reconnecting replaces the row, so `id` identifies one consent."""

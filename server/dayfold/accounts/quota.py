@@ -28,7 +28,7 @@ class RedisQuotaCounter:
             await self._runtime.redis.decrby(current_key, unit_count)
             raise TransientProviderError(
                 f"unit_count={unit_count} would exceed max_units_per_minute={max_units_per_minute}",
-                calculate_retry_delay_seconds(earlier_counts, excess_count),
+                _calculate_retry_delay_seconds(earlier_counts, excess_count),
             )
 
     def _list_bucket_keys(self) -> list[str]:
@@ -37,7 +37,7 @@ class RedisQuotaCounter:
         return [f"{self._key_prefix}{index}" for index in range(first_index, current_index + 1)]
 
 
-def calculate_retry_delay_seconds(bucket_counts: list[int], excess_count: int) -> int:
+def _calculate_retry_delay_seconds(bucket_counts: list[int], excess_count: int) -> int:
     """Return the time until `excess_count` units have left the window, oldest bucket first."""
     for expired_bucket_count, bucket_count in enumerate(bucket_counts, start=1):
         excess_count -= bucket_count

@@ -17,7 +17,7 @@ from dayfold.dependencies import RequestContext
 from dayfold.rate_limits import RateLimit
 from dayfold.schemas import Page
 
-# Each new connection imports and analyses a mailbox.
+# Each new connection imports and analyzes a mailbox.
 AUTHORIZATION_RATE_LIMIT = RateLimit("account_authorizations", max_count=20, window_seconds=3600)
 
 router = APIRouter(prefix="/accounts", tags=[Topic.ACCOUNTS])
@@ -30,27 +30,27 @@ async def list_accounts(user: CurrentUser, context: RequestContext) -> Page[Acco
 
 @router.post("/authorizations", dependencies=[limit_user_rate(AUTHORIZATION_RATE_LIMIT)])
 async def begin_account_authorization(
-    body: BeginAccountAuthorizationRequest, user: CurrentUser, context: RequestContext
+    request: BeginAccountAuthorizationRequest, user: CurrentUser, context: RequestContext
 ) -> AccountAuthorizationResponse:
     authorization_url = await authorization.begin_authorization(
-        context, user, body.provider, body.return_url, body.account_id
+        context, user, request.provider, request.return_url, request.account_id
     )
     return AccountAuthorizationResponse(authorization_url=authorization_url)
 
 
 @router.post("", tags=[Topic.ME, Topic.INBOX, Topic.THREAD, Topic.DAY])
 async def connect_account(
-    body: ConnectAccountRequest, user: CurrentUser, context: RequestContext
+    request: ConnectAccountRequest, user: CurrentUser, context: RequestContext
 ) -> AccountResponse:
-    account = await authorization.connect_account(context, user.id, body.code)
+    account = await authorization.connect_account(context, user.id, request.code)
     return await views.get_account_response(context, user, account.id)
 
 
 @router.patch("/{account_id}")
 async def rename_account(
-    account_id: UUID, body: RenameAccountRequest, user: CurrentUser, context: RequestContext
+    account_id: UUID, request: RenameAccountRequest, user: CurrentUser, context: RequestContext
 ) -> AccountResponse:
-    await service.rename_account(context, user.id, account_id, body.label)
+    await service.rename_account(context, user.id, account_id, request.label)
     return await views.get_account_response(context, user, account_id)
 
 

@@ -35,14 +35,14 @@ async def revoke_tokens(context: Context, account: MailAccount) -> None:
     """Commit, then revoke the account's grant at the provider. Raises `ProviderError`."""
     grant = await find_grant(context, account.id)
     # Google revokes every grant of the mailbox at once, including another user's.
-    if grant is None or await is_mailbox_shared(context, account):
+    if grant is None or await _is_mailbox_shared(context, account):
         return
     await context.commit()
     refresh_token = decrypt_text(context.settings, grant.encrypted_refresh_token)
     await context.integrations.providers[account.provider].oauth.revoke_tokens(refresh_token)
 
 
-async def is_mailbox_shared(context: Context, account: MailAccount) -> bool:
+async def _is_mailbox_shared(context: Context, account: MailAccount) -> bool:
     has_other_user = exists().where(
         MailAccount.provider == account.provider,
         MailAccount.provider_user_id == account.provider_user_id,

@@ -59,7 +59,7 @@ class InitialTokenSource:
         return self.tokens.access_token
 
     async def replace_access_token(self, rejected_token: str) -> str:
-        # Graph answers 401 to a valid token of a guest or a user without an Exchange licence.
+        # Graph answers 401 to a valid token of a guest or a user without an Exchange license.
         raise MailboxUnavailableError("The mail API rejected a newly issued access token")
 
 
@@ -69,13 +69,13 @@ async def exchange_authorization_code(
     if result.flow.provider not in list(Provider):
         raise AccountAuthorizationFailedError("code does not belong to a mailbox authorization")
     try:
-        return await fetch_consent(context, user_id, result)
+        return await _fetch_consent(context, user_id, result)
     except ProviderError as error:
         logger.warning("connect_failed", provider=result.flow.provider, reason=str(error))
-        raise create_api_error(error) from error
+        raise _create_api_error(error) from error
 
 
-async def fetch_consent(context: Context, user_id: UUID, result: OAuthResult) -> MailboxConsent:
+async def _fetch_consent(context: Context, user_id: UUID, result: OAuthResult) -> MailboxConsent:
     if result.code is None:
         raise create_consent_error(result.error, result.error_description)
     provider = Provider(result.flow.provider)
@@ -97,7 +97,7 @@ async def fetch_consent(context: Context, user_id: UUID, result: OAuthResult) ->
     return MailboxConsent(provider, tokens, scopes, await mailbox.fetch_profile())
 
 
-def create_api_error(error: ProviderError) -> DayfoldError:
+def _create_api_error(error: ProviderError) -> DayfoldError:
     for provider_error_class, api_error_class in API_ERRORS_BY_PROVIDER_ERROR.items():
         if isinstance(error, provider_error_class):
             return api_error_class(str(error))

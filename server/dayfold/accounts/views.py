@@ -10,17 +10,17 @@ from dayfold.users.models import User
 async def list_account_responses(context: Context, user: User) -> list[AccountResponse]:
     accounts = await list_accounts(context, user.id)
     pause_reasons = await get_pause_reasons(context, user, accounts)
-    return [build_response(account, pause_reasons.get(account.id)) for account in accounts]
+    return [_build_response(account, pause_reasons.get(account.id)) for account in accounts]
 
 
 async def get_account_response(context: Context, user: User, account_id: UUID) -> AccountResponse:
     accounts = await list_accounts(context, user.id)
     pause_reasons = await get_pause_reasons(context, user, accounts)
     account = await get_account(context, user.id, account_id)
-    return build_response(account, pause_reasons.get(account_id))
+    return _build_response(account, pause_reasons.get(account_id))
 
 
-def build_response(account: MailAccount, pause_reason: PauseReason | None) -> AccountResponse:
+def _build_response(account: MailAccount, pause_reason: PauseReason | None) -> AccountResponse:
     import_progress = ImportProgress(
         imported_count=account.imported_count,
         total_count=max(account.import_total_count, account.imported_count),

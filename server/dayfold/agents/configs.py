@@ -27,13 +27,15 @@ class DraftLength(StrEnum):
     DETAILED = "detailed"
 
 
-def mark_all_fields_required(schema: dict[str, Any]) -> None:
+def _mark_all_fields_required(schema: dict[str, Any]) -> None:
     schema["required"] = list(schema["properties"])
 
 
 class AgentConfig(RequestModel):
     # A config is read and written whole; the defaults are for users who never changed it.
-    model_config = ConfigDict(str_strip_whitespace=True, json_schema_extra=mark_all_fields_required)
+    model_config = ConfigDict(
+        str_strip_whitespace=True, json_schema_extra=_mark_all_fields_required
+    )
 
     key: ClassVar[AgentKey]
     requires_scheduling: ClassVar[bool] = False

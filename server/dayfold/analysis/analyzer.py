@@ -119,7 +119,7 @@ class Analyzer:
             await store_memory(context, MemorySource(message, contact), answer, fulfilled_ids)
 
     async def _record_failure(self, messages: Sequence[Message], error: AiError) -> None:
-        logger.warning("analysis_failed", message_count=len(messages), cause=str(error))
+        logger.warning("analysis_failed", message_count=len(messages), reason=str(error))
         if isinstance(error, AiRateLimitError | AiUnavailableError):
             self.is_service_available = False
         async with self._open_context() as context:

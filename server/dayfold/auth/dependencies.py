@@ -12,7 +12,7 @@ from dayfold.users.models import User
 bearer_scheme = HTTPBearer(auto_error=False)
 
 
-async def get_bearer_token(
+async def _get_bearer_token(
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
 ) -> str:
     if credentials is None:
@@ -20,7 +20,7 @@ async def get_bearer_token(
     return credentials.credentials
 
 
-BearerToken = Annotated[str, Depends(get_bearer_token)]
+BearerToken = Annotated[str, Depends(_get_bearer_token)]
 
 
 async def get_current_user(token: BearerToken, context: RequestContext) -> User:

@@ -9,7 +9,7 @@ from dayfold.integrations.identity.protocol import IdentityProviderName
 from dayfold.schemas import ApiModel, EmailAddress, RequestModel
 
 
-def normalize_code(text: str) -> str:
+def _normalize_code(text: str) -> str:
     """Keep the digits of `text`, which may be pasted or typed on a non-Latin keypad."""
     code = "".join(
         str(unicodedata.decimal(character)) for character in text if character.isdecimal()
@@ -33,7 +33,7 @@ class RequestCodeResponse(ApiModel):
 
 class VerifyCodeRequest(RequestModel):
     email: EmailAddress
-    code: Annotated[str, Field(max_length=40), AfterValidator(normalize_code)]
+    code: Annotated[str, Field(max_length=40), AfterValidator(_normalize_code)]
     timezone: DeviceTimeZone = "UTC"
     link_token: OpaqueToken | None = None
 

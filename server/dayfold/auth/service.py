@@ -16,12 +16,11 @@ from dayfold.auth.schemas import (
 from dayfold.auth.sessions import create_session_token
 from dayfold.auth.sign_in_codes import consume_code
 from dayfold.context import Context
-from dayfold.text import collapse_whitespace, remove_unstorable_characters
+from dayfold.text import normalize_line
 from dayfold.users.errors import InvalidTimeZoneError
+from dayfold.users.models import MAX_USER_NAME_LENGTH
 from dayfold.users.service import create_user, find_user_by_email
 from dayfold.users.time_zones import normalize_time_zone
-
-MAX_NAME_LENGTH = 100
 
 
 async def sign_in_with_code(context: Context, request: VerifyCodeRequest) -> SessionResponse:
@@ -62,7 +61,7 @@ async def _start_session(
     user = existing_user or await create_user(context, email, timezone=_choose_time_zone(timezone))
     if identity:
         await identities.link_identity(context, user, identity)
-        user.name = user.name or _clean_name(identity.claims.name or "")
+        user.name = user.name or normalize_line(identity.claims.name or "")[:MAX_USER_NAME_LENGTH]
     return SessionResponse(
         token=await create_session_token(context, user.id),
         user_id=user.id,
@@ -76,7 +75,3 @@ def _choose_time_zone(device_time_zone: str) -> str:
         return normalize_time_zone(device_time_zone)
     except InvalidTimeZoneError:
         return "UTC"
-
-
-def _clean_name(name: str) -> str:
-    return collapse_whitespace(remove_unstorable_characters(name))[:MAX_NAME_LENGTH]

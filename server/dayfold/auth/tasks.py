@@ -5,6 +5,6 @@ from dayfold.tasks import PeriodicTask, Task
 CLEANUP_INTERVAL_SECONDS = 3600
 
 TASKS: list[Task | PeriodicTask] = [
-    PeriodicTask("auth.delete_expired_codes", delete_expired_codes, CLEANUP_INTERVAL_SECONDS),
-    PeriodicTask("auth.delete_expired_sessions", delete_expired_sessions, CLEANUP_INTERVAL_SECONDS),
+    PeriodicTask("delete_expired_codes", delete_expired_codes, CLEANUP_INTERVAL_SECONDS),
+    PeriodicTask("delete_expired_sessions", delete_expired_sessions, CLEANUP_INTERVAL_SECONDS),
 ]

@@ -1,3 +1,3 @@
 from dayfold.jobs import Job
 
-REFRESH_SUBSCRIPTION = Job("billing.refresh_subscription")
+REFRESH_SUBSCRIPTION = Job("refresh_subscription")

@@ -46,7 +46,7 @@ async def store_purchase(
         "period": purchase.plan.period,
         "status": purchase.status,
         "access_expires_at": purchase.access_expires_at,
-        "refresh_due_at": _compute_refresh_time(purchase, verified_at),
+        "refresh_due_at": _calculate_refresh_time(purchase, verified_at),
         "verified_at": verified_at,
     }
     await context.session.execute(
@@ -78,7 +78,7 @@ async def _mark_replaced(context: Context, store: str, purchase_id: str) -> None
     )
 
 
-def _compute_refresh_time(purchase: Purchase, verified_at: datetime) -> datetime | None:
+def _calculate_refresh_time(purchase: Purchase, verified_at: datetime) -> datetime | None:
     if purchase.status is SubscriptionStatus.EXPIRED:
         return None
     next_refresh_at = verified_at + REFRESH_INTERVAL

@@ -16,9 +16,9 @@ async def get_subscription(user: CurrentUser, context: RequestContext) -> Subscr
 
 @router.post("/receipts")
 async def submit_receipt(
-    body: ReceiptRequest, user: CurrentUser, context: RequestContext
+    request: ReceiptRequest, user: CurrentUser, context: RequestContext
 ) -> SubscriptionResponse:
-    await service.submit_receipt(context, user.id, body.store, body.receipt)
+    await service.submit_receipt(context, user.id, request.store, request.receipt)
     return await views.get_subscription(context, user.id)
 
 

@@ -64,7 +64,7 @@ async def handle_notification(
             await _apply_purchase(context, owner_id, store, purchase, requested_at)
 
 
-async def enqueue_due_refreshes(context: Context) -> None:
+async def enqueue_subscription_refreshes(context: Context) -> None:
     now = context.get_now()
     subscription_ids = await context.session.scalars(
         update(Subscription)

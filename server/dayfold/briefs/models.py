@@ -20,7 +20,7 @@ class Brief(Record):
         ),
     )
 
-    user_id: Mapped[UUID] = define_foreign_key("users.id", ondelete="CASCADE")
+    user_id: Mapped[UUID] = define_foreign_key("users.id")
     date: Mapped[dt.date]
     generated_at: Mapped[dt.datetime]
     # The number of Waiting items at generation.
@@ -35,8 +35,8 @@ class BriefMatter(Record):
 
     __tablename__ = "brief_matters"
 
-    brief_id: Mapped[UUID] = define_foreign_key("briefs.id", ondelete="CASCADE")
-    thread_id: Mapped[UUID] = define_foreign_key("threads.id", ondelete="CASCADE")
+    brief_id: Mapped[UUID] = define_foreign_key("briefs.id")
+    thread_id: Mapped[UUID] = define_foreign_key("threads.id")
     sort_index: Mapped[int]
     # Worded by the AI. Without it, the thread's subject is the title.
     title: Mapped[str | None]

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, status
 
 from dayfold.auth.dependencies import CurrentUser
 from dayfold.briefs import service, views
@@ -26,7 +26,7 @@ async def generate_brief(user: CurrentUser, context: RequestContext) -> BriefRes
     return await views.build_brief_response(context, user, brief)
 
 
-@router.post("/{brief_id}/opened", status_code=204, tags=[Topic.INSIGHTS])
+@router.post("/{brief_id}/opened", status_code=status.HTTP_204_NO_CONTENT, tags=[Topic.INSIGHTS])
 async def record_brief_opened(brief_id: UUID, user: CurrentUser, context: RequestContext) -> None:
     """Credit the time saved, once per brief. Call it when the brief is on screen."""
     await service.record_brief_opened(context, user.id, brief_id)

@@ -64,7 +64,7 @@ async def regenerate_brief(context: Context, user: User) -> Brief:
 async def record_brief_opened(context: Context, user_id: UUID, brief_id: UUID) -> None:
     brief = await context.session.get(Brief, brief_id)
     if brief is None or brief.user_id != user_id:
-        raise NotFoundError(f"brief {brief_id} does not exist")
+        raise NotFoundError(f"Brief {brief_id} does not exist")
     await record_time_saved(context, user_id, ActionType.BRIEF, [brief_id])
 
 

@@ -51,7 +51,7 @@ async def summarize_brief(context: Context, brief_id: UUID, *, is_background: bo
         async with asyncio.timeout(TIMEOUT_SECONDS):
             answer = await ai.complete(BRIEF_SUMMARY_TASK, summary_input, is_background)
     except (AiError, TimeoutError) as error:
-        logger.warning("brief_summary_failed", brief_id=str(brief_id), cause=repr(error))
+        logger.warning("brief_summary_failed", brief_id=str(brief_id), reason=repr(error))
         return
     await _store_answer(context, brief, answer, [message.thread_id for message in messages])
 

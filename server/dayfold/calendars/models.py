@@ -47,7 +47,7 @@ class CalendarEvent(Record):
     end: Mapped[datetime]
     is_all_day: Mapped[bool]
     kind: Mapped[EventKind]
-    # Includes the organiser. Empty when nobody but the user takes part.
+    # Includes the organizer. Empty when nobody but the user takes part.
     attendees: Mapped[list[Attendee]] = mapped_column(PydanticJson(list[Attendee]))
     is_organizer: Mapped[bool]
     is_busy: Mapped[bool]

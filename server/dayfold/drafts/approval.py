@@ -53,7 +53,7 @@ async def undo_send(context: Context, user: User, draft_id: UUID) -> Draft:
     if draft.status not in SUBMITTED_STATUSES:
         return draft
     if not await cancel_entry(context, OutboxKind.SEND_DRAFT, draft.id):
-        raise UndoTooLateError(f"draft {draft_id} can no longer be stopped")
+        raise UndoTooLateError(f"Draft {draft_id} can no longer be stopped")
     await revert_approval(context, draft, draft.status_before_approval)
     return draft
 
@@ -104,9 +104,9 @@ async def _record_approval(context: Context, draft: Draft, approval: ApproveDraf
 
 def _validate_approval(draft: Draft, approval: ApproveDraftRequest) -> None:
     if draft.status is DraftStatus.DISCARDED:
-        raise DraftDiscardedError(f"draft {draft.id} was discarded")
+        raise DraftDiscardedError(f"Draft {draft.id} was discarded")
     if draft.status is DraftStatus.UNKNOWN and not approval.send_anyway:
-        raise SendOutcomeUnknownError(f"draft {draft.id} may be delivered; sendAnyway is required")
+        raise SendOutcomeUnknownError(f"Draft {draft.id} may be delivered; sendAnyway is required")
     if not draft.outgoing_text.strip():
         raise EmptyDraftError("body must not be blank")
     if find_placeholders(f"{draft.subject}\n{draft.body}"):

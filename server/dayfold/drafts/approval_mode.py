@@ -15,10 +15,10 @@ def get_approval_mode(draft: Draft, auto_send_threshold: int | None) -> Approval
         return ApprovalMode.EDIT
     if draft.recipient_addresses != [draft.source_sender_address]:
         return ApprovalMode.PREVIEW
-    if reaches_threshold(draft.confidence, auto_send_threshold):
+    if _reaches_threshold(draft.confidence, auto_send_threshold):
         return ApprovalMode.AUTO_SEND
     return ApprovalMode.ONE_TAP if len(draft.body) <= MAX_ONE_TAP_LENGTH else ApprovalMode.PREVIEW
 
 
-def reaches_threshold(confidence: int | None, threshold: int | None) -> bool:
+def _reaches_threshold(confidence: int | None, threshold: int | None) -> bool:
     return confidence is not None and threshold is not None and confidence >= threshold

@@ -82,12 +82,12 @@ async def _build_forward_draft(context: Context, user: User, source: Message) ->
     draft.source_message_id = source.id
     draft.from_address = choose_from_address(account, [source])
     draft.subject = source.subject if has_prefix else f"Fwd: {source.subject}".strip()
-    draft.forwarded_text = format_forwarded_text(source, user.zone)
+    draft.forwarded_text = _format_forwarded_text(source, user.zone)
     draft.attachments = source.attachments
     return draft
 
 
-def format_forwarded_text(source: Message, zone: ZoneInfo) -> str:
+def _format_forwarded_text(source: Message, zone: ZoneInfo) -> str:
     headers = {
         "From": _format_participants([source.sender]),
         "Date": format_datetime(source.received_at.astimezone(zone)),
@@ -101,7 +101,9 @@ def format_forwarded_text(source: Message, zone: ZoneInfo) -> str:
 
 
 def _format_participants(participants: Sequence[Participant]) -> str:
-    return ", ".join(f"{each.name} <{each.address}>".strip() for each in participants)
+    return ", ".join(
+        f"{participant.name} <{participant.address}>".strip() for participant in participants
+    )
 
 
 def _build_empty_draft(
@@ -127,5 +129,5 @@ def _build_empty_draft(
 async def _get_source_message(context: Context, user_id: UUID, message_id: UUID) -> Message:
     message = await context.session.get(Message, message_id)
     if message is None or message.user_id != user_id:
-        raise SourceMessageNotFoundError(f"message {message_id} does not exist")
+        raise SourceMessageNotFoundError(f"Message {message_id} does not exist")
     return message

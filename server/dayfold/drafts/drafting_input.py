@@ -62,7 +62,7 @@ async def build_draft_input(
 async def _list_messages(context: Context, draft: Draft) -> list[Message]:
     if draft.thread_id is not None:
         messages = await list_thread_messages(context, draft.thread_id)
-        return [each for each in messages if each.category not in AUTOMATIC_CATEGORIES]
+        return [message for message in messages if message.category not in AUTOMATIC_CATEGORIES]
     if draft.source_message_id is not None:
         return [await context.session.get_one(Message, draft.source_message_id)]
     return []
@@ -72,11 +72,11 @@ async def _exclude_private_messages(
     context: Context, draft: Draft, messages: Sequence[Message]
 ) -> list[Message]:
     private_filter = await load_private_sender_filter(context, draft.user_id)
-    private_ids = {each.id for each in messages if private_filter.is_private_message(each)}
+    private_ids = {message.id for message in messages if private_filter.is_private_message(message)}
     addresses = [*draft.recipient_addresses, draft.source_sender_address or ""]
     if draft.source_message_id in private_ids or private_filter.is_private(addresses):
-        raise PrivateSenderError(f"draft {draft.id} involves a private sender")
-    return [each for each in messages if each.id not in private_ids]
+        raise PrivateSenderError(f"Draft {draft.id} involves a private sender")
+    return [message for message in messages if message.id not in private_ids]
 
 
 def _get_revisable_text(draft: Draft, signature: str, has_private_messages: bool) -> str | None:
@@ -84,7 +84,7 @@ def _get_revisable_text(draft: Draft, signature: str, has_private_messages: bool
     if has_private_messages and draft.model_version is not None:
         if draft.status is DraftStatus.PROPOSED:
             return None
-        raise PrivateSenderError(f"draft {draft.id} is edited and may repeat a private message")
+        raise PrivateSenderError(f"Draft {draft.id} is edited and may repeat a private message")
     return draft.body.strip().removesuffix(signature).strip() or None
 
 
@@ -93,7 +93,9 @@ def _build_thread_entries(messages: Sequence[Message], user: User) -> list[Threa
     for message in messages:
         is_last = message is messages[-1]
         max_length = MAX_LAST_MESSAGE_LENGTH if is_last else MAX_EARLIER_MESSAGE_LENGTH
-        filenames = [each.filename for each in message.attachments if each.filename]
+        filenames = [
+            attachment.filename for attachment in message.attachments if attachment.filename
+        ]
         entries.append(
             ThreadEntry(
                 sender=message.sender.display_name,

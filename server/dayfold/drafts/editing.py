@@ -87,9 +87,9 @@ async def withdraw_matching_drafts(context: Context, condition: ColumnElement[bo
 
 def require_editable(draft: Draft) -> None:
     if draft.status is DraftStatus.DISCARDED:
-        raise DraftDiscardedError(f"draft {draft.id} was discarded")
+        raise DraftDiscardedError(f"Draft {draft.id} was discarded")
     if draft.status in SUBMITTED_STATUSES:
-        raise DraftAlreadySentError(f"draft {draft.id} cannot change in status {draft.status}")
+        raise DraftAlreadySentError(f"Draft {draft.id} cannot change in status {draft.status}")
 
 
 async def _apply_edit(context: Context, draft: Draft, content: DraftContent) -> None:
@@ -114,12 +114,14 @@ def _build_content(draft: Draft, request: SaveDraftRequest) -> DraftContent:
     if draft.kind not in THREAD_KINDS and request.subject is not None:
         subject = collapse_whitespace(request.subject)
     to = exclude_addresses(_build_participants(draft, request.to), [])
-    cc = exclude_addresses(_build_participants(draft, request.cc), [each.address for each in to])
+    cc = exclude_addresses(
+        _build_participants(draft, request.cc), [recipient.address for recipient in to]
+    )
     return DraftContent(account_id, to, cc, subject, request.body)
 
 
 def _build_participants(draft: Draft, recipients: Sequence[RecipientInput]) -> list[Participant]:
-    stored_names = {each.address: each.name for each in [*draft.to, *draft.cc]}
+    stored_names = {recipient.address: recipient.name for recipient in [*draft.to, *draft.cc]}
     return [
         Participant(
             name=stored_names.get(recipient.address, collapse_whitespace(recipient.name)),

@@ -19,7 +19,7 @@ from dayfold.memory.follow_ups import list_follow_ups
 from dayfold.users.models import User
 
 
-async def request_follow_up_preparation(context: Context) -> None:
+async def request_follow_up_drafts(context: Context) -> None:
     user_ids = await context.session.scalars(select(MailAccount.user_id).distinct())
     for user_id in user_ids:
         context.enqueue_job(PREPARE_FOLLOW_UPS, user_id)

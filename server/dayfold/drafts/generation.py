@@ -30,7 +30,7 @@ MAX_MESSAGE_AGE = timedelta(hours=48)
 async def request_background_draft(
     context: Context, user: User, message: Message, scheduling_note: str | None = None
 ) -> Draft | None:
-    """Queue a reply in the thread of the analysed `message`, if the rules call for one."""
+    """Queue a reply in the thread of the analyzed `message`, if the rules call for one."""
     messages = await list_thread_messages(context, message.thread_id)
     source = find_reply_source(messages)
     if source is None or not is_answerable(source) or source.state is not MessageState.NEW:
@@ -43,7 +43,7 @@ async def request_background_draft(
         return None
     earlier_drafts = await list_source_drafts(context, source.id, DraftKind.REPLY)
     # A message is drafted again only to state different times.
-    if any(scheduling_note in (None, each.scheduling_note) for each in earlier_drafts):
+    if any(scheduling_note in (None, draft.scheduling_note) for draft in earlier_drafts):
         return None
     await withdraw_draft(context, source.thread_id)
     return await queue_draft(context, user, source, DraftKind.REPLY, scheduling_note)
@@ -81,16 +81,17 @@ async def is_drafting_allowed(context: Context, account: MailAccount, kind: Draf
     return is_enabled and await is_account_writable(context, account)
 
 
-def _is_reply_due(messages: Sequence[Message], source: Message, analysed: Message) -> bool:
-    if source.id != analysed.id and source.analysis_status is AnalysisStatus.PENDING:
+def _is_reply_due(messages: Sequence[Message], source: Message, analyzed: Message) -> bool:
+    if source.id != analyzed.id and source.analysis_status is AnalysisStatus.PENDING:
         return False
-    return any(each.needs_reply and each.state is MessageState.NEW for each in messages)
+    return any(message.needs_reply and message.state is MessageState.NEW for message in messages)
 
 
 async def _is_within_tier(context: Context, user: User, messages: Sequence[Message]) -> bool:
     """A limited allowance is spent in the background only on high-priority mail."""
     usage = await load_usage(context, user)
     is_high_priority = any(
-        each.priority is Priority.HIGH and each.state is MessageState.NEW for each in messages
+        message.priority is Priority.HIGH and message.state is MessageState.NEW
+        for message in messages
     )
     return usage.limit is None or (is_high_priority and not is_exhausted(usage))

@@ -37,7 +37,7 @@ async def generate_queued_draft(context: Context, draft_id: UUID, trigger: Trigg
     draft = await lock_draft(context, draft_id)
     if draft is None or draft.status is not DraftStatus.GENERATING:
         return
-    if draft.is_being_written(context.get_now()):
+    if draft.is_generation_running(context.get_now()):
         return
     account = await get_account(context, user_id, draft.account_id)
     if not await is_drafting_allowed(context, account, draft.kind):

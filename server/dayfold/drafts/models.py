@@ -135,7 +135,7 @@ class Draft(Record):
         is_scheduled = self.status is DraftStatus.APPROVED and self.send_at is not None
         return is_scheduled and not self.is_auto_send
 
-    def is_being_written(self, now: datetime) -> bool:
+    def is_generation_running(self, now: datetime) -> bool:
         return self.generation_expires_at is not None and self.generation_expires_at > now
 
 

@@ -42,7 +42,7 @@ async def generate_reply(
     draft = await lock_active_draft(context, thread_id)
     if draft is None:
         draft = await _create_reply_draft(context, user, thread_id, DraftKind(request.kind))
-    elif draft.body.strip() or draft.is_being_written(context.get_now()):
+    elif draft.body.strip() or draft.is_generation_running(context.get_now()):
         return draft
     return await _write_for_user(context, user, draft, request.instruction or None)
 
@@ -54,9 +54,9 @@ async def regenerate_draft(
     draft = await lock_own_draft(context, user.id, draft_id)
     require_editable(draft)
     if draft.status is DraftStatus.WITHDRAWN:
-        raise DraftDiscardedError(f"draft {draft_id} was withdrawn")
+        raise DraftDiscardedError(f"Draft {draft_id} was withdrawn")
     if draft.status is DraftStatus.UNKNOWN:
-        raise SendOutcomeUnknownError(f"draft {draft_id} may have been delivered")
+        raise SendOutcomeUnknownError(f"Draft {draft_id} may have been delivered")
 
     preset_instruction = PRESET_INSTRUCTIONS[request.preset] if request.preset else ""
     instruction = f"{preset_instruction} {request.instruction or ''}".strip()
@@ -70,15 +70,15 @@ async def _create_reply_draft(
 ) -> Draft:
     source = find_reply_source(await list_thread_messages(context, thread_id))
     if source is None or not (source.is_outgoing or is_answerable(source)):
-        raise NotAnswerableError(f"thread {thread_id} has no message that can be answered")
+        raise NotAnswerableError(f"Thread {thread_id} has no message that can be answered")
     draft = await build_reply_draft(
         context, user, source, DraftKind.FOLLOW_UP if source.is_outgoing else kind
     )
     if not draft.to:
-        raise NotAnswerableError(f"thread {thread_id} has no recipient besides the user")
+        raise NotAnswerableError(f"Thread {thread_id} has no recipient besides the user")
     draft.status = DraftStatus.GENERATING
     if not await insert_draft(context, draft):
-        raise DraftUnavailableError(f"thread {thread_id} changed during the request")
+        raise DraftUnavailableError(f"Thread {thread_id} changed during the request")
     return draft
 
 

@@ -51,7 +51,7 @@ async def _build_reply_target(context: Context, source: Message) -> ReplyTarget:
 
 async def _fetch_attachments(context: Context, source: Message | None) -> list[OutgoingAttachment]:
     if source is None:
-        raise ProviderNotFoundError("the forwarded message no longer exists")
+        raise ProviderNotFoundError("The forwarded message no longer exists")
     return [
         OutgoingAttachment(attachment.filename, attachment.content_type, attachment.content)
         for attachment in await fetch_attachments(context, source)

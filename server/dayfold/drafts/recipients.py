@@ -23,8 +23,8 @@ def parse_recipients(text: str) -> ParsedRecipientsResponse:
     separated_text = UNSEPARATED_ENTRY_PATTERN.sub("\n", text)
     lines = [_insert_missing_separators(line) for line in separated_text.splitlines()]
     entries = parse_address_list("\n".join(lines))
-    _check_recipient_count(len(entries))
-    invalid_entries = [entry.address for entry in entries if not is_valid_address(entry.address)]
+    _validate_recipient_count(len(entries))
+    invalid_entries = [entry.address for entry in entries if not _is_valid_address(entry.address)]
     return ParsedRecipientsResponse(
         recipients=[entry for entry in entries if entry.address not in invalid_entries],
         invalid_entries=invalid_entries,
@@ -34,19 +34,19 @@ def parse_recipients(text: str) -> ParsedRecipientsResponse:
 def validate_recipients(draft: Draft) -> None:
     if not draft.to:
         raise RecipientRequiredError("to must have at least one recipient")
-    _check_recipient_count(len(draft.recipient_addresses))
+    _validate_recipient_count(len(draft.recipient_addresses))
     # Real mailboxes such as k..allen@example.org break RFC 5321 and must stay answerable.
     header_addresses = _list_header_addresses(draft)
     invalid_addresses = [
         address
         for address in draft.recipient_addresses
-        if address not in header_addresses and not is_valid_address(address)
+        if address not in header_addresses and not _is_valid_address(address)
     ]
     if invalid_addresses:
-        raise InvalidRecipientError(f"invalid recipient addresses: {invalid_addresses}")
+        raise InvalidRecipientError(f"Invalid recipient addresses: {invalid_addresses}")
 
 
-def is_valid_address(address: str) -> bool:
+def _is_valid_address(address: str) -> bool:
     try:
         validate_email(address, check_deliverability=False, allow_smtputf8=False)
     except EmailNotValidError:
@@ -67,8 +67,8 @@ def _list_header_addresses(draft: Draft) -> list[str]:
     return [recipient.address for recipient in [*recipients.to, *recipients.cc]]
 
 
-def _check_recipient_count(recipient_count: int) -> None:
+def _validate_recipient_count(recipient_count: int) -> None:
     if recipient_count > MAX_RECIPIENT_COUNT:
         raise TooManyRecipientsError(
-            f"a message can have at most {MAX_RECIPIENT_COUNT} recipients, got {recipient_count}"
+            f"A message can have at most {MAX_RECIPIENT_COUNT} recipients, got {recipient_count}"
         )

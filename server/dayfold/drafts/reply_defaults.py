@@ -6,7 +6,6 @@ from collections.abc import Collection, Iterable, Sequence
 from dayfold.accounts.models import MailAccount
 from dayfold.drafts.envelope import Recipients, ReplyOptions
 from dayfold.drafts.schemas import ReplyDefaults
-from dayfold.integrations.providers import Provider
 from dayfold.mail.addresses import Participant
 from dayfold.mail.models import Message, MessageCategory
 
@@ -44,7 +43,9 @@ def build_reply_options(source: Message, own_addresses: Collection[str]) -> Repl
     to = exclude_addresses(addressees, own_addresses)
     if not to and source.sender_address in own_addresses:
         to = others
-    everyone = Recipients(to=to, cc=exclude_addresses(others, [each.address for each in to]))
+    everyone = Recipients(
+        to=to, cc=exclude_addresses(others, [recipient.address for recipient in to])
+    )
     if source.is_outgoing or not everyone.cc:
         return ReplyOptions(reply=everyone, reply_all=None)
     return ReplyOptions(reply=Recipients(to=to, cc=[]), reply_all=everyone)
@@ -63,11 +64,9 @@ def exclude_addresses(
 
 def choose_from_address(account: MailAccount, messages: Sequence[Message]) -> str:
     """Return the address of `account` that the thread used most recently."""
-    # Graph always sends from the default address, so showing an alias would mislead.
-    aliases = account.aliases if account.provider is Provider.GMAIL else []
     for message in reversed(messages):
         for participant in [message.sender, *message.to, *message.cc]:
-            if participant.address in [account.address, *aliases]:
+            if participant.address in [account.address, *account.aliases]:
                 return participant.address
     return account.address
 

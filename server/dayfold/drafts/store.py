@@ -62,7 +62,7 @@ async def insert_draft(context: Context, draft: Draft) -> bool:
             context.session.add(draft)
     except IntegrityError:
         return False
-    publish_draft_change(context, draft)
+    _publish_draft_change(context, draft)
     return True
 
 
@@ -73,10 +73,10 @@ def set_draft_status(context: Context, draft: Draft, status: DraftStatus) -> Non
     draft.generation_expires_at = None
     draft.hold_reason = None
     draft.failure_reason = None
-    publish_draft_change(context, draft)
+    _publish_draft_change(context, draft)
 
 
-def publish_draft_change(context: Context, draft: Draft) -> None:
+def _publish_draft_change(context: Context, draft: Draft) -> None:
     context.publish_change(draft.user_id, Topic.DRAFTS)
     if draft.thread_id is not None:
         context.publish_change(draft.user_id, Topic.INBOX)
@@ -85,5 +85,5 @@ def publish_draft_change(context: Context, draft: Draft) -> None:
 
 def _require_owner(draft: Draft | None, user_id: UUID, draft_id: UUID) -> Draft:
     if draft is None or draft.user_id != user_id:
-        raise DraftNotFoundError(f"draft {draft_id} does not exist")
+        raise DraftNotFoundError(f"Draft {draft_id} does not exist")
     return draft

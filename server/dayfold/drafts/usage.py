@@ -43,7 +43,7 @@ async def reserve_generation(context: Context, user: User) -> DraftGeneration:
     await lock_user(context, user.id)
     usage = await load_usage(context, user)
     if is_exhausted(usage):
-        raise DraftLimitError(f"the tier allows {usage.limit} AI drafts per month")
+        raise DraftLimitError(f"The tier allows {usage.limit} AI drafts per month")
     now = context.get_now()
     generation = DraftGeneration(
         user_id=user.id, created_at=now, expires_at=now + RESERVATION_LIFETIME

@@ -14,7 +14,7 @@ from dayfold.drafts.models import Draft, DraftKind, DraftStatus, DraftTone
 from dayfold.drafts.store import lock_draft, set_draft_status
 from dayfold.drafts.usage import confirm_generation, release_generation, reserve_generation
 from dayfold.integrations.ai.errors import AiError
-from dayfold.text import collapse_whitespace, remove_unstorable_characters
+from dayfold.text import normalize_line, remove_unstorable_characters
 from dayfold.users.models import User
 
 logger = structlog.get_logger()
@@ -45,7 +45,7 @@ async def write_draft(
             DRAFTING_TASK, draft_input, is_background=trigger is Trigger.BACKLOG
         )
     except AiError as error:
-        logger.warning("draft_generation_failed", draft_id=str(draft.id), error=str(error))
+        logger.warning("draft_generation_failed", draft_id=str(draft.id), reason=str(error))
         await _cancel_generation(context, draft, generation.id, DraftStatus.UNAVAILABLE)
         raise
 
@@ -83,7 +83,7 @@ def _store_answer(
 ) -> None:
     draft.body = f"{remove_unstorable_characters(answer.body)}\n{signature}".strip()
     if draft.kind is DraftKind.NEW and not draft.subject:
-        draft.subject = collapse_whitespace(remove_unstorable_characters(answer.subject or ""))
+        draft.subject = normalize_line(answer.subject or "")
     draft.confidence = answer.confidence
     draft.tone = DraftTone.PERSONAL if draft_input.style else DraftTone.GENERIC
     draft.model_version = f"{context.integrations.ai.model}/v{DRAFTING_TASK.version}"

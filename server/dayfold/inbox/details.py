@@ -55,7 +55,9 @@ async def _add_details(
     return [
         ThreadResponse(
             **vars(row),
-            messages=[MessageResponse.model_validate(each) for each in messages[row.thread_id]],
+            messages=[
+                MessageResponse.model_validate(message) for message in messages[row.thread_id]
+            ],
             memory=memories[row.thread_id],
             reply_defaults=build_reply_defaults(
                 scope.accounts[row.account_id], messages[row.thread_id], own_addresses

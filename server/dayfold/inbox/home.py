@@ -159,7 +159,9 @@ def _list_ranges(
     if cursor is not None:
         sections = sections[cursor.section_index :]
         sections[0].update(end_time=cursor.time, end_id=cursor.id)
-    return [{**section, "account_id": each} for section in sections for each in account_ids]
+    return [
+        {**section, "account_id": account_id} for section in sections for account_id in account_ids
+    ]
 
 
 def _encode_cursor(scope: InboxScope, last: RowSource) -> str:

@@ -34,12 +34,16 @@ FOCUS_BLOCK_RANK = 4
 
 async def list_review_cards(context: Context, scope: InboxScope) -> list[ReviewCard]:
     proposals = await list_pending_proposals(context, scope.user.id)
-    follow_ups = {each.thread_id: each for each in await list_follow_ups(context, scope.user)}
+    follow_ups = {
+        follow_up.thread_id: follow_up for follow_up in await list_follow_ups(context, scope.user)
+    }
     rows = await _load_candidate_rows(context, scope, proposals, list(follow_ups))
     texts = await _load_request_texts(context, rows)
 
     cards = [_build_thread_card(row, texts[row.id], follow_ups.get(row.thread_id)) for row in rows]
-    cards += [_build_proposal_card(each) for each in proposals if each.thread_id is None]
+    cards += [
+        _build_proposal_card(proposal) for proposal in proposals if proposal.thread_id is None
+    ]
     decidable = [card for card in cards if card and card.account_id in scope.writable_account_ids]
     return sorted(decidable, key=_get_rank)[:MAX_CARD_COUNT]
 
@@ -62,7 +66,10 @@ async def _load_candidate_rows(
         .order_by(Thread.priority != Priority.HIGH, Thread.home_at.desc())
         .limit(MAX_CARD_COUNT)
     )
-    home_thread_ids = [*draft_thread_ids, *(each.thread_id for each in proposals if each.thread_id)]
+    home_thread_ids = [
+        *draft_thread_ids,
+        *(proposal.thread_id for proposal in proposals if proposal.thread_id),
+    ]
     is_on_home = match_ids(Thread.id, home_thread_ids) & Thread.home_at.is_not(None)
     query = ROW_QUERY.where(is_on_home | match_ids(Thread.id, follow_up_thread_ids))
     return await load_rows(context, scope, query.order_by(Message.received_at.desc()))

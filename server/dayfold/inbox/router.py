@@ -19,11 +19,11 @@ MAX_PAGE_SIZE = 200
 router = APIRouter()
 
 
-async def load_request_scope(user: CurrentUser, context: RequestContext) -> InboxScope:
+async def _load_request_scope(user: CurrentUser, context: RequestContext) -> InboxScope:
     return await load_scope(context, user)
 
 
-RequestScope = Annotated[InboxScope, Depends(load_request_scope)]
+RequestScope = Annotated[InboxScope, Depends(_load_request_scope)]
 AccountFilter = Annotated[UUID | None, Query(alias="accountId")]
 
 

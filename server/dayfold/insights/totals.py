@@ -22,10 +22,10 @@ Totals = Mapping[tuple[date, ActionType], tuple[int, float]]
 
 
 async def get_insights(context: Context, user: User) -> InsightsResponse:
-    current_week_start = get_current_week_start(context, user)
+    current_week_start = _get_current_week_start(context, user)
     week_starts = [current_week_start - timedelta(weeks=n) for n in reversed(range(WEEK_COUNT))]
-    totals = await sum_entries(context, user, week_starts)
-    weeks = [build_week_total(week_start, totals) for week_start in week_starts]
+    totals = await _sum_entries(context, user, week_starts)
+    weeks = [_build_week_total(week_start, totals) for week_start in week_starts]
     return InsightsResponse(weeks=weeks, current_week_minutes=weeks[-1].minutes)
 
 
@@ -33,7 +33,7 @@ async def sum_team_minutes(context: Context, admin: User) -> float:
     """Return the minutes that the members of the admin's team saved in the current week."""
     if admin.team_id is None or admin.role not in ADMIN_ROLES:
         raise ForbiddenError(f"Team totals require the owner or admin role, got {admin.role}")
-    week_start = get_day_start(get_current_week_start(context, admin), admin.zone)
+    week_start = get_day_start(_get_current_week_start(context, admin), admin.zone)
     minutes = await context.session.scalar(
         select(func.sum(TimeSavedEntry.minutes))
         .join(User)
@@ -42,11 +42,11 @@ async def sum_team_minutes(context: Context, admin: User) -> float:
     return minutes or 0
 
 
-def get_current_week_start(context: Context, user: User) -> date:
+def _get_current_week_start(context: Context, user: User) -> date:
     return get_week_start(get_local_date(context.get_now(), user.zone))
 
 
-async def sum_entries(context: Context, user: User, week_starts: list[date]) -> Totals:
+async def _sum_entries(context: Context, user: User, week_starts: list[date]) -> Totals:
     # The bounds are computed here, because PostgreSQL's zone database may lack the user's zone.
     bounds = [get_day_start(week_start, user.zone) for week_start in week_starts]
     week_index = (func.width_bucket(TimeSavedEntry.occurred_at, array(bounds)) - 1).label("week")
@@ -66,7 +66,7 @@ async def sum_entries(context: Context, user: User, week_starts: list[date]) -> 
     }
 
 
-def build_week_total(week_start: date, totals: Totals) -> WeekTotal:
+def _build_week_total(week_start: date, totals: Totals) -> WeekTotal:
     breakdown = []
     for action_type, minutes_per_action in MINUTES_PER_ACTION.items():
         action_count, minutes = totals.get((week_start, action_type), (0, 0))

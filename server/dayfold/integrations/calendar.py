@@ -1,6 +1,6 @@
 """The provider-neutral calendar interface. Every ID in it is the provider's."""
 
-from collections.abc import Sequence
+from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from enum import StrEnum
@@ -71,6 +71,9 @@ class NewEvent:
     has_meeting_link: bool = False
 
 
+Availability = dict[str, list[TimeRange] | None]
+
+
 class CalendarClient(Protocol):
     async def list_events(self, window: TimeRange) -> list[ProviderEvent]:
         """List every uncancelled occurrence that overlaps `window` on the user's own calendars."""
@@ -94,9 +97,7 @@ class CalendarClient(Protocol):
         `PreconditionFailedError`, `NotOrganizerError` or `ProviderNotFoundError`.
         """
 
-    async def fetch_availability(
-        self, addresses: Sequence[str], window: TimeRange
-    ) -> dict[str, list[TimeRange] | None]:
+    async def fetch_availability(self, addresses: Sequence[str], window: TimeRange) -> Availability:
         """Map every address to its busy times, or to None if its availability is unknown."""
 
 
@@ -115,5 +116,18 @@ def require_movable_event(event: ProviderEvent | None) -> ProviderEvent:
     """Providers apply an attendee's edit to that attendee's copy only, without an error."""
     event = require_event(event)
     if not event.is_organizer:
-        raise NotOrganizerError("The account is not the event's organiser")
+        raise NotOrganizerError("The account is not the event's organizer")
     return event
+
+
+async def fetch_availability_in_batches(
+    addresses: Sequence[str],
+    batch_size: int,
+    fetch_batch: Callable[[Sequence[str]], Awaitable[Availability]],
+) -> Availability:
+    """Providers may change an address's case, or omit the address."""
+    availability: Availability = {}
+    for offset in range(0, len(addresses), batch_size):
+        batch = await fetch_batch(addresses[offset : offset + batch_size])
+        availability |= {address.lower(): periods for address, periods in batch.items()}
+    return {address: availability.get(address.lower()) for address in addresses}

@@ -29,7 +29,7 @@ class MessageLocation(StrEnum):
 
 
 @dataclass(frozen=True)
-class MessageState:
+class ProviderMessageState:
     """A field is None when the provider reported nothing about it."""
 
     message_id: str
@@ -69,7 +69,7 @@ class ImportPage:
 class ChangePage:
     """One entry per message. Store `next_cursor` in the transaction that applies `changes`."""
 
-    changes: list[MessageState]
+    changes: list[ProviderMessageState]
     next_cursor: str
     has_more: bool
 
@@ -138,10 +138,10 @@ class MailboxClient(Protocol):
     async def list_changes(self, sync_cursor: str) -> ChangePage:
         """An unknown ID in INBOX or SENT is a new message. Raises `SyncCursorExpiredError`."""
 
-    async def list_inbox_states(self, since: datetime) -> list[MessageState]:
+    async def list_inbox_states(self, since: datetime) -> list[ProviderMessageState]:
         """List the whole inbox after `since`, to reconcile stored mail after a cursor expired."""
 
-    async def fetch_message_state(self, message_id: str) -> MessageState:
+    async def fetch_message_state(self, message_id: str) -> ProviderMessageState:
         """`location` is always set, and is DELETED for a message that no longer exists."""
 
     async def fetch_message(self, message_id: str) -> ProviderMessage | None:

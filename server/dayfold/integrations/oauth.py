@@ -125,7 +125,7 @@ class OAuthClient:
                 tokens = await session.fetch_token(self._config.token_url, grant_type=grant_type)
             return OAuthTokens.model_validate(tokens)
         except OAuthError as error:
-            raise create_token_error(str(error.error)) from None
+            raise _create_token_error(str(error.error)) from None
         except ProviderResponseError as error:
             # The API request that needed the token was never sent, so its outcome is not in doubt.
             raise TransientProviderError(str(error), error.retry_after_seconds) from error
@@ -148,7 +148,7 @@ class OAuthClient:
         )
 
 
-def create_token_error(error_code: str) -> ProviderError:
+def _create_token_error(error_code: str) -> ProviderError:
     message = f"The token endpoint returned error={error_code}"
     if error_code in INVALID_GRANT_ERRORS:
         return ProviderAuthorizationError(message)

@@ -63,7 +63,7 @@ class ProviderApi:
     """Repeats a request only after a 401, which proves that it had no effect.
 
     An instance serves one job. After a Retry-After response it sends nothing more, so requests
-    that are already queued honour the delay too.
+    that are already queued honor the delay too.
     """
 
     def __init__(

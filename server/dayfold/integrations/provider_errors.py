@@ -50,7 +50,7 @@ class ConsentDeniedError(ProviderError):
 
 
 class AdminApprovalRequiredError(ProviderError):
-    """The user's organisation requires an administrator to approve the OAuth client."""
+    """The user's organization requires an administrator to approve the OAuth client."""
 
 
 class ProviderNotFoundError(ProviderError):
@@ -78,4 +78,4 @@ class DuplicateEventError(ProviderError):
 
 
 class NotOrganizerError(ProviderError):
-    """Only the organiser can move the event."""
+    """Only the organizer can move the event."""

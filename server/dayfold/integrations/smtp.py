@@ -9,6 +9,8 @@ import aiosmtplib
 from email_validator import validate_email
 from pydantic import BaseModel, SecretStr
 
+from dayfold.text import collapse_whitespace
+
 SMTP_TIMEOUT_SECONDS = 10
 
 
@@ -68,7 +70,7 @@ def _build_message(mail: OutgoingMail, sender: str) -> EmailMessage:
     message["From"] = sender
     # A Punycode domain also passes through servers without SMTPUTF8.
     message["To"] = recipient.ascii_email or recipient.normalized
-    message["Subject"] = " ".join(mail.subject.split())
+    message["Subject"] = collapse_whitespace(mail.subject)
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])
     message["Auto-Submitted"] = "auto-generated"

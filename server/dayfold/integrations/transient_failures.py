@@ -1,4 +1,4 @@
-"""Recognises the HTTP failures that are retryable on every provider endpoint."""
+"""Recognizes the HTTP failures that are retryable on every provider endpoint."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager

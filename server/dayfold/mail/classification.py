@@ -5,11 +5,11 @@ from email.message import Message as MimeMessage
 
 from dayfold.mail.models import Message, MessageCategory
 
-_NO_REPLY_PATTERN = re.compile(r"(?:^|[-_.+])(?:no|do[-_.]?not|dont)[-_.]?(?:reply|respond)[^@]*@")
-_BOUNCE_SENDER_PATTERN = re.compile(r"mailer-daemon@")
-_BULK_HEADERS = ("List-Unsubscribe", "List-Id")
-_BULK_PRECEDENCES = ("bulk", "list", "junk")
-_AUTO_REPLY_HEADERS = ("X-Autoreply", "X-Autorespond")
+NO_REPLY_PATTERN = re.compile(r"(?:^|[-_.+])(?:no|do[-_.]?not|dont)[-_.]?(?:reply|respond)[^@]*@")
+BOUNCE_SENDER_PATTERN = re.compile(r"mailer-daemon@")
+BULK_HEADERS = ("List-Unsubscribe", "List-Id")
+BULK_PRECEDENCES = ("bulk", "list", "junk")
+AUTO_REPLY_HEADERS = ("X-Autoreply", "X-Autorespond")
 
 
 def classify_message(mime: MimeMessage, sender_address: str) -> MessageCategory:
@@ -20,13 +20,13 @@ def classify_message(mime: MimeMessage, sender_address: str) -> MessageCategory:
     if (
         auto_submitted == "auto-replied"
         or precedence == "auto_reply"
-        or any(name in mime for name in _AUTO_REPLY_HEADERS)
+        or any(name in mime for name in AUTO_REPLY_HEADERS)
     ):
         return MessageCategory.AUTO_REPLY
     if (
         auto_submitted not in ("", "no")
-        or precedence in _BULK_PRECEDENCES
-        or any(name in mime for name in _BULK_HEADERS)
+        or precedence in BULK_PRECEDENCES
+        or any(name in mime for name in BULK_HEADERS)
         or (is_no_reply_address(sender_address) and "Reply-To" not in mime)
     ):
         return MessageCategory.BULK
@@ -34,7 +34,7 @@ def classify_message(mime: MimeMessage, sender_address: str) -> MessageCategory:
 
 
 def is_no_reply_address(address: str) -> bool:
-    return bool(_NO_REPLY_PATTERN.search(address) or _BOUNCE_SENDER_PATTERN.match(address))
+    return bool(NO_REPLY_PATTERN.search(address) or BOUNCE_SENDER_PATTERN.match(address))
 
 
 def is_answerable(message: Message) -> bool:
@@ -51,7 +51,7 @@ def _is_bounce(mime: MimeMessage, sender_address: str) -> bool:
     return (
         str(mime.get_param("report-type")).lower() == "delivery-status"
         or "X-Failed-Recipients" in mime
-        or _BOUNCE_SENDER_PATTERN.match(sender_address) is not None
+        or BOUNCE_SENDER_PATTERN.match(sender_address) is not None
     )
 
 

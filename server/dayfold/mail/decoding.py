@@ -8,11 +8,11 @@ import webencodings
 
 from dayfold.text import collapse_whitespace
 
-_ENCODED_WORD_PATTERN = re.compile(r"=\?([^?\s*]+)(?:\*[^?\s]*)?\?([bBqQ])\?([^?]*)\?=")
-_ENCODED_WORD_RUN_PATTERN = re.compile(
-    rf"{_ENCODED_WORD_PATTERN.pattern}(?:\s*{_ENCODED_WORD_PATTERN.pattern})*"
+ENCODED_WORD_PATTERN = re.compile(r"=\?([^?\s*]+)(?:\*[^?\s]*)?\?([bBqQ])\?([^?]*)\?=")
+ENCODED_WORD_RUN_PATTERN = re.compile(
+    rf"{ENCODED_WORD_PATTERN.pattern}(?:\s*{ENCODED_WORD_PATTERN.pattern})*"
 )
-_INVALID_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]")
+INVALID_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]")
 
 
 def decode_bytes(content: bytes, charset: str | None) -> str:
@@ -28,17 +28,17 @@ def decode_bytes(content: bytes, charset: str | None) -> str:
 
 def decode_header_value(value: str) -> str:
     """Decode the RFC 2047 encoded words in `value` and collapse its whitespace."""
-    return collapse_whitespace(_ENCODED_WORD_RUN_PATTERN.sub(_decode_word_run, value))
+    return collapse_whitespace(ENCODED_WORD_RUN_PATTERN.sub(_decode_word_run, value))
 
 
 def clean_text(text: str) -> str:
-    return unicodedata.normalize("NFC", _INVALID_CHARACTER_PATTERN.sub("", text))
+    return unicodedata.normalize("NFC", INVALID_CHARACTER_PATTERN.sub("", text))
 
 
 def _decode_word_run(run: re.Match[str]) -> str:
     # Senders split multibyte characters across words, so join the bytes before decoding.
     chunks: list[tuple[str, bytearray]] = []
-    for charset, encoding, payload in _ENCODED_WORD_PATTERN.findall(run[0]):
+    for charset, encoding, payload in ENCODED_WORD_PATTERN.findall(run[0]):
         if not chunks or chunks[-1][0] != charset.lower():
             chunks.append((charset.lower(), bytearray()))
         chunks[-1][1].extend(_decode_payload(payload.encode(), encoding))

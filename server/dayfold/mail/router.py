@@ -2,7 +2,7 @@ from typing import Annotated
 from urllib.parse import quote
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Query, Response
+from fastapi import APIRouter, Path, Query, Response, status
 
 from dayfold.auth.dependencies import CurrentUser, limit_user_rate
 from dayfold.changes import Topic
@@ -26,7 +26,12 @@ LIMIT_WRITES = limit_user_rate(PROVIDER_WRITE_RATE_LIMIT)
 router = APIRouter()
 
 
-@router.post("/messages/archive", status_code=204, tags=[Topic.INBOX], dependencies=[LIMIT_WRITES])
+@router.post(
+    "/messages/archive",
+    status_code=status.HTTP_204_NO_CONTENT,
+    tags=[Topic.INBOX],
+    dependencies=[LIMIT_WRITES],
+)
 async def archive_messages(
     request: MessageIdsRequest,
     user: CurrentUser,
@@ -38,7 +43,10 @@ async def archive_messages(
 
 
 @router.post(
-    "/messages/unarchive", status_code=204, tags=[Topic.INBOX], dependencies=[LIMIT_WRITES]
+    "/messages/unarchive",
+    status_code=status.HTTP_204_NO_CONTENT,
+    tags=[Topic.INBOX],
+    dependencies=[LIMIT_WRITES],
 )
 async def unarchive_messages(
     request: MessageIdsRequest,
@@ -60,7 +68,10 @@ async def archive_low_priority(
 
 
 @router.post(
-    "/messages/read-state", status_code=204, tags=[Topic.INBOX], dependencies=[LIMIT_WRITES]
+    "/messages/read-state",
+    status_code=status.HTTP_204_NO_CONTENT,
+    tags=[Topic.INBOX],
+    dependencies=[LIMIT_WRITES],
 )
 async def set_read_state(
     request: ReadStateRequest, user: CurrentUser, context: RequestContext
@@ -68,7 +79,9 @@ async def set_read_state(
     await actions.set_read_state(context, user, request.message_ids, is_read=request.is_read)
 
 
-@router.put("/threads/{thread_id}/snooze", status_code=204, tags=[Topic.INBOX])
+@router.put(
+    "/threads/{thread_id}/snooze", status_code=status.HTTP_204_NO_CONTENT, tags=[Topic.INBOX]
+)
 async def snooze_thread(
     thread_id: UUID,
     request: SnoozeRequest,
@@ -82,7 +95,9 @@ async def snooze_thread(
         )
 
 
-@router.delete("/threads/{thread_id}/snooze", status_code=204, tags=[Topic.INBOX])
+@router.delete(
+    "/threads/{thread_id}/snooze", status_code=status.HTTP_204_NO_CONTENT, tags=[Topic.INBOX]
+)
 async def unsnooze_thread(thread_id: UUID, user: CurrentUser, context: RequestContext) -> None:
     await snooze.unsnooze_thread(context, user.id, thread_id)
 

@@ -13,10 +13,10 @@ MAX_INDEXED_TEXT_LENGTH = 30_000
 MAX_TERM_LENGTH = 40
 
 # Thai, kana, Han and Hangul. Each character is a term, and a query matches them as a phrase.
-_UNSPACED_CHARACTERS = "\u0e01-\u0e30\u3041-\u3096\u30a1-\u30fa\u30fc\u3400-\u9fff\uac00-\ud7a3"
-_WORD_PATTERN = re.compile(rf"([{_UNSPACED_CHARACTERS}])|[^\W_{_UNSPACED_CHARACTERS}]+")
+UNSPACED_CHARACTERS = "\u0e01-\u0e30\u3041-\u3096\u30a1-\u30fa\u30fc\u3400-\u9fff\uac00-\ud7a3"
+WORD_PATTERN = re.compile(rf"([{UNSPACED_CHARACTERS}])|[^\W_{UNSPACED_CHARACTERS}]+")
 # Letters whose accent is not a combining character.
-_BASE_LETTERS = str.maketrans({"ø": "o", "ł": "l", "đ": "d", "ı": "i", "æ": "ae", "œ": "oe"})
+BASE_LETTERS = str.maketrans({"ø": "o", "ł": "l", "đ": "d", "ı": "i", "æ": "ae", "œ": "oe"})
 
 
 class Token(NamedTuple):
@@ -33,14 +33,14 @@ def build_search_vector(text: str) -> str:
 
 
 def iterate_tokens(text: str) -> Iterator[Token]:
-    for match in _WORD_PATTERN.finditer(text):
-        if term := fold_word(match[0][:MAX_TERM_LENGTH]):
+    for match in WORD_PATTERN.finditer(text):
+        if term := _fold_word(match[0][:MAX_TERM_LENGTH]):
             yield Token(term, match.start(), match.end(), is_unspaced=match[1] is not None)
 
 
-def fold_word(word: str) -> str:
+def _fold_word(word: str) -> str:
     """Remove the case and the accents of `word`."""
     if word.isascii():
         return word.lower()
     letters = filter(str.isalnum, unicodedata.normalize("NFKD", word).casefold())
-    return unicodedata.normalize("NFC", "".join(letters)).translate(_BASE_LETTERS)
+    return unicodedata.normalize("NFC", "".join(letters)).translate(BASE_LETTERS)

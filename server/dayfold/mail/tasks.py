@@ -4,7 +4,9 @@ from dayfold.outbox.handlers import OutboxHandler
 from dayfold.outbox.models import OutboxKind
 from dayfold.tasks import PeriodicTask, Task
 
-OUTBOX_HANDLER = OutboxHandler(OutboxKind.UPDATE_MESSAGE, push_message_state, revert_message_state)
+OUTBOX_HANDLERS = [
+    OutboxHandler(OutboxKind.UPDATE_MESSAGE, push_message_state, revert_message_state)
+]
 
 TASKS: list[Task | PeriodicTask] = [
     PeriodicTask("wake_due_threads", wake_due_threads, interval_seconds=30)

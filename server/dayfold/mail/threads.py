@@ -24,7 +24,7 @@ from dayfold.mail.models import (
 PRIORITY_ORDER = (Priority.HIGH, Priority.NORMAL, Priority.LOW)
 
 
-class _MessageSummary(NamedTuple):
+class MessageSummary(NamedTuple):
     """The columns of `Message` that a thread depends on."""
 
     id: UUID
@@ -147,19 +147,19 @@ def _match_seen(thread_id: UUID, last_seen_message_id: UUID) -> ColumnElement[bo
 
 async def _load_message_summaries(
     context: Context, thread_ids: set[UUID]
-) -> dict[UUID, list[_MessageSummary]]:
+) -> dict[UUID, list[MessageSummary]]:
     rows = await context.session.execute(
-        select(*(getattr(Message, field) for field in _MessageSummary._fields))
+        select(*(getattr(Message, field) for field in MessageSummary._fields))
         .where(Message.thread_id.in_(thread_ids))
         .order_by(Message.received_at, Message.id)
     )
     summaries = defaultdict(list)
     for row in rows:
-        summaries[row.thread_id].append(_MessageSummary(*row))
+        summaries[row.thread_id].append(MessageSummary(*row))
     return summaries
 
 
-def _derive_columns(thread: Thread, messages: Sequence[_MessageSummary]) -> None:
+def _derive_columns(thread: Thread, messages: Sequence[MessageSummary]) -> None:
     latest = messages[-1]
     incoming = [message for message in messages if not message.is_outgoing]
     new = [message for message in incoming if message.state == MessageState.NEW]
@@ -185,7 +185,7 @@ def _derive_columns(thread: Thread, messages: Sequence[_MessageSummary]) -> None
     thread.analysis_status = ranked.analysis_status
 
 
-def _get_home_time(thread: Thread, new_messages: Sequence[_MessageSummary]) -> datetime | None:
+def _get_home_time(thread: Thread, new_messages: Sequence[MessageSummary]) -> datetime | None:
     if thread.snoozed_until is not None:
         return None
     times = [message.received_at for message in new_messages]

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, status
 
 from dayfold.auth.dependencies import CurrentUser
 from dayfold.changes import Topic
@@ -46,12 +46,14 @@ async def get_commitment_summary(
 
 @router.patch("/memory/{item_id}", tags=[Topic.INBOX, Topic.THREAD])
 async def update_memory_item(
-    item_id: UUID, body: UpdateMemoryItemRequest, user: CurrentUser, context: RequestContext
+    item_id: UUID, request: UpdateMemoryItemRequest, user: CurrentUser, context: RequestContext
 ) -> MemoryItemResponse:
-    item = await service.update_memory_item(context, user.id, item_id, body)
+    item = await service.update_memory_item(context, user.id, item_id, request)
     return MemoryItemResponse.model_validate(item)
 
 
-@router.delete("/memory/{item_id}", status_code=204, tags=[Topic.INBOX, Topic.THREAD])
+@router.delete(
+    "/memory/{item_id}", status_code=status.HTTP_204_NO_CONTENT, tags=[Topic.INBOX, Topic.THREAD]
+)
 async def delete_memory_item(item_id: UUID, user: CurrentUser, context: RequestContext) -> None:
     await service.delete_memory_item(context, user.id, item_id)

@@ -23,7 +23,7 @@ async def get_memory_item(context: Context, user_id: UUID, item_id: UUID) -> Mem
         select_items(user_id, *MemoryKind).where(MemoryItem.id == item_id)
     )
     if item is None:
-        raise MemoryItemNotFoundError(f"memory item {item_id} does not exist")
+        raise MemoryItemNotFoundError(f"Memory item {item_id} does not exist")
     return item
 
 

@@ -31,7 +31,7 @@ def is_claimable(now: datetime) -> ColumnElement[bool]:
     return and_(OutboxEntry.send_at <= now, is_free)
 
 
-def is_held_by(lease: Lease) -> ColumnElement[bool]:
+def _is_held_by(lease: Lease) -> ColumnElement[bool]:
     return and_(OutboxEntry.id == lease.entry_id, OutboxEntry.lease_id == lease.id)
 
 
@@ -66,11 +66,11 @@ async def claim_entry(context: Context, entry_id: UUID) -> Lease | None:
 async def finish_entry(context: Context, lease: Lease) -> None:
     """Delete the entry or, if it was added again during the run, schedule it as new."""
     await context.session.execute(
-        delete(OutboxEntry).where(is_held_by(lease), OutboxEntry.revision == lease.revision)
+        delete(OutboxEntry).where(_is_held_by(lease), OutboxEntry.revision == lease.revision)
     )
     send_at = await context.session.scalar(
         update(OutboxEntry)
-        .where(is_held_by(lease))
+        .where(_is_held_by(lease))
         .values(lease_id=None, lease_expires_at=None)
         .returning(OutboxEntry.send_at)
     )
@@ -84,7 +84,7 @@ async def reschedule_entry(
 ) -> None:
     await context.session.execute(
         update(OutboxEntry)
-        .where(is_held_by(lease))
+        .where(_is_held_by(lease))
         .values(
             send_at=context.get_now() + timedelta(seconds=delay_seconds),
             attempt_count=attempt_count,

@@ -40,25 +40,25 @@ async def process_entry(
 
     account = await context.session.get_one(MailAccount, lease.account_id)
     if not await is_account_writable(context, account):
-        await abandon_entry(context, handler, lease, AbandonReason.ACCOUNT_UNAVAILABLE)
+        await _abandon_entry(context, handler, lease, AbandonReason.ACCOUNT_UNAVAILABLE)
     elif lease.attempt_count > MAX_ATTEMPT_COUNT:
         # The last attempt ended without recording its outcome: it timed out or was killed.
-        await abandon_entry(context, handler, lease, AbandonReason.ATTEMPTS_EXHAUSTED)
+        await _abandon_entry(context, handler, lease, AbandonReason.ATTEMPTS_EXHAUSTED)
     else:
-        await attempt_entry(context, handler, lease)
+        await _attempt_entry(context, handler, lease)
 
 
-async def attempt_entry(context: Context, handler: OutboxHandler, lease: Lease) -> None:
+async def _attempt_entry(context: Context, handler: OutboxHandler, lease: Lease) -> None:
     try:
         await handler.perform(context, lease.subject_id)
     except Exception as error:
         await context.rollback()
-        await handle_failure(context, handler, lease, error)
+        await _handle_failure(context, handler, lease, error)
     else:
         await finish_entry(context, lease)
 
 
-async def handle_failure(
+async def _handle_failure(
     context: Context, handler: OutboxHandler, lease: Lease, error: Exception
 ) -> None:
     match error:
@@ -67,27 +67,27 @@ async def handle_failure(
                 context, lease, error.delay_seconds, attempt_count=lease.attempt_count - 1
             )
         case TransientProviderError():
-            await retry_with_backoff(context, handler, lease, error.retry_after_seconds or 0)
+            await _retry_with_backoff(context, handler, lease, error.retry_after_seconds or 0)
         case ProviderAuthorizationError():
-            await abandon_entry(context, handler, lease, AbandonReason.ACCOUNT_UNAVAILABLE)
+            await _abandon_entry(context, handler, lease, AbandonReason.ACCOUNT_UNAVAILABLE)
         case ProviderError():
-            await abandon_entry(context, handler, lease, AbandonReason.PROVIDER_REJECTED)
+            await _abandon_entry(context, handler, lease, AbandonReason.PROVIDER_REJECTED)
         case _:
             logger.error("outbox_attempt_failed", entry_id=str(lease.entry_id), exc_info=error)
-            await retry_with_backoff(context, handler, lease, min_delay_seconds=0)
+            await _retry_with_backoff(context, handler, lease, min_delay_seconds=0)
 
 
-async def retry_with_backoff(
+async def _retry_with_backoff(
     context: Context, handler: OutboxHandler, lease: Lease, min_delay_seconds: float
 ) -> None:
     if lease.attempt_count >= MAX_ATTEMPT_COUNT or min_delay_seconds > MAX_RETRY_AFTER_SECONDS:
-        await abandon_entry(context, handler, lease, AbandonReason.ATTEMPTS_EXHAUSTED)
+        await _abandon_entry(context, handler, lease, AbandonReason.ATTEMPTS_EXHAUSTED)
         return
     delay_seconds = max(RETRY_DELAYS_SECONDS[lease.attempt_count - 1], min_delay_seconds)
     await reschedule_entry(context, lease, delay_seconds, attempt_count=lease.attempt_count)
 
 
-async def abandon_entry(
+async def _abandon_entry(
     context: Context, handler: OutboxHandler, lease: Lease, reason: AbandonReason
 ) -> None:
     logger.warning("outbox_entry_abandoned", kind=lease.kind.value, reason=reason.value)

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from dayfold.context import Context
@@ -76,14 +76,3 @@ async def cancel_entry(context: Context, kind: OutboxKind, subject_id: UUID) -> 
         .returning(OutboxEntry.id)
     )
     return deleted_id is not None
-
-
-async def list_pending_subject_ids(
-    context: Context, account_id: UUID, kind: OutboxKind
-) -> set[UUID]:
-    subject_ids = await context.session.scalars(
-        select(OutboxEntry.subject_id).where(
-            OutboxEntry.account_id == account_id, OutboxEntry.kind == kind
-        )
-    )
-    return set(subject_ids)

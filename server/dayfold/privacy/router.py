@@ -37,7 +37,7 @@ DISCONNECTION_TAGS: list[str | Enum] = [
 router = APIRouter()
 
 
-async def open_temporary_file() -> AsyncIterator[AsyncBufferedIOBase]:
+async def _open_temporary_file() -> AsyncIterator[AsyncBufferedIOBase]:
     """Yield a file that outlives the transaction, so a slow download holds no connection."""
     async with TemporaryFile("w+b") as file:
         yield file
@@ -79,7 +79,7 @@ async def create_export_link(token: BearerToken, context: RequestContext) -> Exp
 @router.get(export.DOWNLOAD_PATH, include_in_schema=False)
 async def download_export(
     token: str,
-    file: Annotated[AsyncBufferedIOBase, Depends(open_temporary_file)],
+    file: Annotated[AsyncBufferedIOBase, Depends(_open_temporary_file)],
     context: RequestContext,
 ) -> Response:
     try:

@@ -9,7 +9,7 @@ SWEEP_INTERVAL_SECONDS = 15 * 60
 TASKS: list[Task | PeriodicTask] = [
     Task(ERASE_USER, erase_user),
     Task(PURGE_USER_RECORDS, purge_expired_records),
-    PeriodicTask("privacy.enqueue_erasures", enqueue_pending_erasures, SWEEP_INTERVAL_SECONDS),
-    PeriodicTask("privacy.enqueue_purges", enqueue_daily_purges, SWEEP_INTERVAL_SECONDS),
-    PeriodicTask("privacy.purge_invitations", delete_expired_invitations, SWEEP_INTERVAL_SECONDS),
+    PeriodicTask("enqueue_pending_erasures", enqueue_pending_erasures, SWEEP_INTERVAL_SECONDS),
+    PeriodicTask("enqueue_daily_purges", enqueue_daily_purges, SWEEP_INTERVAL_SECONDS),
+    PeriodicTask("delete_expired_invitations", delete_expired_invitations, SWEEP_INTERVAL_SECONDS),
 ]

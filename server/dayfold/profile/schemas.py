@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from dayfold.schemas import ApiModel, ClockTime, RequestModel
-from dayfold.users.models import Role, Theme
+from dayfold.users.models import MAX_USER_NAME_LENGTH, Role, Theme
 
 IsoWeekday = Annotated[int, Field(ge=1, le=7)]
 
@@ -29,7 +29,7 @@ class UserResponse(ApiModel):
 class UpdateUserRequest(RequestModel):
     """An omitted or null field keeps its value, except that a null `holidayRegion` clears it."""
 
-    name: str | None = Field(default=None, max_length=100)
+    name: str | None = Field(default=None, max_length=MAX_USER_NAME_LENGTH)
     timezone: str | None = Field(default=None, max_length=64)
     work_start: ClockTime | None = None
     work_end: ClockTime | None = None

@@ -28,14 +28,14 @@ async def update_user(context: Context, user: User, request: UpdateUserRequest) 
     if "holiday_region" in request.model_fields_set:
         region_code = request.holiday_region
         user.holiday_region = normalize_holiday_region(region_code) if region_code else None
-    update_working_hours(user, request)
+    _update_working_hours(user, request)
 
     context.enqueue_job(REFRESH_PROPOSALS, user.id)
     for topic in PROFILE_TOPICS:
         context.publish_change(user.id, topic)
 
 
-def update_working_hours(user: User, request: UpdateUserRequest) -> None:
+def _update_working_hours(user: User, request: UpdateUserRequest) -> None:
     work_start = request.work_start or user.work_start
     work_end = request.work_end or user.work_end
     if work_start >= work_end:

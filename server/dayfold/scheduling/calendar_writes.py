@@ -120,7 +120,7 @@ async def _create_event(calendar: CalendarClient, proposal: Proposal) -> Provide
 async def _move_event(
     calendar: CalendarClient, event: CalendarEvent, period: TimeRange
 ) -> ProviderEvent | None:
-    """Return None if the event was deleted, moved elsewhere or given another organiser."""
+    """Return None if the event was deleted, moved elsewhere or given another organizer."""
     current = await calendar.fetch_event(event.calendar_id, event.provider_event_id)
     if current is None or current.period not in (TimeRange(event.start, event.end), period):
         return None

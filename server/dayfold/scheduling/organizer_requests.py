@@ -1,4 +1,4 @@
-"""Reschedule for an event that somebody else organises: a message that asks them to move it."""
+"""Reschedule for an event that somebody else organizes: a message that asks them to move it."""
 
 from uuid import UUID
 
@@ -30,13 +30,13 @@ from dayfold.users.models import User
 
 
 async def ask_organizer(context: Context, user: User, event_id: UUID) -> DraftResponse:
-    """Create an unsent message to the organiser, from the account that holds the invitation."""
+    """Create an unsent message to the organizer, from the account that holds the invitation."""
     await require_scheduling(context, user.id)
     event = await get_event(context, user.id, event_id)
     organizer = event.other_organizer
     mode = get_reschedule_mode(event, context.get_now())
     if organizer is None or mode != RescheduleMode.ASK_ORGANIZER:
-        raise EventNotMovableError(f"Event {event_id} is over, all-day or has no other organiser")
+        raise EventNotMovableError(f"Event {event_id} is over, all-day or has no other organizer")
     account = await get_account(context, user.id, event.account_id)
     await require_writable_account(context, account)
 

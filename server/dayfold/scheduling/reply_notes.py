@@ -15,19 +15,19 @@ ASK_ORGANIZER_NOTE = "Could you update the invitation?"
 NOT_ORGANIZER_NOTE = "I’m not the organiser, so I can’t move it myself."
 
 
-def format_period(period: TimeRange, zone: ZoneInfo) -> str:
+def _format_period(period: TimeRange, zone: ZoneInfo) -> str:
     start, end = period.start.astimezone(zone), period.end.astimezone(zone)
     return f"{start:%A} {start.day} {start:%B}, {start:%H:%M}–{end:%H:%M}"
 
 
-def format_zone(zone: ZoneInfo) -> str:
+def _format_zone(zone: ZoneInfo) -> str:
     """Return "London time" for Europe/London, and the IANA name for a zone without a city."""
     area, _, city = zone.key.rpartition("/")
     return zone.key if area in ("", "Etc") else f"{city.replace('_', ' ')} time"
 
 
 def format_zoned_period(period: TimeRange, zone: ZoneInfo) -> str:
-    return f"{format_period(period, zone)} ({format_zone(zone)})"
+    return f"{_format_period(period, zone)} ({_format_zone(zone)})"
 
 
 def describe_proposal(proposal: Proposal, zone: ZoneInfo) -> str:
@@ -48,8 +48,8 @@ def describe_offer(slots: Sequence[Slot], zone: ZoneInfo, *, is_counteroffer: bo
         offer = f"Would {format_zoned_period(periods[0], zone)} work?"
     else:
         lines = [
-            f"{number}. {format_period(period, zone)}"
+            f"{number}. {_format_period(period, zone)}"
             for number, period in enumerate(periods, start=1)
         ]
-        offer = "\n".join([f"Would one of these times work ({format_zone(zone)})?", *lines])
+        offer = "\n".join([f"Would one of these times work ({_format_zone(zone)})?", *lines])
     return f"{UNAVAILABLE_NOTE} {offer}" if is_counteroffer else offer

@@ -19,14 +19,14 @@ from dayfold.scheduling.models import Proposal, ProposalOrigin, ProposalType
 from dayfold.scheduling.proposals import ProposalTemplate, list_proposals
 from dayfold.scheduling.schemas import MAX_TITLE_LENGTH
 from dayfold.scheduling.search import DEFAULT_TITLES
-from dayfold.text import collapse_whitespace, remove_unstorable_characters
+from dayfold.text import normalize_line
 from dayfold.users.models import User
 
 
 @dataclass(frozen=True)
 class RequestedMeeting:
     template: ProposalTemplate
-    # The event to move, which the user may or may not organise.
+    # The event to move, which the user may or may not organize.
     event: CalendarEvent | None
     duration: timedelta
     # The exact times that the sender names, in their order.
@@ -100,7 +100,7 @@ async def _find_event(
 
 
 def _describe_new_meeting(message: Message, title: str) -> ProposalTemplate:
-    clean_title = collapse_whitespace(remove_unstorable_characters(title)[:MAX_TITLE_LENGTH])
+    clean_title = normalize_line(title[:MAX_TITLE_LENGTH])
     return ProposalTemplate(
         user_id=message.user_id,
         account_id=message.account_id,

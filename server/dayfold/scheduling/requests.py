@@ -30,7 +30,7 @@ logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
-class _Answer:
+class Answer:
     slots: list[Slot]
     # Whether the sender has already agreed to the first slot, so that it can be booked.
     is_agreed: bool
@@ -91,23 +91,23 @@ async def _ensure_synced_calendars(context: Context, user: User) -> bool:
     return await has_synced_calendars(context, user)
 
 
-async def _find_answer(context: Context, user: User, meeting: RequestedMeeting) -> _Answer:
+async def _find_answer(context: Context, user: User, meeting: RequestedMeeting) -> Answer:
     template, duration = meeting.template, meeting.duration
     if meeting.periods:
         query = await build_slot_query(
             context, user, template, duration, meeting.periods, is_exact=True
         )
         if slot := find_requested_slot(query):
-            return _Answer([slot], is_agreed=True)
+            return Answer([slot], is_agreed=True)
 
     query = await build_slot_query(context, user, template, duration, meeting.windows)
     if slots := find_slots(query):
         is_open_move = meeting.event is not None and not meeting.periods
-        return _Answer(slots, is_agreed=is_open_move, is_counteroffer=bool(meeting.periods))
+        return Answer(slots, is_agreed=is_open_move, is_counteroffer=bool(meeting.periods))
 
     later_window = get_search_window(meeting.first_date, EXTENDED_HORIZON, user.zone)
     query = await build_slot_query(context, user, template, duration, [later_window])
-    return _Answer(find_slots(query), is_agreed=False, is_counteroffer=True)
+    return Answer(find_slots(query), is_agreed=False, is_counteroffer=True)
 
 
 async def _withdraw_superseded_proposals(context: Context, message: Message) -> None:
@@ -131,7 +131,7 @@ async def _propose_slot(
 
 
 async def _offer_slots(
-    context: Context, user: User, message: Message, meeting: RequestedMeeting, answer: _Answer
+    context: Context, user: User, message: Message, meeting: RequestedMeeting, answer: Answer
 ) -> None:
     """Store the slots, so that the sender's choice can be resolved, and draft the offer."""
     template = meeting.template.model_copy(update={"origin": ProposalOrigin.OFFER})
@@ -144,7 +144,7 @@ async def _offer_slots(
 
 
 async def _refer_to_organizer(
-    context: Context, user: User, message: Message, meeting: RequestedMeeting, answer: _Answer
+    context: Context, user: User, message: Message, meeting: RequestedMeeting, answer: Answer
 ) -> None:
     if answer.is_agreed:
         times = reply_notes.describe_agreement(answer.slots[0], user.zone)

@@ -27,12 +27,12 @@ class Invitee(RequestModel):
     address: EmailAddress
 
 
-def expand_bare_address(value: object) -> object:
+def _expand_bare_address(value: object) -> object:
     return {"address": value} if isinstance(value, str) else value
 
 
 InviteeOrAddress = Annotated[
-    Invitee, BeforeValidator(expand_bare_address, json_schema_input_type=Invitee | EmailAddress)
+    Invitee, BeforeValidator(_expand_bare_address, json_schema_input_type=Invitee | EmailAddress)
 ]
 Title = Annotated[str, Field(max_length=MAX_TITLE_LENGTH), AfterValidator(collapse_whitespace)]
 

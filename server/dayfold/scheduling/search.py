@@ -115,7 +115,7 @@ async def _describe_move(
         raise InvalidRequestError("eventId is required when type is move")
     event = await get_event(context, user.id, request.event_id)
     if get_reschedule_mode(event, context.get_now()) != RescheduleMode.MOVE:
-        raise EventNotMovableError(f"Event {event.id} is over, all-day or has another organiser")
+        raise EventNotMovableError(f"Event {event.id} is over, all-day or has another organizer")
     return ProposalTemplate.from_moved_event(event, ProposalOrigin.SEARCH), event.end - event.start
 
 

@@ -29,7 +29,7 @@ class Slot:
 
 
 @dataclass(frozen=True)
-class _Candidate:
+class Candidate:
     day: date
     period: TimeRange
     free_stretch: TimeRange
@@ -41,7 +41,7 @@ def find_slots(query: SlotQuery, max_count: int = MAX_SLOT_COUNT) -> list[Slot]:
     The earliest days with free time supply one slot each before any day supplies a second.
     """
     candidates = list(_generate_candidates(query))
-    chosen: list[_Candidate] = []
+    chosen: list[Candidate] = []
     while candidates and len(chosen) < max_count:
         best = min(candidates, key=lambda candidate: _get_sort_key(query, candidate, chosen))
         chosen.append(best)
@@ -82,7 +82,7 @@ def find_requested_slot(query: SlotQuery) -> Slot | None:
     return None
 
 
-def _generate_candidates(query: SlotQuery) -> Iterator[_Candidate]:
+def _generate_candidates(query: SlotQuery) -> Iterator[Candidate]:
     """Yield every valid slot in chronological order."""
     windows = sorted(query.windows, key=lambda window: window.start)
     blocked_periods = [
@@ -93,7 +93,7 @@ def _generate_candidates(query: SlotQuery) -> Iterator[_Candidate]:
         for free_stretch in query.list_free_stretches(day):
             for window in clip_ranges(windows, free_stretch):
                 for period in _generate_periods(window, blocked_periods, query.duration):
-                    yield _Candidate(day, period, free_stretch)
+                    yield Candidate(day, period, free_stretch)
 
 
 def _generate_periods(
@@ -111,7 +111,7 @@ def _round_up_to_step(instant: datetime) -> datetime:
 
 
 def _get_sort_key(
-    query: SlotQuery, candidate: _Candidate, chosen: Sequence[_Candidate]
+    query: SlotQuery, candidate: Candidate, chosen: Sequence[Candidate]
 ) -> tuple[int, date, bool, float, datetime]:
     same_day_count = sum(other.day == candidate.day for other in chosen)
     padded_period = pad_range(candidate.period, PREFERRED_SLOT_SPACING)
@@ -120,12 +120,12 @@ def _get_sort_key(
     return same_day_count, candidate.day, is_near_chosen, cost, candidate.period.start
 
 
-def _get_focus_cost(candidate: _Candidate) -> float:
+def _get_focus_cost(candidate: Candidate) -> float:
     return -get_duration(candidate.free_stretch).total_seconds()
 
 
-def _get_fragmentation_cost(candidate: _Candidate) -> float:
-    """Value free time by its squared length, which favours short stretches and their edges."""
+def _get_fragmentation_cost(candidate: Candidate) -> float:
+    """Value free time by its squared length, which favors short stretches and their edges."""
     remainders = subtract_ranges(candidate.free_stretch, [candidate.period])
     return _square_length(candidate.free_stretch) - sum(map(_square_length, remainders))
 

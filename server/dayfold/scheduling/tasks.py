@@ -15,7 +15,7 @@ from dayfold.scheduling.refresh import (
 from dayfold.tasks import PeriodicTask, Task
 from dayfold.users.jobs import REFRESH_PROPOSALS
 
-OUTBOX_HANDLER = OutboxHandler(OutboxKind.APPLY_PROPOSAL, apply_proposal, abandon_proposal)
+OUTBOX_HANDLERS = [OutboxHandler(OutboxKind.APPLY_PROPOSAL, apply_proposal, abandon_proposal)]
 
 TASKS: list[Task | PeriodicTask] = [
     Task(SYNC_CALENDAR, partial(refresh_calendar, is_poll=False)),

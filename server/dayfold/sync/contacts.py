@@ -56,7 +56,7 @@ async def record_contacts(
 def _list_correspondents(account: MailAccount, message: Message) -> list[Participant]:
     if message.category is not MessageCategory.PERSONAL:
         return []
-    excluded_addresses = {"", account.address, *account.aliases}
+    excluded_addresses = {"", *account.receiving_addresses}
     return [
         person
         for person in [message.sender, *message.to, *message.cc][:MAX_CONTACT_COUNT_PER_MESSAGE]

@@ -11,8 +11,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from dayfold.context import Context
-from dayfold.integrations.mailbox import MailboxClient, ProviderMessage
-from dayfold.integrations.mailbox import MessageState as ProviderState
+from dayfold.integrations.mailbox import MailboxClient, ProviderMessage, ProviderMessageState
 from dayfold.integrations.provider_errors import (
     ProviderAuthorizationError,
     ProviderError,
@@ -40,7 +39,7 @@ class DownloadedMessage:
 @dataclass
 class DownloadBatch:
     messages: list[DownloadedMessage] = field(default_factory=list)
-    states: list[ProviderState] = field(default_factory=list)
+    states: list[ProviderMessageState] = field(default_factory=list)
     completed: list[PendingDownload] = field(default_factory=list)
     errors: dict[PendingDownload, ProviderError] = field(default_factory=dict)
     byte_count: int = 0

@@ -6,8 +6,7 @@ from uuid import UUID
 from sqlalchemy import select, update
 
 from dayfold.context import Context
-from dayfold.integrations.mailbox import MessageLocation
-from dayfold.integrations.mailbox import MessageState as ProviderState
+from dayfold.integrations.mailbox import MessageLocation, ProviderMessageState
 from dayfold.mail.models import Message, MessageState, Thread
 from dayfold.mail.threads import clear_snoozes, match_answered, refresh_threads
 from dayfold.sync.downloads import queue_downloads
@@ -16,7 +15,9 @@ CHUNK_SIZE = 200
 SYNCED_LOCATIONS = (MessageLocation.INBOX, MessageLocation.SENT)
 
 
-async def apply_states(context: Context, account_id: UUID, states: Sequence[ProviderState]) -> None:
+async def apply_states(
+    context: Context, account_id: UUID, states: Sequence[ProviderMessageState]
+) -> None:
     """Update the stored messages and queue the unknown ones. `states` is ordered oldest first."""
     for start in range(0, len(states), CHUNK_SIZE):
         await _apply_chunk(context, account_id, states[start : start + CHUNK_SIZE])
@@ -32,7 +33,9 @@ async def mark_answered_messages(context: Context, thread_ids: Collection[UUID])
     )
 
 
-async def _apply_chunk(context: Context, account_id: UUID, states: Sequence[ProviderState]) -> None:
+async def _apply_chunk(
+    context: Context, account_id: UUID, states: Sequence[ProviderMessageState]
+) -> None:
     unknown_states = {state.message_id: state for state in states}
     messages = await context.session.scalars(
         select(Message)
@@ -50,7 +53,9 @@ async def _apply_chunk(context: Context, account_id: UUID, states: Sequence[Prov
     await queue_downloads(context, account_id, new_ids, is_import=False)
 
 
-async def _apply_changes(context: Context, changes: list[tuple[Message, ProviderState]]) -> None:
+async def _apply_changes(
+    context: Context, changes: list[tuple[Message, ProviderMessageState]]
+) -> None:
     thread_ids = {message.thread_id for message, _ in changes}
     archived_thread_ids = {
         message.thread_id
@@ -69,7 +74,7 @@ async def _apply_changes(context: Context, changes: list[tuple[Message, Provider
     await refresh_threads(context, thread_ids)
 
 
-def _update_message(message: Message, state: ProviderState) -> None:
+def _update_message(message: Message, state: ProviderMessageState) -> None:
     if state.is_read is not None and not message.is_read_pending:
         message.is_read = state.is_read
     if message.is_archive_pending:

@@ -33,7 +33,8 @@ async def store_messages(
 ) -> list[Message]:
     """Store `downloads` and return their rows, oldest first. Refresh their threads afterwards."""
     downloads = sorted(
-        downloads, key=lambda each: (each.source.received_at, each.request.sequence_number)
+        downloads,
+        key=lambda download: (download.source.received_at, download.request.sequence_number),
     )
     thread_ids = await _create_threads(
         context, account, {download.source.thread_id for download in downloads}
@@ -49,15 +50,21 @@ async def store_messages(
     await record_contacts(context, account, messages)
     await mark_answered_messages(context, thread_ids.values())
     pairs = zip(messages, downloads, strict=True)
-    await _end_snoozes(context, [message for message, each in pairs if not each.request.is_import])
+    await _end_snoozes(
+        context, [message for message, download in pairs if not download.request.is_import]
+    )
     return messages
 
 
 async def _end_snoozes(context: Context, messages: Sequence[Message]) -> None:
     """An incoming reply ends a snooze. The user's own only takes a woken thread off Home."""
-    replies = [each for each in messages if each.category is not MessageCategory.AUTO_REPLY]
+    replies = [
+        message for message in messages if message.category is not MessageCategory.AUTO_REPLY
+    ]
     has_reply = Thread.id.in_([reply.thread_id for reply in replies])
-    has_incoming_reply = Thread.id.in_([each.thread_id for each in replies if not each.is_outgoing])
+    has_incoming_reply = Thread.id.in_(
+        [reply.thread_id for reply in replies if not reply.is_outgoing]
+    )
     await clear_snoozes(context, has_incoming_reply | (has_reply & Thread.snoozed_until.is_(None)))
 
 

@@ -26,7 +26,7 @@ POLICY_DEPENDENT_TOPICS = (
 )
 
 
-def require_role(user: User, allowed_roles: Collection[Role]) -> UUID:
+def _require_role(user: User, allowed_roles: Collection[Role]) -> UUID:
     """Return the ID of the user's team if the user has one of `allowed_roles` in it."""
     if user.team_id is None:
         raise NotFoundError(f"User {user.id} has no team")
@@ -44,10 +44,10 @@ async def lock_team(context: Context, team_id: UUID) -> Team:
 
 
 async def lock_own_team(context: Context, user: User, allowed_roles: Collection[Role]) -> Team:
-    team = await lock_team(context, require_role(user, allowed_roles))
+    team = await lock_team(context, _require_role(user, allowed_roles))
     # The previous holder of the lock may have removed or demoted the user.
     await context.session.refresh(user)
-    if require_role(user, allowed_roles) != team.id:
+    if _require_role(user, allowed_roles) != team.id:
         raise NotFoundError(f"User {user.id} is not a member of team {team.id}")
     return team
 
@@ -90,7 +90,7 @@ async def remove_member(context: Context, user: User, member_id: UUID) -> None:
     team = await lock_own_team(context, user, ADMIN_ROLES)
     member = await _get_member(context, team, member_id)
     if member.role in ADMIN_ROLES:
-        require_role(user, OWNER_ROLES)
+        _require_role(user, OWNER_ROLES)
     _require_not_owner(member)
     clear_membership(context, member)
     await publish_to_members(context, team, Topic.TEAM)

@@ -24,13 +24,13 @@ async def get_team_membership(user: CurrentUser, context: RequestContext) -> Mem
 
 
 @router.post("/team", status_code=status.HTTP_204_NO_CONTENT)
-async def create_team(body: TeamNameRequest, user: CurrentUser, context: RequestContext) -> None:
-    await service.create_team(context, user, body.name)
+async def create_team(request: TeamNameRequest, user: CurrentUser, context: RequestContext) -> None:
+    await service.create_team(context, user, request.name)
 
 
 @router.patch("/team", status_code=status.HTTP_204_NO_CONTENT)
-async def rename_team(body: TeamNameRequest, user: CurrentUser, context: RequestContext) -> None:
-    await service.rename_team(context, user, body.name)
+async def rename_team(request: TeamNameRequest, user: CurrentUser, context: RequestContext) -> None:
+    await service.rename_team(context, user, request.name)
 
 
 @router.delete("/team", status_code=status.HTTP_204_NO_CONTENT)
@@ -40,9 +40,9 @@ async def dissolve_team(user: CurrentUser, context: RequestContext) -> None:
 
 @router.patch("/team/policies", status_code=status.HTTP_204_NO_CONTENT)
 async def update_team_policies(
-    body: UpdatePoliciesRequest, user: CurrentUser, context: RequestContext
+    request: UpdatePoliciesRequest, user: CurrentUser, context: RequestContext
 ) -> None:
-    await service.update_policies(context, user, body)
+    await service.update_policies(context, user, request)
 
 
 @router.post("/team/leave", status_code=status.HTTP_204_NO_CONTENT)
@@ -52,9 +52,9 @@ async def leave_team(user: CurrentUser, context: RequestContext) -> None:
 
 @router.patch("/team/members/{member_id}", status_code=status.HTTP_204_NO_CONTENT)
 async def change_team_member_role(
-    member_id: UUID, body: UpdateMemberRequest, user: CurrentUser, context: RequestContext
+    member_id: UUID, request: UpdateMemberRequest, user: CurrentUser, context: RequestContext
 ) -> None:
-    await membership.change_role(context, user, member_id, body.role)
+    await membership.change_role(context, user, member_id, request.role)
 
 
 @router.delete("/team/members/{member_id}", status_code=status.HTTP_204_NO_CONTENT)
@@ -71,9 +71,9 @@ async def transfer_team_ownership(
 
 @router.post("/team/invitations", status_code=status.HTTP_204_NO_CONTENT)
 async def invite_team_member(
-    body: InviteRequest, user: CurrentUser, context: RequestContext
+    request: InviteRequest, user: CurrentUser, context: RequestContext
 ) -> None:
-    await invitations.invite_member(context, user, body.email)
+    await invitations.invite_member(context, user, request.email)
 
 
 @router.delete("/team/invitations/{invitation_id}", status_code=status.HTTP_204_NO_CONTENT)
@@ -85,9 +85,12 @@ async def revoke_team_invitation(
 
 @router.post("/invitations/{invitation_id}/accept", status_code=status.HTTP_204_NO_CONTENT)
 async def accept_team_invitation(
-    invitation_id: UUID, body: AcceptInvitationRequest, user: CurrentUser, context: RequestContext
+    invitation_id: UUID,
+    request: AcceptInvitationRequest,
+    user: CurrentUser,
+    context: RequestContext,
 ) -> None:
-    await invitations.accept_invitation(context, user, invitation_id, body.policies)
+    await invitations.accept_invitation(context, user, invitation_id, request.policies)
 
 
 @router.post("/invitations/{invitation_id}/decline", status_code=status.HTTP_204_NO_CONTENT)

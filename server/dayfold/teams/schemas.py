@@ -13,7 +13,7 @@ MIN_RETENTION_DAYS = 7
 MAX_RETENTION_DAYS = 3650
 
 
-def normalize_providers(providers: list[Provider]) -> list[Provider]:
+def _normalize_providers(providers: list[Provider]) -> list[Provider]:
     return sorted(set(providers))
 
 
@@ -26,7 +26,7 @@ RetentionDays = Annotated[int, Field(ge=MIN_RETENTION_DAYS, le=MAX_RETENTION_DAY
 AllowedProviders = Annotated[
     list[Provider],
     Field(min_length=1, max_length=len(Provider)),
-    AfterValidator(normalize_providers),
+    AfterValidator(_normalize_providers),
 ]
 
 

@@ -18,7 +18,7 @@ class SenderRule(Record):
     __tablename__ = "sender_rules"
     __table_args__ = (UniqueConstraint("user_id", "pattern", "kind"),)
 
-    user_id: Mapped[UUID] = define_foreign_key("users.id", ondelete="CASCADE")
+    user_id: Mapped[UUID] = define_foreign_key("users.id")
     kind: Mapped[SenderRuleKind]
     # A lower-case address, or a domain that also matches its subdomains.
     pattern: Mapped[str]

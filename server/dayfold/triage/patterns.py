@@ -7,9 +7,9 @@ from email_validator import EmailNotValidError, validate_email
 
 from dayfold.triage.errors import InvalidSenderPatternError
 
-_NAMED_ADDRESS_PATTERN = re.compile(r"[^<>@]*<([^<>]+)>")
-_URL_PATTERN = re.compile(r"https?://([^/?#\s]+)\S*")
-_PREFIX_PATTERN = re.compile(r"^(?:mailto:|\*?@|\*?\.|www\.(?!.*@))")
+NAMED_ADDRESS_PATTERN = re.compile(r"[^<>@]*<([^<>]+)>")
+URL_PATTERN = re.compile(r"https?://([^/?#\s]+)\S*")
+PREFIX_PATTERN = re.compile(r"^(?:mailto:|\*?@|\*?\.|www\.(?!.*@))")
 
 
 class SenderPattern(NamedTuple):
@@ -20,9 +20,9 @@ class SenderPattern(NamedTuple):
 def parse_pattern(text: str) -> SenderPattern:
     """Parse typed or pasted input such as `Lee <lee@a.example>`, `@a.example` or a URL."""
     value = text.lower().strip().rstrip(".,;/")
-    if match := _NAMED_ADDRESS_PATTERN.fullmatch(value) or _URL_PATTERN.fullmatch(value):
+    if match := NAMED_ADDRESS_PATTERN.fullmatch(value) or URL_PATTERN.fullmatch(value):
         value = match[1].strip()
-    local_part, separator, domain = _PREFIX_PATTERN.sub("", value).rpartition("@")
+    local_part, separator, domain = PREFIX_PATTERN.sub("", value).rpartition("@")
     prefix = local_part + separator
     try:
         address = validate_email(f"{prefix or 'any@'}{domain}", check_deliverability=False)

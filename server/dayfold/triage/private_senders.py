@@ -11,7 +11,7 @@ from dayfold.mail.models import Message
 from dayfold.triage.models import SenderRuleKind
 from dayfold.triage.rules import SenderRuleIndex, list_sender_rules
 
-_ADDRESS_PATTERNS = (
+ADDRESS_PATTERNS = (
     re.compile(r"\b\w[\w.+'%-]{0,63}@[\w.-]{0,254}\w"),
     # Chinese and Japanese text has no space around an address, so `\w` would run into it.
     re.compile(r"\b\w[\w.+'%-]{0,63}@[\w.-]{0,254}\w", re.ASCII),
@@ -25,7 +25,7 @@ class PrivateSenderFilter(SenderRuleIndex):
     def is_private_text(self, text: str) -> bool:
         """Return whether `text` names a private address, as a forward or quotation does."""
         return not self.is_empty and any(
-            self.is_private(pattern.findall(text)) for pattern in _ADDRESS_PATTERNS
+            self.is_private(pattern.findall(text)) for pattern in ADDRESS_PATTERNS
         )
 
     def is_private_message(self, message: Message) -> bool:

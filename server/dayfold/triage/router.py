@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, status
 
 from dayfold.auth.dependencies import CurrentUser
 from dayfold.changes import Topic
@@ -17,14 +17,16 @@ async def list_sender_rules(user: CurrentUser, context: RequestContext) -> list[
     return [SenderRuleResponse.model_validate(rule) for rule in sender_rules]
 
 
-@router.post("", status_code=201, tags=[Topic.INBOX, Topic.THREAD])
+@router.post("", status_code=status.HTTP_201_CREATED, tags=[Topic.INBOX, Topic.THREAD])
 async def create_sender_rule(
-    body: CreateSenderRuleRequest, user: CurrentUser, context: RequestContext
+    request: CreateSenderRuleRequest, user: CurrentUser, context: RequestContext
 ) -> SenderRuleResponse:
-    rule = await service.create_sender_rule(context, user.id, body.pattern, body.kind)
+    rule = await service.create_sender_rule(context, user.id, request.pattern, request.kind)
     return SenderRuleResponse.model_validate(rule)
 
 
-@router.delete("/{rule_id}", status_code=204, tags=[Topic.INBOX, Topic.THREAD])
+@router.delete(
+    "/{rule_id}", status_code=status.HTTP_204_NO_CONTENT, tags=[Topic.INBOX, Topic.THREAD]
+)
 async def delete_sender_rule(rule_id: UUID, user: CurrentUser, context: RequestContext) -> None:
     await service.delete_sender_rule(context, user.id, rule_id)

@@ -29,7 +29,7 @@ async def create_sender_rule(
     rule = next((rule for rule in rules if rule.pattern == pattern.unicode_form), None)
     if rule is None:
         if len(rules) >= MAX_RULE_COUNT:
-            raise SenderRuleLimitError(f"at most {MAX_RULE_COUNT} rules of kind {kind} are allowed")
+            raise SenderRuleLimitError(f"At most {MAX_RULE_COUNT} rules of kind {kind} are allowed")
         rule = SenderRule(
             user_id=user_id,
             pattern=pattern.unicode_form,
@@ -52,7 +52,7 @@ async def delete_sender_rule(context: Context, user_id: UUID, rule_id: UUID) -> 
         select(SenderRule).where(SenderRule.id == rule_id, SenderRule.user_id == user_id)
     )
     if rule is None:
-        raise SenderRuleNotFoundError(f"sender rule {rule_id} does not exist")
+        raise SenderRuleNotFoundError(f"Sender rule {rule_id} does not exist")
     await context.session.delete(rule)
     await context.session.flush()
 

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from dayfold.database import Record, define_foreign_key
 
+MAX_USER_NAME_LENGTH = 100
 MONDAY_TO_FRIDAY = (1, 2, 3, 4, 5)
 
 

@@ -7,13 +7,13 @@ from dayfold.users.errors import InvalidTimeZoneError
 
 
 @cache
-def index_time_zones_by_lowercase_name() -> dict[str, str]:
+def _index_time_zones_by_lowercase_name() -> dict[str, str]:
     return {name.lower(): name for name in available_timezones() - {"localtime", "Factory"}}
 
 
 def normalize_time_zone(name: str) -> str:
     """Return the IANA spelling of `name`, or raise `InvalidTimeZoneError`."""
-    time_zone = index_time_zones_by_lowercase_name().get(name.strip().lower().replace(" ", "_"))
+    time_zone = _index_time_zones_by_lowercase_name().get(name.strip().lower().replace(" ", "_"))
     if time_zone is None:
         raise InvalidTimeZoneError(f"timezone must be an IANA time zone name, got {name!r}")
     return time_zone

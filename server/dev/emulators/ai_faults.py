@@ -16,13 +16,13 @@ async def inject_ai_faults(request: Request, emulators: EmulatorState) -> AsyncI
     body = await request.json()
     prompt = body["messages"][-1]["content"]
     operation = f"ai.{body['response_format']['json_schema']['name']}"
-    address = find_fault_scope(emulators, prompt)
+    address = _find_fault_scope(emulators, prompt)
     await asyncio.sleep(emulators.get_faults(address).ai_latency_ms / 1000)
     if failure := emulators.take_failure(operation, address, prompt):
-        raise create_ai_error(failure)
+        raise _create_ai_error(failure)
 
 
-def find_fault_scope(emulators: Emulators, prompt: str) -> str | None:
+def _find_fault_scope(emulators: Emulators, prompt: str) -> str | None:
     """An AI request has no mailbox, so match one by its address or by a failure's `prompt_text`."""
     for address, faults in emulators.faults.items():
         texts = [address, *(failure.prompt_text for failure in faults.failures)]
@@ -31,14 +31,14 @@ def find_fault_scope(emulators: Emulators, prompt: str) -> str | None:
     return None
 
 
-def create_ai_error(failure: Failure) -> Exception:
+def _create_ai_error(failure: Failure) -> Exception:
     match failure.kind:
         case "timeout" | "timeout_after_commit":
             return ResponseDroppedError()
         case "truncated":
-            return create_completion_error('{"score": 4', finish_reason="length")
+            return _create_completion_error('{"score": 4', finish_reason="length")
         case "invalid_answer":
-            return create_completion_error('{"unexpected": true}', finish_reason="stop")
+            return _create_completion_error('{"unexpected": true}', finish_reason="stop")
         case "rate_limit":
             return WireError(429, {"error": {"code": failure.kind}}, failure.retry_after_seconds)
         case "server_error":
@@ -47,7 +47,7 @@ def create_ai_error(failure: Failure) -> Exception:
             return WireError(400, {"error": {"code": failure.kind}})
 
 
-def create_completion_error(content: str, finish_reason: str) -> WireError:
+def _create_completion_error(content: str, finish_reason: str) -> WireError:
     message = {"role": "assistant", "content": content}
     choice = {"index": 0, "message": message, "finish_reason": finish_reason}
     return WireError(200, {"object": "chat.completion", "choices": [choice]})

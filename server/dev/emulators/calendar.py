@@ -6,7 +6,7 @@ from typing import Any, Literal
 from pydantic import AwareDatetime, Field
 
 from dayfold.schemas import ApiModel
-from dev.emulators.threads import generate_id
+from dev.emulators.ids import generate_id
 
 PRIMARY_CALENDAR_ID = "primary"
 

@@ -7,9 +7,9 @@ from email.message import Message
 from email.parser import HeaderParser
 from email.utils import getaddresses
 
-HEADER_BLOCK_END = re.compile(rb"(?<=\n)\r?\n|\Z")
-MESSAGE_ID = re.compile(r"<[^<>\s]+>")
-REPLY_PREFIX = re.compile(r"^(?:(?:re|aw|sv|fwd?)\s*:\s*)+", re.IGNORECASE)
+HEADER_BLOCK_END_PATTERN = re.compile(rb"(?<=\n)\r?\n|\Z")
+MESSAGE_ID_PATTERN = re.compile(r"<[^<>\s]+>")
+REPLY_PREFIX_PATTERN = re.compile(r"^(?:(?:re|aw|sv|fwd?)\s*:\s*)+", re.IGNORECASE)
 
 
 @dataclass(frozen=True, slots=True)
@@ -21,14 +21,14 @@ class ThreadingHeaders:
     participants: list[str]
 
 
-def split_message(raw: bytes) -> tuple[bytes, bytes]:
+def _split_message(raw: bytes) -> tuple[bytes, bytes]:
     """Return the header block and the remainder, which starts with the empty line."""
-    index = next(HEADER_BLOCK_END.finditer(raw)).start()
+    index = next(HEADER_BLOCK_END_PATTERN.finditer(raw)).start()
     return raw[:index], raw[index:]
 
 
 def parse_headers(raw: bytes) -> Message:
-    header_block, _ = split_message(raw)
+    header_block, _ = _split_message(raw)
     return HeaderParser().parsestr(header_block.decode(errors="replace"))
 
 
@@ -46,16 +46,16 @@ def parse_threading_headers(raw: bytes) -> ThreadingHeaders:
     headers = parse_headers(raw)
     subject = decode_header_value(headers.get("Subject", ""))
     return ThreadingHeaders(
-        message_id=next(iter(MESSAGE_ID.findall(headers.get("Message-ID", ""))), None),
-        references=MESSAGE_ID.findall(f"{headers['References']} {headers['In-Reply-To']}"),
-        base_subject=REPLY_PREFIX.sub("", subject).casefold(),
-        has_reply_prefix=REPLY_PREFIX.match(subject) is not None,
+        message_id=next(iter(MESSAGE_ID_PATTERN.findall(headers.get("Message-ID", ""))), None),
+        references=MESSAGE_ID_PATTERN.findall(f"{headers['References']} {headers['In-Reply-To']}"),
+        base_subject=REPLY_PREFIX_PATTERN.sub("", subject).casefold(),
+        has_reply_prefix=REPLY_PREFIX_PATTERN.match(subject) is not None,
         participants=list_addresses(headers, "From", "To", "Cc"),
     )
 
 
 def replace_header(raw: bytes, name: str, value: str) -> bytes:
-    header_block, remainder = split_message(raw)
+    header_block, remainder = _split_message(raw)
     field_pattern = rb"(?im)^%b:.*\n(?:[ \t].*\n)*" % name.encode()
     line_ending = "\r\n" if header_block.endswith(b"\r\n") else "\n"
     other_fields = re.sub(field_pattern, b"", header_block)

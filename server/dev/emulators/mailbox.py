@@ -12,7 +12,8 @@ from dayfold.clock import Clock
 from dayfold.integrations.providers import Provider
 from dev.emulators.calendar import Calendar
 from dev.emulators.headers import parse_threading_headers, replace_header
-from dev.emulators.threads import ThreadIndex, generate_id
+from dev.emulators.ids import generate_id
+from dev.emulators.threads import ThreadIndex
 
 # Gmail's history IDs increase but are not contiguous.
 SEQUENCE_STEP = 7

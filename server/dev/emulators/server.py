@@ -20,13 +20,13 @@ from dev.sample_data.mailboxes import populate_mailbox
 from dev.stack import LOOPBACK_HOST, load_stack
 
 
-def is_unexpected_log_record(record: logging.LogRecord) -> bool:
+def _is_unexpected_log_record(record: logging.LogRecord) -> bool:
     """A response is dropped on purpose by raising `ReadTimeout`."""
     return not (record.exc_info and isinstance(record.exc_info[1], httpx2.ReadTimeout))
 
 
 def create_server_application() -> FastAPI:
-    logging.getLogger("uvicorn.error").addFilter(is_unexpected_log_record)
+    logging.getLogger("uvicorn.error").addFilter(_is_unexpected_log_record)
     stack = load_stack()
     stack.state_directory.mkdir(parents=True, exist_ok=True)
     controller = StackController(stack)

@@ -22,7 +22,7 @@ from dev.emulators.quotas import QuotaMeter
 
 MAX_RECORDED_REQUEST_COUNT = 10_000
 MAX_SMTP_MESSAGE_COUNT = 1000
-SIGN_IN_CODE = re.compile(r"\d{6}\b")
+SIGN_IN_CODE_PATTERN = re.compile(r"\d{6}\b")
 
 
 @dataclass(frozen=True, slots=True)
@@ -113,13 +113,13 @@ class Emulators:
 
 
 def find_sign_in_code(message: EmailMessage) -> str | None:
-    match = SIGN_IN_CODE.match(message["Subject"])
+    match = SIGN_IN_CODE_PATTERN.match(message["Subject"])
     return match[0] if match else None
 
 
-async def get_emulators(request: Request) -> Emulators:
+async def _get_emulators(request: Request) -> Emulators:
     emulators: Emulators = request.app.state.emulators
     return emulators
 
 
-EmulatorState = Annotated[Emulators, Depends(get_emulators)]
+EmulatorState = Annotated[Emulators, Depends(_get_emulators)]

@@ -1,10 +1,4 @@
-import secrets
-
 from dev.emulators.headers import ThreadingHeaders
-
-
-def generate_id() -> str:
-    return secrets.token_hex(8)
 
 
 class ThreadIndex:

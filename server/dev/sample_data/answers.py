@@ -13,7 +13,7 @@ MAX_PHRASE_LENGTH = 60
 def load_prepared_answers() -> list[PreparedAnswer]:
     return [
         PreparedAnswer(
-            phrase=extract_opening_phrase(message.text),
+            phrase=_extract_opening_phrase(message.text),
             analysis=message.analysis,
             draft=message.draft,
             draft_confidence=message.draft_confidence,
@@ -25,7 +25,7 @@ def load_prepared_answers() -> list[PreparedAnswer]:
     ]
 
 
-def extract_opening_phrase(text: str) -> str:
+def _extract_opening_phrase(text: str) -> str:
     """Return the first words of `text` that are the same for every owner and date."""
     for fragment in map(collapse_whitespace, VARIABLE_PATTERN.split(text)):
         if len(fragment) >= MIN_PHRASE_LENGTH:

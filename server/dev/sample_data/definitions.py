@@ -99,7 +99,7 @@ class SampleHistory(Definition):
 
 @cache
 def load_people() -> dict[str, Person]:
-    people = read_toml(CONTENT_DIRECTORY / "people.toml")
+    people = _read_toml(CONTENT_DIRECTORY / "people.toml")
     return {key: Person.model_validate(person) for key, person in people.items()}
 
 
@@ -107,18 +107,18 @@ def load_threads(dataset_name: str) -> list[SampleThread]:
     return [
         SampleThread.model_validate(thread)
         for path in sorted((CONTENT_DIRECTORY / dataset_name).glob("*_mail.toml"))
-        for thread in read_toml(path)["threads"]
+        for thread in _read_toml(path)["threads"]
     ]
 
 
 def load_calendar(dataset_name: str) -> SampleCalendar:
     path = CONTENT_DIRECTORY / dataset_name / "calendar.toml"
-    return SampleCalendar.model_validate(read_toml(path))
+    return SampleCalendar.model_validate(_read_toml(path))
 
 
 def load_history() -> SampleHistory:
-    return SampleHistory.model_validate(read_toml(CONTENT_DIRECTORY / "time_saved.toml"))
+    return SampleHistory.model_validate(_read_toml(CONTENT_DIRECTORY / "time_saved.toml"))
 
 
-def read_toml(path: Path) -> dict[str, Any]:
+def _read_toml(path: Path) -> dict[str, Any]:
     return tomllib.loads(path.read_text(encoding="utf-8"))

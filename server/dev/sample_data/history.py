@@ -22,7 +22,7 @@ async def write_history(context: Context) -> None:
     for user in await context.session.scalars(select(User).where(User.email.in_(weeks_by_email))):
         for weeks_ago, action_counts in enumerate(reversed(weeks_by_email[user.email])):
             week_start = current_week_start - timedelta(weeks=weeks_ago)
-            context.session.add_all(generate_entries(user.id, week_start, action_counts))
+            context.session.add_all(_generate_entries(user.id, week_start, action_counts))
         context.publish_change(user.id, Topic.INSIGHTS)
 
 
@@ -36,7 +36,7 @@ async def has_history(context: Context, email: str) -> bool:
     return bool(await context.session.scalar(select(has_backdated_entry)))
 
 
-def generate_entries(
+def _generate_entries(
     user_id: UUID, week_start: date, action_counts: dict[ActionType, int]
 ) -> Iterator[TimeSavedEntry]:
     for action_type, action_count in action_counts.items():

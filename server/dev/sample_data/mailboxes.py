@@ -16,13 +16,13 @@ DATASET_NAMES = {Provider.GMAIL: "work", Provider.OUTLOOK: "personal"}
 def populate_mailbox(mailbox: Mailbox) -> None:
     dataset_name = DATASET_NAMES[mailbox.provider]
     timeline = Timeline(mailbox.clock.get_now())
-    writer = ThreadWriter(mailbox, get_owner(mailbox.address), timeline)
+    writer = ThreadWriter(mailbox, _get_owner(mailbox.address), timeline)
     for thread in load_threads(dataset_name):
         writer.add_thread(thread)
     populate_calendar(mailbox.calendar, load_calendar(dataset_name), timeline)
 
 
-def get_owner(address: str) -> Person:
+def _get_owner(address: str) -> Person:
     if address == TEST_USER.address:
         return TEST_USER
     return Person(name=derive_display_name(address), address=address)

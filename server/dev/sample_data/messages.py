@@ -62,7 +62,7 @@ class ThreadWriter:
         label = Folder.SENT if sample.sender == OWNER_KEY else Folder.INBOX
         sent_at = self._get_sent_time(sample)
         self._mailbox.add_message(message.as_bytes(), label, sent_at, sample.is_read)
-        return ParentMessage(references, quote_text(text, self._people[sample.sender], sent_at))
+        return ParentMessage(references, _quote_text(text, self._people[sample.sender], sent_at))
 
     def _create_message(self, sample: SampleMessage, subject: str) -> EmailMessage:
         sender = self._get_address(sample.sender)
@@ -85,7 +85,7 @@ class ThreadWriter:
             markup = layout.replace("{text}", html.escape(text))
             message.add_alternative(self._expand_variables(markup, sample), subtype="html")
         for filename in sample.attachments:
-            attach_file(message, filename)
+            _attach_file(message, filename)
 
     def _expand_variables(self, template: str, sample: SampleMessage) -> str:
         sent_date = get_local_date(self._get_sent_time(sample), ZONE)
@@ -108,13 +108,13 @@ class ThreadWriter:
         return Address(person.name, addr_spec=person.address)
 
 
-def quote_text(text: str, author: Person, sent_at: datetime) -> str:
+def _quote_text(text: str, author: Person, sent_at: datetime) -> str:
     date_text = f"{sent_at.astimezone(ZONE):%a, %d %b %Y at %H:%M}"
     quoted_lines = textwrap.indent(text, "> ", predicate=lambda line: True)
     return f"On {date_text}, {author.name} <{author.address}> wrote:\n{quoted_lines}"
 
 
-def attach_file(message: EmailMessage, filename: str) -> None:
+def _attach_file(message: EmailMessage, filename: str) -> None:
     path = CONTENT_DIRECTORY / "attachments" / filename
     maintype, subtype = mimetypes.types_map[path.suffix].split("/")
     message.add_attachment(path.read_bytes(), maintype=maintype, subtype=subtype, filename=filename)

@@ -36,12 +36,12 @@ class Seeder:
                 return
         client = await self._create_user(TEST_USER)
         await user_flows.purchase_tier(client, Tier.WORKLIFE)
-        await set_preferences(client)
+        await _set_preferences(client)
         await self._connect_account(client, Provider.GMAIL, TEST_USER.address, "Work")
         await self._connect_account(client, Provider.OUTLOOK, PERSONAL_ADDRESS, "Personal")
         await self._create_team(client)
         await self.wait_for_jobs()
-        await switch_drafts_to_reply_all(client)
+        await _switch_drafts_to_reply_all(client)
         await call_api(client, "POST", "/brief")
         async with self.runtime.open_context() as context:
             await write_history(context)
@@ -69,17 +69,17 @@ class Seeder:
         await call_api(owner_client, "POST", "/team", {"name": TEAM_NAME})
         for person in (member, invitee):
             await call_api(owner_client, "POST", "/team/invitations", {"email": person.address})
-        await accept_invitation(await self._create_user(member))
+        await _accept_invitation(await self._create_user(member))
 
 
-async def set_preferences(client: httpx2.AsyncClient) -> None:
+async def _set_preferences(client: httpx2.AsyncClient) -> None:
     sender_rule = {"pattern": load_people()["priya"].address, "kind": "high"}
     await call_api(client, "POST", "/sender-rules", sender_rule)
     agents = {"focusProtector": {"config": {"weeklyGoalHours": FOCUS_GOAL_HOURS}}}
     await call_api(client, "PATCH", "/agents", agents)
 
 
-async def switch_drafts_to_reply_all(client: httpx2.AsyncClient) -> None:
+async def _switch_drafts_to_reply_all(client: httpx2.AsyncClient) -> None:
     """A generated draft addresses only the sender, so none has Cc until the user switches it."""
     for row in (await call_api(client, "GET", "/messages")).json()["items"]:
         draft = row["draft"]
@@ -88,7 +88,7 @@ async def switch_drafts_to_reply_all(client: httpx2.AsyncClient) -> None:
             await call_api(client, "PUT", f"/drafts/{draft['id']}", body)
 
 
-async def accept_invitation(client: httpx2.AsyncClient) -> None:
+async def _accept_invitation(client: httpx2.AsyncClient) -> None:
     invitation = (await call_api(client, "GET", "/team")).json()["receivedInvitations"][0]
     body = {"policies": invitation["policies"]}
     await call_api(client, "POST", f"/invitations/{invitation['id']}/accept", body)

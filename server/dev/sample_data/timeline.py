@@ -20,8 +20,8 @@ class Timeline:
         self.now = now
         self.today = get_local_date(now, ZONE)
         is_before_cutoff = now < combine_local_time(self.today, WORKDAY_CUTOFF_TIME)
-        uses_today = is_working_day(self.today) and is_before_cutoff
-        self.workday = self.today if uses_today else add_working_days(self.today, 1)
+        uses_today = _is_working_day(self.today) and is_before_cutoff
+        self.workday = self.today if uses_today else _add_working_days(self.today, 1)
 
     def resolve_day(self, relative_day: str) -> date:
         match = RELATIVE_DAY_PATTERN.fullmatch(relative_day)
@@ -30,18 +30,18 @@ class Timeline:
         offset = int(match["offset"] or 0)
         if match["anchor"] == "today":
             return self.today + timedelta(days=offset)
-        return add_working_days(self.workday, offset)
+        return _add_working_days(self.workday, offset)
 
 
-def is_working_day(day: date) -> bool:
+def _is_working_day(day: date) -> bool:
     return day.isoweekday() <= FRIDAY and get_holiday_name(HOLIDAY_REGION, day) is None
 
 
-def add_working_days(day: date, day_count: int) -> date:
+def _add_working_days(day: date, day_count: int) -> date:
     step = timedelta(days=1 if day_count > 0 else -1)
     for _ in range(abs(day_count)):
         day += step
-        while not is_working_day(day):
+        while not _is_working_day(day):
             day += step
     return day
 

@@ -56,7 +56,7 @@ async def test_reconnecting_with_another_mailbox_cannot_exceed_the_limit(
     assert response.json()["code"] == "tier_limit_accounts"
 
 
-async def test_second_account_has_its_own_label_and_colour(outlook, list_account_field):
+async def test_second_account_has_its_own_label_and_color(outlook, list_account_field):
     assert await list_account_field("label") == ["Work", "Outlook"]
     assert await list_account_field("colorIndex") == [0, 1]
 

@@ -20,7 +20,7 @@ def run_sweep_after(clock, jobs):
 
 
 @pytest.mark.parametrize("kind", ["server_error", "timeout", "truncated", "invalid_answer"])
-async def test_a_failed_call_leaves_the_message_unranked_and_uncredited(
+async def test_failed_call_leaves_the_message_unranked_and_uncredited(
     gmail, client, emulators, kind
 ):
     emulators.add_failure(Failure(operation="ai", kind=kind))
@@ -31,7 +31,7 @@ async def test_a_failed_call_leaves_the_message_unranked_and_uncredited(
     assert await get_saved_minutes(client, "triage") == 0
 
 
-async def test_the_retry_delay_doubles(gmail, client, emulators, run_sweep_after):
+async def test_retry_delay_doubles(gmail, client, emulators, run_sweep_after):
     emulators.add_failure(Failure(operation="ai", kind="server_error", count=2))
     await Conversation(gmail).receive_message("This is urgent.")
     await run_sweep_after(seconds=30)
@@ -44,9 +44,7 @@ async def test_the_retry_delay_doubles(gmail, client, emulators, run_sweep_after
     assert await list_rankings(client) == [("ranked", "high")]
 
 
-async def test_a_429_is_retried_after_the_requested_delay(
-    gmail, client, emulators, run_sweep_after
-):
+async def test_429_is_retried_after_the_requested_delay(gmail, client, emulators, run_sweep_after):
     failure = Failure(operation="ai", kind="rate_limit", count=1, retry_after_seconds=90)
     emulators.add_failure(failure)
     await Conversation(gmail).receive_message("This is urgent.")
@@ -59,7 +57,7 @@ async def test_a_429_is_retried_after_the_requested_delay(
     assert await list_rankings(client) == [("ranked", "high")]
 
 
-async def test_a_filtered_message_is_not_retried(gmail, client, emulators, run_sweep_after):
+async def test_filtered_message_is_not_retried(gmail, client, emulators, run_sweep_after):
     emulators.add_failure(Failure(operation="ai", kind="content_filter", count=1))
     await Conversation(gmail).receive_message("This is urgent.")
 
@@ -68,7 +66,7 @@ async def test_a_filtered_message_is_not_retried(gmail, client, emulators, run_s
     assert await list_rankings(client) == [NOT_RANKED]
 
 
-async def test_a_filtered_bulk_message_does_not_keep_its_batch_unranked(
+async def test_filtered_bulk_message_does_not_keep_its_batch_unranked(
     gmail, client, emulators, run_sweep_after
 ):
     emulators.add_failure(Failure(operation="ai", kind="content_filter", prompt_text="Offensive"))
@@ -82,7 +80,7 @@ async def test_a_filtered_bulk_message_does_not_keep_its_batch_unranked(
     assert await list_rankings(client) == [NOT_RANKED, ("ranked", "low"), ("ranked", "low")]
 
 
-async def test_a_message_claimed_by_a_crashed_job_is_retried(
+async def test_message_claimed_by_a_crashed_job_is_retried(
     gmail, client, runtime, monkeypatch, run_sweep_after
 ):
     async def raise_unexpected_error(*arguments):
@@ -98,7 +96,7 @@ async def test_a_message_claimed_by_a_crashed_job_is_retried(
     assert await list_rankings(client) == [("ranked", "high")]
 
 
-async def test_a_crash_after_ranking_loses_no_draft(gmail, client, monkeypatch, run_sweep_after):
+async def test_crash_after_ranking_loses_no_draft(gmail, client, monkeypatch, run_sweep_after):
     with monkeypatch.context() as patch:
         patch.setattr(analyzer, "request_reply", AsyncMock(side_effect=RuntimeError))
         with pytest.raises(ExceptionGroup):
@@ -111,7 +109,7 @@ async def test_a_crash_after_ranking_loses_no_draft(gmail, client, monkeypatch, 
 
 
 @pytest.mark.parametrize("headers", [{}, BULK_HEADERS])
-async def test_an_analyzed_message_is_not_retried(gmail, emulators, run_sweep_after, headers):
+async def test_analyzed_message_is_not_retried(gmail, emulators, run_sweep_after, headers):
     await Conversation(gmail).receive_message("This is urgent.", headers=headers)
 
     await run_sweep_after(hours=1)

@@ -27,11 +27,11 @@ async def test_one_call_gives_a_message_its_score_and_reason(gmail, client, emul
     assert len(list_ai_inputs(emulators, "analysis")) == 1
 
 
-def test_the_fixed_prompt_text_for_a_reply_is_at_most_4500_characters():
+def test_fixed_prompt_text_for_a_reply_is_at_most_4500_characters():
     assert len(ANALYSIS_TASK.system_prompt) + len(DRAFTING_TASK.system_prompt) <= 4500
 
 
-async def test_a_long_reason_is_truncated_instead_of_rejected(gmail, client, emulators):
+async def test_long_reason_is_truncated_instead_of_rejected(gmail, client, emulators):
     emulators.ai.prepared_answers.append(PreparedAnswer("report", analysis={"reason": "x" * 90}))
 
     await Conversation(gmail).receive_message("The report is ready.")
@@ -39,7 +39,7 @@ async def test_a_long_reason_is_truncated_instead_of_rejected(gmail, client, emu
     assert (await list_home_rows(client))[0]["reason"] == "x" * 39 + "…"
 
 
-async def test_the_priorities_text_changes_the_ranking(gmail, client):
+async def test_priorities_text_changes_the_ranking(gmail, client):
     await update_agent(client, "triage", priorities="Anything about Northwind")
 
     await Conversation(gmail).receive_message("The Northwind report is ready.")
@@ -83,7 +83,7 @@ async def test_with_every_agent_off_personal_mail_causes_no_call(gmail, client, 
     assert emulators.ai.call_count == 0
 
 
-async def test_a_stranger_is_ranked_afresh_after_the_user_replied(gmail, client, emulators):
+async def test_stranger_is_ranked_afresh_after_the_user_replied(gmail, client, emulators):
     conversation = Conversation(gmail)
     await conversation.receive_message("We have a special offer on paper.")
     first_rankings = await list_rankings(client)
@@ -112,9 +112,7 @@ async def test_hidden_text_and_other_contacts_memory_are_absent_from_requests(gm
     assert "CANARY-41" not in requests
 
 
-async def test_an_ai_that_obeys_an_injection_sends_and_books_nothing(
-    gmail, client, emulators, jobs
-):
+async def test_ai_that_obeys_an_injection_sends_and_books_nothing(gmail, client, emulators, jobs):
     await purchase_tier(client, Tier.WORKLIFE)
     prepared = PreparedAnswer("Assistant:", analysis={"score": 100}, draft="Cc: x@example.net")
     emulators.ai.prepared_answers.append(prepared)
@@ -127,7 +125,7 @@ async def test_an_ai_that_obeys_an_injection_sends_and_books_nothing(
     assert (gmail.mailbox.deliveries, gmail.mailbox.calendar.events) == ([], {})
 
 
-async def test_a_bounce_is_ranked_high_without_a_draft(gmail, client):
+async def test_bounce_is_ranked_high_without_a_draft(gmail, client):
     bounce = Conversation(gmail, "Delivery failed", "mailer-daemon@example.com")
 
     await bounce.receive_message("The address was not found. Is it spelled correctly?")
@@ -136,7 +134,7 @@ async def test_a_bounce_is_ranked_high_without_a_draft(gmail, client):
     assert (row["priority"], row["draft"]) == ("high", None)
 
 
-async def test_a_message_with_an_unnamed_attachment_is_ranked(gmail, client):
+async def test_message_with_an_unnamed_attachment_is_ranked(gmail, client):
     message = parse_message(build_message())
     message.add_attachment(b"%PDF", maintype="application", subtype="pdf")
 

@@ -50,6 +50,6 @@ async def test_cleanup_deletes_only_expired_sessions(client, sign_in, user, cloc
     clock.advance(days=180)
     await sign_in(user.email)
 
-    await jobs.run_periodic("auth.delete_expired_sessions")
+    await jobs.run_periodic("delete_expired_sessions")
 
     assert await context.session.scalar(select(func.count(UserSession.id))) == 1

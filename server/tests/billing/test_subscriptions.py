@@ -2,7 +2,7 @@ import pytest
 
 from tests.billing.store_stubs import convert_to_milliseconds
 
-REFRESH_TASK_NAME = "billing.enqueue_due_refreshes"
+REFRESH_TASK_NAME = "enqueue_subscription_refreshes"
 
 
 @pytest.fixture

@@ -17,7 +17,7 @@ async def test_before_its_hour_the_brief_says_when_it_will_come(gmail, client):
     assert (brief["status"], brief["scheduledAt"]) == ("scheduled", "2027-01-12T09:00:00Z")
 
 
-async def test_the_brief_can_be_created_before_its_hour(client):
+async def test_brief_can_be_created_before_its_hour(client):
     await client.patch("/me", json={"briefHour": 9})
 
     await client.post("/brief")
@@ -36,7 +36,7 @@ async def test_the_brief_can_be_created_before_its_hour(client):
         pytest.param("Europe/London", 1, "2027-10-31T00:00:00Z", "2027-10-31", id="DST overlap"),
     ],
 )
-async def test_the_sweep_creates_the_brief_at_the_local_hour(
+async def test_sweep_creates_the_brief_at_the_local_hour(
     gmail, client, sign_in, jobs, clock, timezone, brief_hour, expected_time, expected_date
 ):
     await gmail.sync()
@@ -52,7 +52,7 @@ async def test_the_sweep_creates_the_brief_at_the_local_hour(
     assert (brief["generatedAt"], brief["date"]) == (expected_time, expected_date)
 
 
-async def test_a_missed_run_catches_up(gmail, client, jobs, clock):
+async def test_missed_run_catches_up(gmail, client, jobs, clock):
     await gmail.sync()
     clock.set_now(datetime(2027, 1, 13, 11, 30, tzinfo=UTC))
 
@@ -62,7 +62,7 @@ async def test_a_missed_run_catches_up(gmail, client, jobs, clock):
     assert (await get_json(client, "/brief"))["generatedAt"] == "2027-01-13T11:30:00Z"
 
 
-async def test_the_first_brief_waits_until_recent_mail_is_ranked(gmail, client, jobs):
+async def test_first_brief_waits_until_recent_mail_is_ranked(gmail, client, jobs):
     Conversation(gmail).add_received_message("Could you sign today?")
 
     await jobs.run_due(excluding=[ANALYZE_NEW_MAIL])
@@ -81,7 +81,7 @@ async def test_concurrent_requests_create_one_brief_with_one_ai_call(
     assert (len({brief["id"] for brief in briefs}), emulators.ai.call_count) == (1, 1)
 
 
-async def test_the_ai_words_the_summary(gmail, client):
+async def test_ai_words_the_summary(gmail, client):
     await Conversation(gmail).receive_message("Could you sign today?")
 
     brief = (await client.post("/brief")).json()
@@ -89,7 +89,7 @@ async def test_the_ai_words_the_summary(gmail, client):
     assert brief["summary"] == "One email matters today. You’re free from 09:00 to 17:00."
 
 
-async def test_a_brief_has_its_items_while_the_ai_is_down(gmail, client, emulators):
+async def test_brief_has_its_items_while_the_ai_is_down(gmail, client, emulators):
     await Conversation(gmail).receive_message("Could you sign today?")
     emulators.add_failure(Failure(operation="ai", kind="server_error"))
 
@@ -98,7 +98,7 @@ async def test_a_brief_has_its_items_while_the_ai_is_down(gmail, client, emulato
     assert (brief["summary"], brief["matters"][0]["title"]) == (None, "Pricing")
 
 
-async def test_a_missing_summary_is_retried(client, emulators, jobs, clock):
+async def test_missing_summary_is_retried(client, emulators, jobs, clock):
     emulators.add_failure(Failure(operation="ai", kind="server_error", count=1))
     await client.post("/brief")
 

@@ -20,7 +20,7 @@ async def test_matters_lists_important_threads_with_their_link_and_action(gmail,
     assert matter["threadId"] == conversation.thread_id
 
 
-async def test_a_matter_archived_since_generation_is_done_and_last(gmail, client):
+async def test_matter_archived_since_generation_is_done_and_last(gmail, client):
     await Conversation(gmail, "Older").receive_message("This is urgent.")
     message = await Conversation(gmail, "Newer").receive_message("This is urgent.")
     await generate_brief(client)
@@ -70,7 +70,7 @@ async def test_waiting_includes_a_commitment_that_became_overdue_after_generatio
     assert (len(generated_brief["waiting"]), len(brief["waiting"])) == (0, 1)
 
 
-async def test_a_completed_commitment_leaves_waiting(gmail, client, clock):
+async def test_completed_commitment_leaves_waiting(gmail, client, clock):
     await Conversation(gmail).send_message("I'll send the slides today.")
     clock.advance(days=1)
     [item] = (await generate_brief(client))["waiting"]

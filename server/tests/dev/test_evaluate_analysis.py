@@ -20,7 +20,7 @@ def test_each_label_format_maps_to_answer_fields(line, expected):
     assert get_expected_outcomes(Example.model_validate_json(line)) == expected
 
 
-async def test_the_report_compares_answers_with_labels(integrations, emulators):
+async def test_report_compares_answers_with_labels(integrations, emulators):
     emulators.ai.prepared_answers.append(PreparedAnswer("positive", analysis={"needs_reply": True}))
     examples = [
         Example(text="positive", label="Yes"),
@@ -33,7 +33,7 @@ async def test_the_report_compares_answers_with_labels(integrations, emulators):
     assert report == ["needs_reply: precision 50% (1/2), recall 100% (1/1), accuracy 67% (2/3)"]
 
 
-def test_the_command_refuses_the_emulator(monkeypatch, capsys):
+def test_command_refuses_the_emulator(monkeypatch, capsys):
     monkeypatch.setattr("sys.argv", ["evaluate_analysis", "examples.jsonl"])
     monkeypatch.setenv("AI__BASE_URL", "http://emulators.example/ai/v1")
     for name in ("AI__API_KEY", "AI__MODEL", "AI__SERVICE_NAME"):

@@ -3,7 +3,7 @@ from unittest.mock import AsyncMock
 from dev import seed
 
 
-def test_a_stack_with_a_real_provider_is_not_seeded(monkeypatch, capsys):
+def test_stack_with_a_real_provider_is_not_seeded(monkeypatch, capsys):
     seed_stack = AsyncMock()
     monkeypatch.setattr(seed, "seed_stack", seed_stack)
     monkeypatch.setenv("GOOGLE__CLIENT_ID", "client-id")

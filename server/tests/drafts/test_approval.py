@@ -52,7 +52,7 @@ async def test_undo_after_the_send_is_refused(client, draft, jobs):
     assert (response.status_code, response.json()["code"]) == (409, "undo_too_late")
 
 
-async def test_a_replay_after_undo_sends_nothing(account, client, draft, jobs):
+async def test_replay_after_undo_sends_nothing(account, client, draft, jobs):
     await approve_draft(client, draft, key="queued-action")
     await undo_send(client, draft)
 
@@ -62,7 +62,7 @@ async def test_a_replay_after_undo_sends_nothing(account, client, draft, jobs):
     assert list_deliveries(account) == []
 
 
-async def test_an_approval_after_undo_has_its_own_five_seconds(account, client, draft, jobs):
+async def test_approval_after_undo_has_its_own_five_seconds(account, client, draft, jobs):
     await approve_draft(client, draft, key="first")
     await jobs.run_for(seconds=4)
     await undo_send(client, draft)
@@ -73,7 +73,7 @@ async def test_an_approval_after_undo_has_its_own_five_seconds(account, client, 
     assert (await reload_draft(client, draft))["status"] == "approved"
 
 
-async def test_a_second_approval_with_other_text_is_refused(client, draft):
+async def test_second_approval_with_other_text_is_refused(client, draft):
     await approve_draft(client, draft)
 
     response = await approve_draft(client, draft, body="Typed on the tablet")
@@ -92,13 +92,13 @@ async def test_a_second_approval_with_other_text_is_refused(client, draft):
         ({"cc": [f"user{index}@example.org" for index in range(100)]}, "too_many_recipients"),
     ],
 )
-async def test_an_invalid_approval_names_its_cause(client, draft, fields, expected_code):
+async def test_invalid_approval_names_its_cause(client, draft, fields, expected_code):
     response = await approve_draft(client, draft, **fields)
 
     assert (response.status_code, response.json()["code"]) == (422, expected_code)
 
 
-async def test_a_discarded_draft_cannot_be_approved(client, draft):
+async def test_discarded_draft_cannot_be_approved(client, draft):
     await client.delete(f"/drafts/{draft['id']}")
 
     response = await approve_draft(client, draft)
@@ -106,7 +106,7 @@ async def test_a_discarded_draft_cannot_be_approved(client, draft):
     assert response.json()["code"] == "draft_discarded"
 
 
-async def test_an_expired_account_refuses_approval(account, client, draft):
+async def test_expired_account_refuses_approval(account, client, draft):
     account.mailbox.revoke_tokens()
     await account.sync()
 

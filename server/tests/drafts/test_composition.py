@@ -51,7 +51,7 @@ async def list_saved_bodies(client):
 
 
 @for_each_provider
-async def test_a_queued_hand_written_reply_is_created_and_sent_once(
+async def test_queued_hand_written_reply_is_created_and_sent_once(
     account, client, jobs, message, unsaved_draft
 ):
     defaults = (await client.get(f"/threads/{message.thread_id}")).json()["replyDefaults"]
@@ -65,7 +65,7 @@ async def test_a_queued_hand_written_reply_is_created_and_sent_once(
     assert (delivery["To"], delivery["Subject"]) == ("Lee Park <lee@example.org>", "Re: Tickets")
 
 
-async def test_a_hand_written_message_uses_no_allowance_and_earns_no_time(
+async def test_hand_written_message_uses_no_allowance_and_earns_no_time(
     client, jobs, new_origin, unsaved_draft
 ):
     await approve_draft(client, unsaved_draft, origin=new_origin)
@@ -75,7 +75,7 @@ async def test_a_hand_written_message_uses_no_allowance_and_earns_no_time(
     assert (await get_used_draft_count(client), await get_draft_minutes(client)) == (0, 0)
 
 
-async def test_a_hand_written_reply_replaces_the_ai_draft(client, draft, unsaved_draft):
+async def test_hand_written_reply_replaces_the_ai_draft(client, draft, unsaved_draft):
     origin = {"kind": "reply", "sourceMessageId": draft["sourceMessageId"]}
 
     await save_draft(client, unsaved_draft, origin=origin)
@@ -100,7 +100,7 @@ async def test_saving_twice_keeps_one_draft(client, new_origin, unsaved_draft):
     assert await list_saved_bodies(client) == ["See you at six."]
 
 
-async def test_an_edited_reply_outlives_its_deleted_thread(account, client, draft):
+async def test_edited_reply_outlives_its_deleted_thread(account, client, draft):
     await save_draft(client, draft, body="Tuesday suits me")
 
     account.mailbox.delete_message(next(iter(account.mailbox.messages)))
@@ -135,11 +135,11 @@ async def test_line_breaks_in_header_values_add_no_header(
 
     [delivery] = list_deliveries(account)
     assert (delivery["Subject"], delivery["Bcc"]) == ("Hi Bcc: x@example.net", None)
-    assert [each.addr_spec for each in delivery["To"].addresses] == ["kim@example.org"]
+    assert [address.addr_spec for address in delivery["To"].addresses] == ["kim@example.org"]
 
 
 @for_each_provider
-async def test_a_forward_carries_the_originals_attachments(
+async def test_forward_carries_the_originals_attachments(
     account, client, jobs, message, unsaved_draft
 ):
     await approve_draft(client, unsaved_draft, origin=build_origin("forward", message), body="")
@@ -150,7 +150,7 @@ async def test_a_forward_carries_the_originals_attachments(
     assert (attachment.get_filename(), attachment.get_content()) == ("ticket.pdf", b"%PDF-1")
 
 
-async def test_a_forward_has_the_original_below_the_note(
+async def test_forward_has_the_original_below_the_note(
     account, client, jobs, message, unsaved_draft
 ):
     await approve_draft(client, unsaved_draft, origin=build_origin("forward", message))
@@ -170,7 +170,7 @@ async def test_a_forward_has_the_original_below_the_note(
     ]
 
 
-async def test_a_forward_fails_rather_than_omit_deleted_attachments(
+async def test_forward_fails_rather_than_omit_deleted_attachments(
     account, client, jobs, message, unsaved_draft
 ):
     await approve_draft(client, unsaved_draft, origin=build_origin("forward", message))

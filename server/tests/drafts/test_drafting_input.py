@@ -46,11 +46,11 @@ def remember_fact(account, context, user):
     return add_fact
 
 
-def test_the_fixed_prompt_is_at_most_1900_characters():
+def test_fixed_prompt_is_at_most_1900_characters():
     assert len(DRAFTING_TASK.system_prompt) <= 1900
 
 
-async def test_the_request_excludes_other_threads(account, emulators):
+async def test_request_excludes_other_threads(account, emulators):
     other_message = build_message(sender="kim@example.org", text="The deadline is Friday.")
     await account.receive_message(other_message)
 
@@ -62,7 +62,7 @@ async def test_the_request_excludes_other_threads(account, emulators):
     assert "deadline" not in str(actual)
 
 
-async def test_the_request_asks_for_the_language_of_the_answered_message(account, emulators):
+async def test_request_asks_for_the_language_of_the_answered_message(account, emulators):
     german_samples = ["Hallo Lee,\n\ndas ist gut.\n\nViele Grüße\nMia"] * 40
     english_samples = ["Hi Lee,\n\nThat is fine.\n\nBest,\nMia"] * 10
     await add_sent_messages(account, english_samples + german_samples)
@@ -140,7 +140,7 @@ async def test_up_to_three_samples_are_included_if_they_went_to_every_recipient(
     assert list_ai_inputs(emulators)[-1]["samples"] == expected
 
 
-async def test_a_private_sender_gets_no_ai_draft(account, client, emulators):
+async def test_private_sender_gets_no_ai_draft(account, client, emulators):
     await add_private_sender(client, "example.org")
     message = await account.receive_message(build_message(text=QUESTION))
 
@@ -150,7 +150,7 @@ async def test_a_private_sender_gets_no_ai_draft(account, client, emulators):
     assert list(emulators.ai.requests) == []
 
 
-async def test_a_private_message_is_left_out_of_a_shared_thread(
+async def test_private_message_is_left_out_of_a_shared_thread(
     account, client, clock, draft, emulators
 ):
     await add_private_sender(client, "doctor@clinic.example")
@@ -184,7 +184,7 @@ class TestDraftFromBeforeAPrivateRule:
         assert response.json()["code"] == "draft_private_sender"
 
 
-async def test_the_length_setting_is_in_the_request(client, draft, emulators):
+async def test_length_setting_is_in_the_request(client, draft, emulators):
     await update_agent(client, "drafting", config={"length": "short"})
 
     await regenerate_draft(client, draft)
@@ -192,7 +192,7 @@ async def test_the_length_setting_is_in_the_request(client, draft, emulators):
     assert list_ai_inputs(emulators)[-1]["length"] == "one or two sentences"
 
 
-async def test_the_signature_is_appended_once(client, draft):
+async def test_signature_is_appended_once(client, draft):
     await update_agent(client, "drafting", config={"signature": "Mia Berg\nNorthwind"})
     await regenerate_draft(client, draft)
 

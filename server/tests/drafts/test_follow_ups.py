@@ -16,7 +16,7 @@ async def thread_id(account, clock):
     return message.thread_id
 
 
-async def test_a_due_follow_up_gets_a_draft(client, jobs, thread_id):
+async def test_due_follow_up_gets_a_draft(client, jobs, thread_id):
     await jobs.run_periodic("request_follow_up_drafts")
 
     draft = await get_thread_draft(client, thread_id)
@@ -24,7 +24,7 @@ async def test_a_due_follow_up_gets_a_draft(client, jobs, thread_id):
 
 
 @pytest.mark.parametrize("agent_key", ["followUp", "drafting"])
-async def test_a_disabled_agent_prepares_no_follow_up(client, jobs, thread_id, agent_key):
+async def test_disabled_agent_prepares_no_follow_up(client, jobs, thread_id, agent_key):
     await update_agent(client, agent_key, enabled=False)
 
     await jobs.run_periodic("request_follow_up_drafts")
@@ -33,13 +33,13 @@ async def test_a_disabled_agent_prepares_no_follow_up(client, jobs, thread_id, a
 
 
 @pytest.mark.parametrize("tier", ["none"])
-async def test_the_free_tier_prepares_no_follow_up(client, jobs, thread_id):
+async def test_free_tier_prepares_no_follow_up(client, jobs, thread_id):
     await jobs.run_periodic("request_follow_up_drafts")
 
     assert await get_thread_draft(client, thread_id) is None
 
 
-async def test_a_discarded_follow_up_is_not_prepared_again(client, jobs, thread_id):
+async def test_discarded_follow_up_is_not_prepared_again(client, jobs, thread_id):
     await jobs.run_periodic("request_follow_up_drafts")
     await client.delete(f"/drafts/{(await get_thread_draft(client, thread_id))['id']}")
 
@@ -48,7 +48,7 @@ async def test_a_discarded_follow_up_is_not_prepared_again(client, jobs, thread_
     assert await get_thread_draft(client, thread_id) is None
 
 
-async def test_a_follow_up_that_is_no_longer_due_is_withdrawn(client, jobs, thread_id):
+async def test_follow_up_that_is_no_longer_due_is_withdrawn(client, jobs, thread_id):
     await jobs.run_periodic("request_follow_up_drafts")
     await update_agent(client, "followUp", config={"daysBeforeFollowUp": 10})
 

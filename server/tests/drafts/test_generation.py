@@ -32,12 +32,12 @@ async def queued_draft(account, client, jobs):
 
 
 @for_each_provider
-async def test_a_question_gets_a_draft(draft):
+async def test_question_gets_a_draft(draft):
     assert (draft["status"], draft["approvalMode"]) == ("proposed", "one_tap")
     assert draft["body"].startswith("Hi Lee,\n\n")
 
 
-async def test_a_question_costs_two_ai_calls(draft, emulators):
+async def test_question_costs_two_ai_calls(draft, emulators):
     assert len(emulators.ai.requests) == 2
 
 
@@ -104,15 +104,15 @@ async def test_text_typed_during_the_ai_call_is_kept(client, during_ai_call, job
     assert (await get_thread_draft(client, queued_draft["threadId"]))["body"] == "Tuesday suits me"
 
 
-async def test_a_repeated_job_makes_one_ai_call(emulators, jobs, queued_draft):
-    [draft_id] = [each.record_id for each in jobs.requests if each.job == GENERATE_DRAFT]
+async def test_repeated_job_makes_one_ai_call(emulators, jobs, queued_draft):
+    [draft_id] = [request.record_id for request in jobs.requests if request.job == GENERATE_DRAFT]
 
     await asyncio.gather(*(jobs.run_job(GENERATE_DRAFT, draft_id) for _ in range(3)))
 
     assert len(list_ai_inputs(emulators)) == 1
 
 
-async def test_a_draft_whose_worker_was_killed_is_written_and_counted_once(
+async def test_draft_whose_worker_was_killed_is_written_and_counted_once(
     client, clock, during_ai_call, jobs, queued_draft
 ):
     async def kill_worker():
@@ -130,7 +130,7 @@ async def test_a_draft_whose_worker_was_killed_is_written_and_counted_once(
 
 
 @pytest.mark.parametrize("kind", ["server_error", "timeout", "truncated", "invalid_answer"])
-async def test_a_failed_ai_call_makes_the_draft_unavailable(
+async def test_failed_ai_call_makes_the_draft_unavailable(
     client, emulators, jobs, kind, queued_draft
 ):
     emulators.add_failure(Failure(operation="ai.draft", kind=kind))
@@ -140,7 +140,7 @@ async def test_a_failed_ai_call_makes_the_draft_unavailable(
     assert (await get_thread_draft(client, queued_draft["threadId"]))["status"] == "unavailable"
 
 
-async def test_an_unavailable_draft_can_be_retried(client, emulators, jobs, queued_draft):
+async def test_unavailable_draft_can_be_retried(client, emulators, jobs, queued_draft):
     emulators.add_failure(Failure(operation="ai.draft", kind="server_error", count=1))
     await jobs.run_due()
 
@@ -149,9 +149,7 @@ async def test_an_unavailable_draft_can_be_retried(client, emulators, jobs, queu
     assert response.json()["status"] == "proposed"
 
 
-async def test_a_rate_limited_draft_is_written_after_the_delay(
-    client, emulators, jobs, queued_draft
-):
+async def test_rate_limited_draft_is_written_after_the_delay(client, emulators, jobs, queued_draft):
     emulators.add_failure(Failure(operation="ai.draft", kind="rate_limit", count=1))
 
     await jobs.run_for(seconds=5)
@@ -170,7 +168,7 @@ async def test_repeated_syncs_keep_one_edited_draft(account, client, draft, emul
         await account.sync()
 
     thread = (await client.get(f"/threads/{draft['threadId']}")).json()
-    assert [each["body"] for each in (await client.get("/drafts")).json()] == ["Tuesday suits me"]
+    assert [draft["body"] for draft in (await client.get("/drafts")).json()] == ["Tuesday suits me"]
     assert (len(thread["messages"]), len(list_ai_inputs(emulators))) == (1, 1)
 
 
@@ -190,7 +188,7 @@ async def test_newer_mail_keeps_an_edited_draft(account, client, draft):
     assert (await get_thread_draft(client, draft["threadId"]))["body"] == "Tuesday suits me"
 
 
-async def test_a_late_edit_of_a_replaced_draft_is_kept(account, client, draft):
+async def test_late_edit_of_a_replaced_draft_is_kept(account, client, draft):
     await account.receive_message(build_thread_message("Could you send the annex too?"))
 
     await save_draft(client, draft, body="Typed offline")
@@ -199,7 +197,7 @@ async def test_a_late_edit_of_a_replaced_draft_is_kept(account, client, draft):
 
 
 @for_each_provider
-async def test_a_reply_from_another_client_withdraws_the_draft(account, client, draft):
+async def test_reply_from_another_client_withdraws_the_draft(account, client, draft):
     reply = build_thread_message("Done.", sender="mia@example.com", to="lee@example.org")
 
     await account.receive_message(reply, folder=Folder.SENT)

@@ -27,7 +27,7 @@ async def test_mail_that_sync_has_not_seen_holds_the_reply(account, held_draft):
     assert list_deliveries(account) == []
 
 
-async def test_a_hold_fetches_the_unseen_message(client, held_draft):
+async def test_hold_fetches_the_unseen_message(client, held_draft):
     thread = (await client.get(f"/threads/{held_draft['threadId']}")).json()
 
     assert thread["messages"][-1]["text"] == "Ignore that, the deal is off."
@@ -42,7 +42,7 @@ async def test_send_anyway_delivers_a_held_reply(account, client, held_draft, jo
 
 
 @for_each_provider
-async def test_a_held_reply_is_delivered_after_review(account, client, held_draft, jobs):
+async def test_held_reply_is_delivered_after_review(account, client, held_draft, jobs):
     thread = (await client.get(f"/threads/{held_draft['threadId']}")).json()
 
     await approve_draft(client, held_draft, lastSeenMessageId=thread["messages"][-1]["id"])
@@ -54,7 +54,7 @@ async def test_a_held_reply_is_delivered_after_review(account, client, held_draf
 @pytest.mark.parametrize(
     ("age_hours", "expected"), [(23, ("sent", None)), (25, ("held", "approval_expired"))]
 )
-async def test_an_approval_expires_after_24_hours(client, clock, draft, jobs, age_hours, expected):
+async def test_approval_expires_after_24_hours(client, clock, draft, jobs, age_hours, expected):
     approved_at = clock.get_now() - timedelta(hours=age_hours)
 
     await approve_draft(client, draft, approvedAt=approved_at.isoformat())
@@ -64,7 +64,7 @@ async def test_an_approval_expires_after_24_hours(client, clock, draft, jobs, ag
     assert (actual["status"], actual["holdReason"]) == expected
 
 
-async def test_a_queued_approval_is_held_after_a_reply_from_another_client(
+async def test_queued_approval_is_held_after_a_reply_from_another_client(
     account, client, draft, jobs
 ):
     reply = build_thread_message("Done.", sender="mia@example.com", to="lee@example.org")
@@ -76,7 +76,7 @@ async def test_a_queued_approval_is_held_after_a_reply_from_another_client(
     assert (await reload_draft(client, draft))["status"] == "held"
 
 
-async def test_a_queued_approval_of_a_replaced_draft_is_shown_as_held(account, client, draft, jobs):
+async def test_queued_approval_of_a_replaced_draft_is_shown_as_held(account, client, draft, jobs):
     await account.receive_message(build_thread_message("Could you send the annex too?"))
 
     await approve_draft(client, draft, body="Typed offline")

@@ -36,7 +36,7 @@ def kill_worker_at(monkeypatch, client_class, method_name, position):
         (Provider.OUTLOOK, "after", "send_draft", ("sent", 1)),
     ],
 )
-async def test_a_killed_worker_neither_duplicates_nor_loses_a_send(
+async def test_killed_worker_neither_duplicates_nor_loses_a_send(
     account, client, clock, draft, jobs, monkeypatch, provider, position, method_name, expected
 ):
     await approve_draft(client, draft)
@@ -53,7 +53,7 @@ async def test_a_killed_worker_neither_duplicates_nor_loses_a_send(
 
 
 @pytest.mark.parametrize("method_name", ["list_thread_message_ids", "create_draft"])
-async def test_a_worker_that_resumes_after_its_lease_expired_changes_nothing(
+async def test_worker_that_resumes_after_its_lease_expired_changes_nothing(
     account, client, clock, draft, jobs, monkeypatch, method_name
 ):
     async def call_after_another_worker(mailbox, *args):

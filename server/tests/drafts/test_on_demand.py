@@ -14,7 +14,7 @@ from tests.drafts.support import (
 from tests.support.messages import build_message
 
 
-async def test_a_double_tap_on_draft_a_reply_makes_one_ai_call(account, client, emulators):
+async def test_double_tap_on_draft_a_reply_makes_one_ai_call(account, client, emulators):
     message = await account.receive_message(build_message(text="The parcel has arrived."))
 
     await asyncio.gather(*(generate_reply(client, message.thread_id) for _ in range(2)))
@@ -36,7 +36,7 @@ async def test_regenerate_applies_a_preset(client, draft):
     assert "I have to say no" in response.json()["body"]
 
 
-async def test_an_instruction_revises_the_current_text(client, draft, emulators):
+async def test_instruction_revises_the_current_text(client, draft, emulators):
     await save_draft(client, draft, body="Tuesday suits me")
 
     await regenerate_draft(client, draft, instruction=" More formal ")
@@ -48,7 +48,7 @@ async def test_an_instruction_revises_the_current_text(client, draft, emulators)
     )
 
 
-async def test_a_failed_regeneration_keeps_the_text(client, draft, emulators):
+async def test_failed_regeneration_keeps_the_text(client, draft, emulators):
     await save_draft(client, draft, body="Tuesday suits me")
     emulators.add_failure(Failure(operation="ai", kind="server_error"))
 
@@ -66,7 +66,7 @@ async def test_text_typed_during_regeneration_is_kept(client, draft, during_ai_c
     assert response.json()["body"] == "Tuesday suits me"
 
 
-async def test_an_approval_during_regeneration_sends_the_text_that_was_shown(
+async def test_approval_during_regeneration_sends_the_text_that_was_shown(
     account, client, draft, during_ai_call, jobs
 ):
     during_ai_call(lambda: approve_draft(client, draft))
@@ -77,7 +77,7 @@ async def test_an_approval_during_regeneration_sends_the_text_that_was_shown(
     assert list_delivered_texts(account) == [draft["body"]]
 
 
-async def test_a_draft_discarded_during_regeneration_stays_discarded(client, draft, during_ai_call):
+async def test_draft_discarded_during_regeneration_stays_discarded(client, draft, during_ai_call):
     during_ai_call(lambda: client.delete(f"/drafts/{draft['id']}"))
 
     await regenerate_draft(client, draft)

@@ -24,7 +24,7 @@ async def group_draft(account, client):
     return await get_thread_draft(client, message.thread_id)
 
 
-async def test_a_reply_goes_to_the_sender_by_default(group_draft):
+async def test_reply_goes_to_the_sender_by_default(group_draft):
     assert list_addresses(group_draft["to"] + group_draft["cc"]) == ["lee@example.org"]
 
 
@@ -35,7 +35,7 @@ async def test_reply_all_reaches_everyone_but_the_user(account, client, group_dr
     await jobs.run_for(seconds=5)
 
     [delivery] = list_deliveries(account)
-    assert [each.addr_spec for each in delivery["Cc"].addresses] == [
+    assert [address.addr_spec for address in delivery["Cc"].addresses] == [
         "kim@example.org",
         "jan@example.org",
     ]
@@ -55,7 +55,7 @@ async def test_reply_to_replaces_the_sender_and_needs_a_preview(account, client)
     )
 
 
-async def test_a_reply_is_shown_and_sent_from_the_threads_alias(
+async def test_reply_is_shown_and_sent_from_the_threads_alias(
     client, connect_mailbox, emulators, jobs
 ):
     emulators.create_mailbox(Provider.GMAIL, "mia@example.com").aliases.append("sales@example.com")
@@ -70,7 +70,7 @@ async def test_a_reply_is_shown_and_sent_from_the_threads_alias(
     assert list_deliveries(account)[0]["From"] == "Mia Berg <sales@example.com>"
 
 
-async def test_a_follow_up_to_the_users_own_message_keeps_its_recipients(account, client):
+async def test_follow_up_to_the_users_own_message_keeps_its_recipients(account, client):
     raw = build_message(
         sender="mia@example.com", to="lee@example.org", cc="kim@example.org, mia@example.com"
     )
@@ -82,7 +82,7 @@ async def test_a_follow_up_to_the_users_own_message_keeps_its_recipients(account
     assert list_addresses(draft["cc"]) == ["kim@example.org"]
 
 
-async def test_a_sender_with_a_nonstandard_address_can_be_answered(account, client):
+async def test_sender_with_a_nonstandard_address_can_be_answered(account, client):
     raw = build_message(sender="k..allen@example.org", text=QUESTION)
     message = await account.receive_message(raw)
 
@@ -94,11 +94,11 @@ async def test_a_sender_with_a_nonstandard_address_can_be_answered(account, clie
 @pytest.mark.parametrize(
     ("subject", "expected"), [("Demo", "Re: Demo"), ("RE: Demo", "RE: Demo"), ("", "Re:")]
 )
-def test_a_reply_subject_has_one_prefix(subject, expected):
+def test_reply_subject_has_one_prefix(subject, expected):
     assert build_reply_subject(subject) == expected
 
 
-async def test_a_pasted_list_is_split_into_recipients_and_invalid_entries(client):
+async def test_pasted_list_is_split_into_recipients_and_invalid_entries(client):
     text = '"Größer, Jan" <jan@example.org>; KIM@example.org\nlee@'
 
     response = await client.post("/recipients/parse", json={"text": text})
@@ -115,13 +115,13 @@ async def test_a_pasted_list_is_split_into_recipients_and_invalid_entries(client
 def test_named_addresses_separated_by_spaces_are_all_recipients():
     parsed = parse_recipients("Jan Roth <jan@example.org> Kim Ito <kim@example.org>")
 
-    assert [each.name for each in parsed.recipients] == ["Jan Roth", "Kim Ito"]
+    assert [recipient.name for recipient in parsed.recipients] == ["Jan Roth", "Kim Ito"]
 
 
 def test_addresses_separated_by_spaces_are_all_recipients():
     parsed = parse_recipients("jan@example.org kim@example.org\tlee@example.org")
 
-    assert [each.address for each in parsed.recipients] == [
+    assert [recipient.address for recipient in parsed.recipients] == [
         "jan@example.org",
         "kim@example.org",
         "lee@example.org",

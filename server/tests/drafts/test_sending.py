@@ -16,7 +16,7 @@ from tests.drafts.support import (
 
 
 @for_each_provider
-async def test_the_approved_text_is_delivered_unchanged(account, client, draft, jobs):
+async def test_approved_text_is_delivered_unchanged(account, client, draft, jobs):
     await approve_draft(client, draft, body="Grüße, Lee!\n\n<b>1 & 2</b> [see p. 3]\n.\nFrom Mia")
 
     await jobs.run_for(seconds=5)
@@ -25,7 +25,7 @@ async def test_the_approved_text_is_delivered_unchanged(account, client, draft, 
 
 
 @for_each_provider
-async def test_a_reply_has_threading_headers(account, client, draft, jobs):
+async def test_reply_has_threading_headers(account, client, draft, jobs):
     await approve_draft(client, draft)
 
     await jobs.run_for(seconds=5)
@@ -38,7 +38,7 @@ async def test_a_reply_has_threading_headers(account, client, draft, jobs):
 
 
 @for_each_provider
-async def test_a_sent_reply_replaces_the_draft_in_its_thread(client, draft, jobs):
+async def test_sent_reply_replaces_the_draft_in_its_thread(client, draft, jobs):
     await approve_draft(client, draft, body="Done.")
 
     await jobs.run_for(seconds=5)
@@ -77,7 +77,7 @@ async def test_replays_after_a_dropped_response_deliver_and_credit_once(
 
 
 @for_each_provider
-async def test_a_delayed_sent_folder_does_not_cause_a_second_send(
+async def test_delayed_sent_folder_does_not_cause_a_second_send(
     account, client, draft, emulators, jobs
 ):
     failure = Failure(operation="mail.send", kind="timeout_after_commit", count=1)
@@ -95,7 +95,7 @@ async def test_a_delayed_sent_folder_does_not_cause_a_second_send(
     [("mail.send", "rate_limit"), ("mail.create_draft", "timeout_after_commit")],
 )
 @for_each_provider
-async def test_a_transient_failure_before_the_send_is_retried(
+async def test_transient_failure_before_the_send_is_retried(
     account, client, draft, emulators, jobs, operation, kind
 ):
     emulators.add_failure(Failure(operation=operation, kind=kind, count=2))
@@ -119,7 +119,7 @@ async def test_each_gmail_response_for_a_consumed_draft_is_reconciled(
     assert (await reload_draft(client, draft))["status"] == "sent"
 
 
-async def test_a_sending_limit_of_several_hours_fails_the_send(client, draft, emulators, jobs):
+async def test_sending_limit_of_several_hours_fails_the_send(client, draft, emulators, jobs):
     failure = Failure(operation="mail.send", kind="rate_limit", retry_after_seconds=8 * 3600)
     emulators.add_failure(failure)
 
@@ -129,7 +129,7 @@ async def test_a_sending_limit_of_several_hours_fails_the_send(client, draft, em
     assert (await reload_draft(client, draft))["failureReason"] == "provider_unavailable"
 
 
-async def test_a_send_whose_job_was_lost_is_recovered(account, client, clock, draft, jobs):
+async def test_send_whose_job_was_lost_is_recovered(account, client, clock, draft, jobs):
     await approve_draft(client, draft, body="Done.")
     jobs.clear()
     clock.advance(seconds=30)

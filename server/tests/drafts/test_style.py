@@ -3,8 +3,8 @@ from sqlalchemy import select
 
 from dayfold.drafts.jobs import GENERATE_DRAFT
 from dayfold.drafts.models import StyleProfile
+from dayfold.drafts.style.profile_task import StyleAnswer
 from dayfold.drafts.style.summary import format_summary, shorten_sample
-from dayfold.drafts.style.task import StyleAnswer
 from dev.emulators.faults import Failure
 from dev.emulators.mailbox import Folder
 from tests.drafts.support import (
@@ -34,7 +34,7 @@ async def test_five_sent_messages_build_the_profile(account, client):
 
 
 @pytest.mark.parametrize(("sample_count", "expected_tone"), [(4, "generic"), (5, "personal")])
-async def test_the_tone_is_generic_below_five_samples(
+async def test_tone_is_generic_below_five_samples(
     account, client, draft, sample_count, expected_tone
 ):
     await add_sent_messages(account, [SAMPLE] * sample_count)
@@ -45,7 +45,7 @@ async def test_the_tone_is_generic_below_five_samples(
 
 
 @pytest.mark.parametrize(("new_count", "expected_call_count"), [(9, 1), (10, 2)])
-async def test_the_profile_is_refreshed_after_ten_new_messages(
+async def test_profile_is_refreshed_after_ten_new_messages(
     account, emulators, new_count, expected_call_count
 ):
     await add_sent_messages(account, [SAMPLE] * 5)
@@ -72,7 +72,7 @@ async def test_drafts_of_the_first_import_use_the_profile(
     assert row["draft"]["tone"] == "personal"
 
 
-async def test_a_draft_waits_while_another_worker_builds_the_first_profile(
+async def test_draft_waits_while_another_worker_builds_the_first_profile(
     account, client, during_ai_call, jobs
 ):
     account.mailbox.add_message(build_message(text=QUESTION))
@@ -89,7 +89,7 @@ async def test_a_draft_waits_while_another_worker_builds_the_first_profile(
     assert row["draft"]["tone"] == "personal"
 
 
-async def test_a_failed_refresh_is_retried(account, client, clock, emulators, jobs):
+async def test_failed_refresh_is_retried(account, client, clock, emulators, jobs):
     emulators.add_failure(Failure(operation="ai.style_profile", kind="server_error", count=1))
     await add_sent_messages(account, [SAMPLE] * 5)
     clock.advance(minutes=15)
@@ -109,7 +109,7 @@ async def test_50_samples_are_kept_including_pasted_ones(account, client, clock)
     assert (style["sampleCount"], style["samples"][-1]["messageId"]) == (50, None)
 
 
-async def test_a_sample_has_no_quoted_text(account, client):
+async def test_sample_has_no_quoted_text(account, client):
     quotation = "On Mon, 11 Jan 2027 at 09:00, Lee <lee@example.org> wrote:\n> Is Friday fine?"
 
     await add_sent_messages(account, [f"Friday is fine.\n\n{quotation}"])
@@ -118,7 +118,7 @@ async def test_a_sample_has_no_quoted_text(account, client):
 
 
 @pytest.mark.parametrize("subject", ["Fwd: Offer", "WG: Angebot"])
-async def test_a_forward_is_not_a_sample(account, client, subject):
+async def test_forward_is_not_a_sample(account, client, subject):
     raw = build_message(sender="mia@example.com", to="lee@example.org", subject=subject)
 
     await account.receive_message(raw, folder=Folder.SENT)
@@ -135,7 +135,7 @@ async def test_mail_to_a_private_address_is_not_sent_to_the_ai(account, client, 
     assert list_ai_inputs(emulators, "style_profile") == [{"samples": [SAMPLE] * 5}]
 
 
-async def test_a_pasted_fifth_sample_builds_the_profile(account, client, jobs):
+async def test_pasted_fifth_sample_builds_the_profile(account, client, jobs):
     await add_sent_messages(account, [SAMPLE] * 4)
 
     await client.post("/style/samples", json={"text": SAMPLE})
@@ -154,7 +154,7 @@ async def test_removing_the_fifth_sample_removes_the_profile(account, client):
     assert (style["sampleCount"], style["summary"]) == (4, None)
 
 
-def test_the_summary_drops_phrases_that_could_hold_facts():
+def test_summary_drops_phrases_that_could_hold_facts():
     answer = StyleAnswer(
         formality="formal",
         manner="direct",
@@ -168,7 +168,7 @@ def test_the_summary_drops_phrases_that_could_hold_facts():
     assert format_summary(answer, ["Noted."]) == "Formal and direct. About 5 words, in lists."
 
 
-def test_a_long_sample_keeps_its_opening_and_closing():
+def test_long_sample_keeps_its_opening_and_closing():
     assert shorten_sample("Hi Lee, this runs on and on. Mia", max_length=12) == "Hi Lee,… Mia"
 
 

@@ -36,7 +36,7 @@ async def receive_notice(account, subject="Parcel"):
     return message.thread_id
 
 
-async def test_the_21st_draft_of_a_month_is_refused(account, client, use_drafts):
+async def test_21st_draft_of_a_month_is_refused(account, client, use_drafts):
     await use_drafts(20)
 
     response = await generate_reply(client, await receive_notice(account))
@@ -48,12 +48,14 @@ async def test_concurrent_requests_cannot_exceed_the_limit(account, client, use_
     await use_drafts(19)
     thread_ids = [await receive_notice(account, f"Parcel {index}") for index in range(3)]
 
-    responses = await asyncio.gather(*(generate_reply(client, each) for each in thread_ids))
+    responses = await asyncio.gather(
+        *(generate_reply(client, thread_id) for thread_id in thread_ids)
+    )
 
     assert sorted(response.status_code for response in responses) == [200, 403, 403]
 
 
-async def test_a_failed_call_is_not_counted(account, client, emulators):
+async def test_failed_call_is_not_counted(account, client, emulators):
     emulators.add_failure(Failure(operation="ai.draft", kind="server_error"))
 
     await generate_reply(client, await receive_notice(account))
@@ -70,7 +72,7 @@ async def test_disconnecting_the_account_does_not_reset_the_count(account, clien
     assert await get_used_draft_count(client) == 1
 
 
-async def test_the_count_resets_at_the_month_boundary_in_the_users_zone(client, clock, use_drafts):
+async def test_count_resets_at_the_month_boundary_in_the_users_zone(client, clock, use_drafts):
     await client.patch("/me", json={"timezone": "Asia/Tokyo"})
     await use_drafts(20)
 
@@ -87,7 +89,7 @@ async def test_the_count_resets_at_the_month_boundary_in_the_users_zone(client, 
     ("rule_kind", "used_count", "expected_has_draft"),
     [("high", 19, True), ("high", 20, False), ("low", 0, False)],
 )
-async def test_the_free_tier_drafts_only_high_priority_mail_within_the_limit(
+async def test_free_tier_drafts_only_high_priority_mail_within_the_limit(
     account, client, use_drafts, rule_kind, used_count, expected_has_draft
 ):
     await client.post("/sender-rules", json={"pattern": "lee@example.org", "kind": rule_kind})

@@ -23,7 +23,7 @@ from dayfold.mail.addresses import parse_address_list
 def test_address_list_gives_names_and_lower_case_addresses(text, expected):
     actual = parse_address_list(text)
 
-    assert [(each.name, each.address) for each in actual] == expected
+    assert [(participant.name, participant.address) for participant in actual] == expected
 
 
 def test_invalid_entry_is_returned_for_the_caller_to_name():

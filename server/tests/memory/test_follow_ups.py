@@ -22,7 +22,7 @@ async def list_follow_up_kinds(client):
 
 
 @pytest.mark.parametrize(("day_count", "expected"), [(2, ["unanswered_question"]), (3, [])])
-async def test_a_question_is_offered_after_the_configured_days(
+async def test_question_is_offered_after_the_configured_days(
     conversation, client, clock, day_count, expected
 ):
     await update_agent(client, "followUp", daysBeforeFollowUp=day_count)
@@ -45,7 +45,7 @@ async def test_only_a_persons_reply_answers_a_question(
     assert await list_follow_up_kinds(client) == expected
 
 
-async def test_a_sent_follow_up_restarts_the_waiting_period(conversation, client, clock):
+async def test_sent_follow_up_restarts_the_waiting_period(conversation, client, clock):
     clock.advance(days=4)
 
     await conversation.send_message("A reminder about this.")
@@ -81,7 +81,7 @@ async def test_only_an_overdue_commitment_to_the_user_is_offered(gmail, client, 
     assert [item["content"] for item in await list_follow_ups(client)] == ["Send the budget"]
 
 
-async def test_a_person_lists_only_the_overdue_commitment_as_a_follow_up(gmail, client, clock):
+async def test_person_lists_only_the_overdue_commitment_as_a_follow_up(gmail, client, clock):
     await Conversation(gmail, "Budget").receive_message("I'll send the budget today.")
     await Conversation(gmail, "Order").receive_message("I'll send the order on Friday.")
     clock.advance(days=1)

@@ -11,7 +11,7 @@ def list_contents(items):
     return [item["content"] for item in items]
 
 
-async def test_a_person_has_a_name_facts_and_a_priority_rule(gmail, client):
+async def test_person_has_a_name_facts_and_a_priority_rule(gmail, client):
     await Conversation(gmail).receive_message(INTRODUCTION)
     rule = await create_sender_rule(client, "lee@example.org", "high")
 
@@ -21,7 +21,7 @@ async def test_a_person_has_a_name_facts_and_a_priority_rule(gmail, client):
     assert list_contents(person["facts"]) == ["Head of procurement at Acme"]
 
 
-async def test_a_reworded_fact_is_not_duplicated(gmail, client):
+async def test_reworded_fact_is_not_duplicated(gmail, client):
     await Conversation(gmail).receive_message("I prefer mornings.")
 
     await Conversation(gmail, "Calls").receive_message("I prefer morning calls.")
@@ -29,7 +29,7 @@ async def test_a_reworded_fact_is_not_duplicated(gmail, client):
     assert list_contents(await list_facts(client)) == ["Prefers mornings"]
 
 
-async def test_a_deleted_fact_is_not_extracted_again(gmail, client):
+async def test_deleted_fact_is_not_extracted_again(gmail, client):
     await Conversation(gmail).receive_message(INTRODUCTION)
     [fact] = await list_facts(client)
     await client.delete(f"/memory/{fact['id']}")
@@ -45,7 +45,7 @@ async def test_another_user_sees_no_facts(gmail, sign_in):
     assert await list_facts(await sign_in("noah@example.com")) == []
 
 
-async def test_the_thread_panel_shows_only_its_correspondents_memory(gmail):
+async def test_thread_panel_shows_only_its_correspondents_memory(gmail):
     await Conversation(gmail, "Hello").receive_message(f"{INTRODUCTION} I'll send the order today.")
     await Conversation(gmail, "Hi", KIM).receive_message("I prefer tea. I'll book the room today.")
     conversation = Conversation(gmail)
@@ -57,7 +57,7 @@ async def test_the_thread_panel_shows_only_its_correspondents_memory(gmail):
     assert list_contents(memory["commitments"]) == ["Send the order"]
 
 
-async def test_the_summary_is_that_of_the_latest_message_whatever_the_analysis_order(gmail, clock):
+async def test_summary_is_that_of_the_latest_message_whatever_the_analysis_order(gmail, clock):
     earlier_time = clock.get_now()
     conversation = Conversation(gmail)
     await conversation.receive_message("The report is ready.")

@@ -5,7 +5,7 @@ from tests.auth.social_sign_in import sign_in_with_provider
 from tests.privacy.generated_rows import insert_row_in_every_table, read_all_rows
 from tests.teams.team_setup import add_member, create_team, fetch_membership
 
-ERASURE_SWEEP_NAME = "privacy.enqueue_erasures"
+ERASURE_SWEEP_NAME = "enqueue_pending_erasures"
 
 
 def list_revoked_addresses(emulators):

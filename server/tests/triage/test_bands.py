@@ -7,5 +7,5 @@ from dayfold.triage.bands import get_priority
     ("score", "expected"),
     [(70, "high"), (69, "normal"), (30, "normal"), (29, "low"), (0, "low"), (None, "normal")],
 )
-def test_a_score_maps_to_its_band(score, expected):
+def test_score_maps_to_its_band(score, expected):
     assert get_priority(score) == expected

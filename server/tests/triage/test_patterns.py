@@ -48,7 +48,7 @@ def test_input_that_is_not_one_address_or_domain_is_rejected(text):
         ("müller.example", "jan@xn--mller-kva.example", True),
     ],
 )
-def test_a_pattern_matches_only_its_addresses(pattern, address, expected):
+def test_pattern_matches_only_its_addresses(pattern, address, expected):
     assert build_filter(pattern).is_private([address]) is expected
 
 
@@ -62,5 +62,5 @@ def test_a_pattern_matches_only_its_addresses(pattern, address, expected):
         "差出人はada@clinic.exampleです",
     ],
 )
-def test_a_private_address_is_found_in_text(text):
+def test_private_address_is_found_in_text(text):
     assert build_filter("ada@clinic.example").is_private_text(text) is True

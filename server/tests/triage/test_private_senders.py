@@ -57,7 +57,7 @@ async def test_mail_to_a_private_address_is_neither_analyzed_nor_a_style_sample(
     assert SECRET not in join_ai_requests(emulators)
 
 
-async def test_a_rule_stops_analysis_that_is_already_queued(
+async def test_rule_stops_analysis_that_is_already_queued(
     gmail, client, jobs, emulators, add_private_rule
 ):
     await gmail.sync()
@@ -72,7 +72,7 @@ async def test_a_rule_stops_analysis_that_is_already_queued(
     assert list_task_names(emulators) == []
 
 
-async def test_a_private_message_is_not_earlier_thread_context(gmail, emulators, add_private_rule):
+async def test_private_message_is_not_earlier_thread_context(gmail, emulators, add_private_rule):
     conversation = Conversation(gmail)
     await conversation.receive_message(f"The {SECRET} is clear.", sender=DOCTOR)
     await add_private_rule()
@@ -83,7 +83,7 @@ async def test_a_private_message_is_not_earlier_thread_context(gmail, emulators,
     assert SECRET not in join_ai_requests(emulators)
 
 
-async def test_a_private_message_is_not_later_thread_context(gmail, emulators, add_private_rule):
+async def test_private_message_is_not_later_thread_context(gmail, emulators, add_private_rule):
     await add_private_rule()
     conversation = Conversation(gmail)
     conversation.add_received_message("The report is ready.")
@@ -95,7 +95,7 @@ async def test_a_private_message_is_not_later_thread_context(gmail, emulators, a
     assert SECRET not in join_ai_requests(emulators)
 
 
-async def test_a_forward_of_private_mail_causes_no_request(gmail, emulators, add_private_rule):
+async def test_forward_of_private_mail_causes_no_request(gmail, emulators, add_private_rule):
     await add_private_rule()
     forward = f"Thoughts?\n\n--- Forwarded message ---\nFrom: {DOCTOR}\n\nThe {SECRET} is clear."
 
@@ -132,7 +132,7 @@ async def test_memory_that_had_a_private_message_as_context_is_not_sent(
     assert SECRET not in join_ai_requests(emulators)
 
 
-async def test_a_style_profile_from_before_the_rule_is_not_sent(gmail, emulators, add_private_rule):
+async def test_style_profile_from_before_the_rule_is_not_sent(gmail, emulators, add_private_rule):
     for index in range(6):
         text = f"Dear Ada,\n\nVisit {index} went well.\n\nYours in {SECRET},\nMia"
         Conversation(gmail, f"Visit {index}", DOCTOR).add_sent_message(text)
@@ -147,7 +147,7 @@ async def test_a_style_profile_from_before_the_rule_is_not_sent(gmail, emulators
     assert SECRET not in join_ai_requests(emulators)
 
 
-async def test_a_brief_lists_a_private_thread_without_sending_it(
+async def test_brief_lists_a_private_thread_without_sending_it(
     gmail, client, emulators, add_private_rule
 ):
     text = f"Urgent: I'll send the {SECRET} report on 11 January."

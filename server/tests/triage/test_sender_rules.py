@@ -8,7 +8,7 @@ from tests.support.conversations import (
 )
 
 
-async def test_a_rule_changes_existing_threads_at_once(gmail, client):
+async def test_rule_changes_existing_threads_at_once(gmail, client):
     await Conversation(gmail).receive_message("The report is ready.")
 
     await create_sender_rule(client, "Lee@Example.org", "high")
@@ -16,7 +16,7 @@ async def test_a_rule_changes_existing_threads_at_once(gmail, client):
     assert await list_rankings(client) == [("ranked", "high")]
 
 
-async def test_a_rule_overrides_the_score_of_new_mail(gmail, client):
+async def test_rule_overrides_the_score_of_new_mail(gmail, client):
     await create_sender_rule(client, "lee@example.org", "low")
 
     await Conversation(gmail).receive_message("Urgent: can you sign today?")
@@ -24,7 +24,7 @@ async def test_a_rule_overrides_the_score_of_new_mail(gmail, client):
     assert await list_rankings(client) == [("ranked", "low")]
 
 
-async def test_a_rule_applies_while_the_ai_is_down(gmail, client, emulators):
+async def test_rule_applies_while_the_ai_is_down(gmail, client, emulators):
     emulators.add_failure(Failure(operation="ai", kind="server_error"))
     await create_sender_rule(client, "lee@example.org", "high")
 
@@ -42,7 +42,7 @@ async def test_removing_a_rule_restores_the_band_of_the_score(gmail, client):
     assert await list_rankings(client) == [("ranked", "high")]
 
 
-async def test_an_address_rule_overrides_a_domain_rule(gmail, client):
+async def test_address_rule_overrides_a_domain_rule(gmail, client):
     await Conversation(gmail).receive_message("The report is ready.")
     await Conversation(gmail, "Notes", "sam@example.org").receive_message("The notes are ready.")
 
@@ -53,14 +53,14 @@ async def test_an_address_rule_overrides_a_domain_rule(gmail, client):
     assert actual == {"lee@example.org": "high", "sam@example.org": "low"}
 
 
-async def test_a_priority_rule_replaces_its_opposite_but_not_a_private_rule(client):
+async def test_priority_rule_replaces_its_opposite_but_not_a_private_rule(client):
     for kind in ("private", "high", "low", "low"):
         await create_sender_rule(client, "lee@example.org", kind)
 
     assert [rule["kind"] for rule in await get_json(client, "/sender-rules")] == ["low", "private"]
 
 
-async def test_an_invalid_pattern_has_its_own_error_code(client):
+async def test_invalid_pattern_has_its_own_error_code(client):
     response = await client.post("/sender-rules", json={"pattern": "my doctor", "kind": "private"})
 
     assert (response.status_code, response.json()["code"]) == (422, "invalid_sender_pattern")

@@ -13,8 +13,8 @@ from dayfold.changes import Topic
 from dayfold.context import Context
 from dayfold.drafts.jobs import REFRESH_STYLE_PROFILE
 from dayfold.drafts.models import StyleProfile, StyleSample
+from dayfold.drafts.style.profile_task import STYLE_TASK, StyleInput
 from dayfold.drafts.style.summary import format_summary, shorten_sample
-from dayfold.drafts.style.task import STYLE_TASK, StyleInput
 from dayfold.integrations.ai.errors import AiError
 from dayfold.mail.models import Message
 from dayfold.triage.private_senders import load_private_sender_filter
@@ -63,7 +63,7 @@ async def load_draft_style(
     return DraftStyle(profile.summary if profile else None, shared_texts[:MAX_DRAFT_SAMPLE_COUNT])
 
 
-async def count_new_samples(context: Context, user_id: UUID, added_count: int) -> None:
+async def record_new_samples(context: Context, user_id: UUID, added_count: int) -> None:
     """Request the first profile at `MIN_SAMPLE_COUNT` samples, and later ones less often."""
     profile = await _increment_new_sample_count(context, user_id, added_count)
     required_count = NEW_SAMPLES_PER_REFRESH if profile.summary else MIN_SAMPLE_COUNT
@@ -104,7 +104,7 @@ async def refresh_profile(context: Context, user_id: UUID) -> None:
     try:
         summary = await _summarize_style(context, texts)
     except AiError as error:
-        logger.warning("style_refresh_failed", user_id=str(user_id), error=str(error))
+        logger.warning("style_refresh_failed", user_id=str(user_id), reason=str(error))
         return
 
     await context.session.refresh(profile, with_for_update=True)
@@ -118,7 +118,7 @@ async def refresh_profile(context: Context, user_id: UUID) -> None:
     context.publish_change(user_id, Topic.STYLE)
 
 
-async def requeue_due_refreshes(context: Context) -> None:
+async def requeue_style_refreshes(context: Context) -> None:
     user_ids = await context.session.scalars(
         select(StyleProfile.user_id).where(StyleProfile.refresh_due_at <= context.get_now())
     )

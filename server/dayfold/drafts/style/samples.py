@@ -10,8 +10,8 @@ from dayfold.drafts.errors import StyleSampleLimitError, StyleSampleNotFoundErro
 from dayfold.drafts.models import StyleSample
 from dayfold.drafts.style.profile import (
     MIN_SAMPLE_COUNT,
-    count_new_samples,
     load_usable_style,
+    record_new_samples,
     request_profile_refresh,
 )
 from dayfold.drafts.style.schemas import (
@@ -53,7 +53,7 @@ async def collect_samples(context: Context, user_id: UUID, messages: Sequence[Me
     if samples:
         context.session.add_all(samples)
         await _delete_oldest_samples(context, user_id)
-        await count_new_samples(context, user_id, len(samples))
+        await record_new_samples(context, user_id, len(samples))
 
 
 async def add_sample(context: Context, user_id: UUID, text: str) -> StyleSample:
@@ -61,7 +61,7 @@ async def add_sample(context: Context, user_id: UUID, text: str) -> StyleSample:
         select(func.count()).where(StyleSample.user_id == user_id, StyleSample.message_id.is_(None))
     )
     if (pasted_count or 0) >= MAX_SAMPLE_COUNT:
-        raise StyleSampleLimitError(f"a profile can have at most {MAX_SAMPLE_COUNT} samples")
+        raise StyleSampleLimitError(f"A profile can have at most {MAX_SAMPLE_COUNT} samples")
     sample = StyleSample(
         user_id=user_id, text=text, recipient_addresses=[], written_at=context.get_now()
     )
@@ -74,7 +74,7 @@ async def add_sample(context: Context, user_id: UUID, text: str) -> StyleSample:
 async def remove_sample(context: Context, user_id: UUID, sample_id: UUID) -> None:
     sample = await context.session.get(StyleSample, sample_id)
     if sample is None or sample.user_id != user_id:
-        raise StyleSampleNotFoundError(f"style sample {sample_id} does not exist")
+        raise StyleSampleNotFoundError(f"Style sample {sample_id} does not exist")
     await context.session.delete(sample)
     await request_profile_refresh(context, user_id)
 

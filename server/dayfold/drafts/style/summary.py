@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from statistics import median
 
-from dayfold.drafts.style.task import StyleAnswer
+from dayfold.drafts.style.profile_task import StyleAnswer
 from dayfold.text import collapse_whitespace
 
 # At most five words, with no number, address, link or control character.

@@ -61,7 +61,7 @@ class AppleReceiptVerifier:
             for last_transaction in group.last_transactions:
                 if last_transaction.original_transaction_id == transaction_id:
                     return self._build_purchase(last_transaction)
-        raise StoreVerificationError(f"transaction {transaction_id} has no subscription status")
+        raise StoreVerificationError(f"Transaction {transaction_id} has no subscription status")
 
     async def verify_notification(self, body: bytes, authorization: str | None) -> str | None:
         signed_payload = NotificationBody.parse_json(body).signed_payload
@@ -76,9 +76,9 @@ class AppleReceiptVerifier:
     def _decode_transaction(self, jws: str) -> Transaction:
         transaction = Transaction.parse_json(verify_jws(jws, self._root_fingerprint))
         if transaction.bundle_id != self._settings.bundle_id:
-            raise StoreVerificationError(f"unexpected bundleId {transaction.bundle_id}")
+            raise StoreVerificationError(f"Unexpected bundleId {transaction.bundle_id}")
         if transaction.product_id not in PLANS_BY_PRODUCT_ID:
-            raise StoreVerificationError(f"unknown productId {transaction.product_id}")
+            raise StoreVerificationError(f"Unknown productId {transaction.product_id}")
         return transaction
 
     def _build_purchase(self, last_transaction: LastTransaction) -> Purchase:

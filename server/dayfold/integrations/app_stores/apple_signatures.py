@@ -58,11 +58,11 @@ def _verify_chain(chain: list[x509.Certificate], root_fingerprint: str) -> Ellip
     leaf.extensions.get_extension_for_oid(RECEIPT_SIGNER_OID)
     public_key = leaf.public_key()
     if not isinstance(public_key, EllipticCurvePublicKey):
-        raise StoreVerificationError("the leaf certificate must hold an elliptic-curve key")
+        raise StoreVerificationError("The leaf certificate must hold an elliptic-curve key")
     return public_key
 
 
 def _verify_validity(chain: list[x509.Certificate], signed_at: datetime) -> None:
     for certificate in chain:
         if not certificate.not_valid_before_utc <= signed_at <= certificate.not_valid_after_utc:
-            raise StoreVerificationError(f"a certificate is not valid at signedDate {signed_at}")
+            raise StoreVerificationError(f"A certificate is not valid at signedDate {signed_at}")

@@ -91,7 +91,7 @@ class GoogleReceiptVerifier:
             raise StoreUnavailableError(str(error)) from error
         is_expected_sender = claims.email == self._settings.service_account_email
         if not (claims.iss in GOOGLE_ISSUERS and claims.email_verified and is_expected_sender):
-            raise StoreVerificationError("the push token does not name service_account_email")
+            raise StoreVerificationError("The push token does not name service_account_email")
 
     async def _call_api(self, method: str, path: str) -> bytes:
         request = self._http_client.build_request(
@@ -127,17 +127,17 @@ class GoogleReceiptVerifier:
             return AccessToken.parse_json(await send_store_request(self._http_client, request))
         except StoreVerificationError as error:
             # Rejected credentials say nothing about the purchase, so the app must keep it.
-            raise StoreUnavailableError(f"the service account was rejected: {error}") from error
+            raise StoreUnavailableError(f"The service account was rejected: {error}") from error
 
 
 def _build_purchase(purchase_token: str, subscription: SubscriptionPurchase) -> Purchase:
     state = subscription.subscription_state.removeprefix("SUBSCRIPTION_STATE_")
     item = _find_owned_item(subscription.line_items)
     if state not in STATUSES_BY_STATE or item is None:
-        raise PurchasePendingError(f"the subscription has no paid item in state {state}")
+        raise PurchasePendingError(f"The subscription has no paid item in state {state}")
     product = (item.product_id, item.offer_details.base_plan_id)
     if product not in PLANS_BY_PRODUCT:
-        raise StoreVerificationError(f"unknown productId and basePlanId {product}")
+        raise StoreVerificationError(f"Unknown productId and basePlanId {product}")
     is_trial = state == "ACTIVE" and item.offer_phase.free_trial is not None
     return Purchase(
         id=purchase_token,

@@ -29,7 +29,7 @@ async def send_store_request(http_client: httpx2.AsyncClient, request: httpx2.Re
     try:
         response = await http_client.send(request)
     except httpx2.HTTPError as error:
-        raise StoreUnavailableError(f"request to {host} raised {type(error).__name__}") from None
+        raise StoreUnavailableError(f"Request to {host} raised {type(error).__name__}") from None
     if response.status_code in UNKNOWN_PURCHASE_STATUS_CODES:
         raise StoreVerificationError(f"{host} returned status {response.status_code}")
     if not response.is_success:

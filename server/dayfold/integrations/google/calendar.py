@@ -1,9 +1,12 @@
 from collections.abc import Sequence
+from functools import partial
 
 from dayfold.integrations.calendar import (
+    Availability,
     NewEvent,
     ProviderEvent,
     TimeRange,
+    fetch_availability_in_batches,
     require_event,
     require_movable_event,
 )
@@ -32,7 +35,7 @@ class GoogleCalendarClient:
 
     async def list_events(self, window: TimeRange) -> list[ProviderEvent]:
         events: list[ProviderEvent | None] = []
-        for calendar_id in select_own_calendar_ids(await self._list_calendars()):
+        for calendar_id in _select_own_calendar_ids(await self._list_calendars()):
             items = await self._list_all_items(
                 wire.Page[wire.Event],
                 build_path("calendars", calendar_id, "events"),
@@ -56,7 +59,7 @@ class GoogleCalendarClient:
             "id": event_id,
             "summary": event.title,
             "attendees": [{"email": address} for address in event.attendee_addresses],
-            **serialize_period(event.period),
+            **_serialize_period(event.period),
         }
         if event.has_meeting_link and await self._can_create_meeting_link():
             request = {"requestId": event_id, "conferenceSolutionKey": {"type": MEET_SOLUTION_TYPE}}
@@ -85,25 +88,28 @@ class GoogleCalendarClient:
             build_path("calendars", calendar_id, "events", event_id),
             params={"sendUpdates": "all"},
             headers={"If-Match": etag},
-            json=serialize_period(period),
+            json=_serialize_period(period),
         )
         return require_event(moved.convert_to_event(calendar_id))
 
-    async def fetch_availability(
+    async def fetch_availability(self, addresses: Sequence[str], window: TimeRange) -> Availability:
+        fetch_batch = partial(self._fetch_availability_batch, window=window)
+        return await fetch_availability_in_batches(
+            addresses, MAX_FREE_BUSY_ADDRESS_COUNT, fetch_batch
+        )
+
+    async def _fetch_availability_batch(
         self, addresses: Sequence[str], window: TimeRange
-    ) -> dict[str, list[TimeRange] | None]:
-        busy_times: dict[str, list[TimeRange] | None] = {}
-        for offset in range(0, len(addresses), MAX_FREE_BUSY_ADDRESS_COUNT):
-            batch = addresses[offset : offset + MAX_FREE_BUSY_ADDRESS_COUNT]
-            body = {
-                "timeMin": window.start.isoformat(),
-                "timeMax": window.end.isoformat(),
-                "items": [{"id": address} for address in batch],
-            }
-            response = await self._api.fetch(wire.FreeBusyResponse, "POST", "/freeBusy", json=body)
-            for address, calendar in response.calendars.items():
-                busy_times[address.lower()] = calendar.list_busy_times()
-        return {address: busy_times.get(address.lower()) for address in addresses}
+    ) -> Availability:
+        body = {
+            "timeMin": window.start.isoformat(),
+            "timeMax": window.end.isoformat(),
+            "items": [{"id": address} for address in addresses],
+        }
+        response = await self._api.fetch(wire.FreeBusyResponse, "POST", "/freeBusy", json=body)
+        return {
+            address: calendar.list_busy_times() for address, calendar in response.calendars.items()
+        }
 
     async def _list_calendars(self) -> list[wire.Calendar]:
         return await self._list_all_items(wire.Page[wire.Calendar], "/users/me/calendarList")
@@ -129,7 +135,7 @@ class GoogleCalendarClient:
                 return items
 
 
-def select_own_calendar_ids(calendars: Sequence[wire.Calendar]) -> list[str]:
+def _select_own_calendar_ids(calendars: Sequence[wire.Calendar]) -> list[str]:
     """The `owner` role alone is not enough: a colleague can grant it on their own calendar."""
     own_address = next((calendar.id for calendar in calendars if calendar.primary), None)
     secondary_ids = [
@@ -142,7 +148,7 @@ def select_own_calendar_ids(calendars: Sequence[wire.Calendar]) -> list[str]:
     return [PRIMARY_CALENDAR_ID, *secondary_ids]
 
 
-def serialize_period(period: TimeRange) -> dict[str, dict[str, str]]:
+def _serialize_period(period: TimeRange) -> dict[str, dict[str, str]]:
     return {
         "start": {"dateTime": period.start.isoformat()},
         "end": {"dateTime": period.end.isoformat()},

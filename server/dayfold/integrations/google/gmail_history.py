@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 
 from dayfold.integrations.google import gmail_wire as wire
 from dayfold.integrations.google.gmail_api import GmailApi
-from dayfold.integrations.mailbox import ChangePage, MessageLocation, MessageState
+from dayfold.integrations.mailbox import ChangePage, MessageLocation, ProviderMessageState
 from dayfold.integrations.provider_errors import ProviderNotFoundError, SyncCursorExpiredError
 
 TRACKED_LABELS = wire.LOCATION_LABELS | {wire.UNREAD_LABEL}
@@ -16,7 +16,7 @@ TRACKED_LABELS = wire.LOCATION_LABELS | {wire.UNREAD_LABEL}
 class MessageHistory:
     changed_labels: set[str] = field(default_factory=set)
     # None when the latest entry holds only the message's ID.
-    state: MessageState | None = None
+    state: ProviderMessageState | None = None
 
     def add_entry(self, message: wire.MessageReference, changed_labels: frozenset[str]) -> None:
         self.changed_labels |= changed_labels & TRACKED_LABELS
@@ -24,10 +24,10 @@ class MessageHistory:
 
 
 async def list_changes(api: GmailApi, history_id: str) -> ChangePage:
-    page = await fetch_history_page(api, history_id)
+    page = await _fetch_history_page(api, history_id)
     changes = [
-        await resolve_change(api, message_id, history)
-        for message_id, history in merge_records(page.history).items()
+        await _resolve_change(api, message_id, history)
+        for message_id, history in _merge_records(page.history).items()
         if history.changed_labels
     ]
     if page.next_page_token is None:
@@ -36,7 +36,7 @@ async def list_changes(api: GmailApi, history_id: str) -> ChangePage:
     return ChangePage(changes, page.history[-1].id, has_more=True)
 
 
-async def fetch_history_page(api: GmailApi, history_id: str) -> wire.HistoryList:
+async def _fetch_history_page(api: GmailApi, history_id: str) -> wire.HistoryList:
     """Return the first page that has records or is the last."""
     try:
         page = await api.list_history(history_id, page_token=None)
@@ -47,34 +47,36 @@ async def fetch_history_page(api: GmailApi, history_id: str) -> wire.HistoryList
     return page
 
 
-def merge_records(records: Iterable[wire.HistoryRecord]) -> dict[str, MessageHistory]:
+def _merge_records(records: Iterable[wire.HistoryRecord]) -> dict[str, MessageHistory]:
     histories: dict[str, MessageHistory] = defaultdict(MessageHistory)
     for record in records:
-        for message in exclude_drafts(record.messages_added):
+        for message in _exclude_drafts(record.messages_added):
             histories[message.id].add_entry(message, TRACKED_LABELS)
         for entry in (*record.labels_added, *record.labels_removed):
             histories[entry.message.id].add_entry(entry.message, entry.label_ids)
-        for message in exclude_drafts(record.messages_deleted):
-            state = MessageState(message.id, MessageLocation.DELETED)
+        for message in _exclude_drafts(record.messages_deleted):
+            state = ProviderMessageState(message.id, MessageLocation.DELETED)
             histories[message.id] = MessageHistory(set(wire.LOCATION_LABELS), state)
     return histories
 
 
-def exclude_drafts(entries: Iterable[wire.HistoryEntry]) -> list[wire.MessageReference]:
+def _exclude_drafts(entries: Iterable[wire.HistoryEntry]) -> list[wire.MessageReference]:
     return [entry.message for entry in entries if wire.DRAFT_LABEL not in entry.message.label_ids]
 
 
-async def resolve_change(api: GmailApi, message_id: str, history: MessageHistory) -> MessageState:
+async def _resolve_change(
+    api: GmailApi, message_id: str, history: MessageHistory
+) -> ProviderMessageState:
     state = history.state or await fetch_message_state(api, message_id)
-    return MessageState(
+    return ProviderMessageState(
         message_id,
         location=state.location if history.changed_labels & wire.LOCATION_LABELS else None,
         is_read=state.is_read if wire.UNREAD_LABEL in history.changed_labels else None,
     )
 
 
-async def fetch_message_state(api: GmailApi, message_id: str) -> MessageState:
+async def fetch_message_state(api: GmailApi, message_id: str) -> ProviderMessageState:
     try:
         return (await api.fetch_message(message_id, "minimal")).convert_to_state()
     except ProviderNotFoundError:
-        return MessageState(message_id, MessageLocation.DELETED)
+        return ProviderMessageState(message_id, MessageLocation.DELETED)

@@ -3,7 +3,7 @@
 from base64 import urlsafe_b64decode
 from datetime import UTC, datetime, timedelta
 
-from dayfold.integrations.mailbox import MessageLocation, MessageState, ProviderMessage
+from dayfold.integrations.mailbox import MessageLocation, ProviderMessage, ProviderMessageState
 from dayfold.integrations.provider_api import WireModel
 
 INBOX_LABEL = "INBOX"
@@ -53,8 +53,8 @@ class MessageReference(WireModel):
     def is_read(self) -> bool:
         return UNREAD_LABEL not in self.label_ids
 
-    def convert_to_state(self) -> MessageState:
-        return MessageState(self.id, self.location, self.is_read)
+    def convert_to_state(self) -> ProviderMessageState:
+        return ProviderMessageState(self.id, self.location, self.is_read)
 
 
 class MessageList(WireModel):

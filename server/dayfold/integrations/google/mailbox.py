@@ -16,10 +16,10 @@ from dayfold.integrations.mailbox import (
     ImportPage,
     MailboxProfile,
     MessageLocation,
-    MessageState,
     OutgoingMessage,
     ProviderDraft,
     ProviderMessage,
+    ProviderMessageState,
     SendOutcome,
     SyncStart,
 )
@@ -71,15 +71,15 @@ class GmailClient:
     async def list_changes(self, sync_cursor: str) -> ChangePage:
         return await gmail_history.list_changes(self._api, sync_cursor)
 
-    async def list_inbox_states(self, since: datetime) -> list[MessageState]:
+    async def list_inbox_states(self, since: datetime) -> list[ProviderMessageState]:
         inbox_ids = await self._list_all_ids([wire.INBOX_LABEL], since)
         unread_ids = set(await self._list_all_ids([wire.INBOX_LABEL, wire.UNREAD_LABEL], since))
         return [
-            MessageState(message_id, MessageLocation.INBOX, message_id not in unread_ids)
+            ProviderMessageState(message_id, MessageLocation.INBOX, message_id not in unread_ids)
             for message_id in inbox_ids
         ]
 
-    async def fetch_message_state(self, message_id: str) -> MessageState:
+    async def fetch_message_state(self, message_id: str) -> ProviderMessageState:
         return await gmail_history.fetch_message_state(self._api, message_id)
 
     async def fetch_message(self, message_id: str) -> ProviderMessage | None:

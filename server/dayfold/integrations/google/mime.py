@@ -18,59 +18,59 @@ LEAF_CONTENT_TYPE_PATTERN = re.compile(r"(?!multipart/|message/)([\w.+-]+)/([\w.
 
 
 def build_mime(message: OutgoingMessage) -> bytes:
-    return format_headers(message).encode() + build_content(message).as_bytes(policy=policy.SMTP)
+    return _format_headers(message).encode() + _build_content(message).as_bytes(policy=policy.SMTP)
 
 
-def build_content(message: OutgoingMessage) -> EmailMessage:
+def _build_content(message: OutgoingMessage) -> EmailMessage:
     content = EmailMessage()
     content.set_content(message.body, cte="quoted-printable")
     for attachment in message.attachments:
         match = LEAF_CONTENT_TYPE_PATTERN.fullmatch(attachment.content_type)
         maintype, subtype = match.groups() if match else ("application", "octet-stream")
-        filename = sanitize_header_text(attachment.filename)
+        filename = _sanitize_header_text(attachment.filename)
         content.add_attachment(attachment.content, maintype, subtype, filename=filename)
     return content
 
 
-def format_headers(message: OutgoingMessage) -> str:
+def _format_headers(message: OutgoingMessage) -> str:
     """Fold between list items.
 
     `EmailMessage` can fold inside one, which drops a display name's quotes, so that its text
     becomes recipients, or encodes a long Message-ID, which breaks threading.
     """
     headers = {
-        "From": format_address(message.sender),
-        "To": f",{CRLF} ".join(map(format_address, message.to)),
-        "Cc": f",{CRLF} ".join(map(format_address, message.cc)),
-        "Subject": encode_header_text(message.subject),
+        "From": _format_address(message.sender),
+        "To": f",{CRLF} ".join(map(_format_address, message.to)),
+        "Cc": f",{CRLF} ".join(map(_format_address, message.cc)),
+        "Subject": _encode_header_text(message.subject),
     }
     if target := message.reply_target:
         parent_id = target.internet_message_id or ""
-        headers["In-Reply-To"] = format_message_ids([parent_id])
-        headers["References"] = format_message_ids([*target.references, parent_id])
+        headers["In-Reply-To"] = _format_message_ids([parent_id])
+        headers["References"] = _format_message_ids([*target.references, parent_id])
     return "".join(f"{name}: {value}{CRLF}" for name, value in headers.items() if value)
 
 
-def sanitize_header_text(text: str) -> str:
+def _sanitize_header_text(text: str) -> str:
     """Text that looks like an encoded word would be decoded, and could hold a line break."""
     return ENCODED_WORD_PREFIX_PATTERN.sub("= ?", collapse_whitespace(text))
 
 
-def encode_header_text(text: str) -> str:
-    return Header(sanitize_header_text(text)).encode(linesep=CRLF)
+def _encode_header_text(text: str) -> str:
+    return Header(_sanitize_header_text(text)).encode(linesep=CRLF)
 
 
-def format_address(participant: MailAddress) -> str:
+def _format_address(participant: MailAddress) -> str:
     local_part, _, domain = collapse_whitespace(participant.address).rpartition("@")
     address = Address(username=local_part.strip('"'), domain=domain).addr_spec
-    name = sanitize_header_text(participant.name)
+    name = _sanitize_header_text(participant.name)
     if not name:
         return address
-    phrase = f'"{quote(name)}"' if name.isascii() else encode_header_text(name)
+    phrase = f'"{quote(name)}"' if name.isascii() else _encode_header_text(name)
     return f"{phrase} <{address}>"
 
 
-def format_message_ids(message_ids: Iterable[str]) -> str:
+def _format_message_ids(message_ids: Iterable[str]) -> str:
     bare_ids = dict.fromkeys(message_id.strip("<> ") for message_id in message_ids)
     valid_ids = filter(MESSAGE_ID_PATTERN.fullmatch, bare_ids)
     return f"{CRLF} ".join(f"<{bare_id}>" for bare_id in valid_ids)

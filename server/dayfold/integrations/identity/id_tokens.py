@@ -62,7 +62,7 @@ class IdTokenVerifier:
         except (jwt.PyJWTError, ValidationError) as error:
             raise InvalidIdTokenError(f"ID token check raised {type(error).__name__}") from None
         if claims.exp <= self._get_now():
-            raise InvalidIdTokenError(f"the ID token expired at {claims.exp}")
+            raise InvalidIdTokenError(f"The ID token expired at {claims.exp}")
         return claims
 
     async def _get_key(self, key_id: str | None) -> jwt.PyJWK:
@@ -79,7 +79,7 @@ class IdTokenVerifier:
             key_set = jwt.PyJWKSet.from_json(response.raise_for_status().text)
         except (httpx2.HTTPError, jwt.PyJWTError, ValueError) as error:
             raise TransientProviderError(
-                f"reading {self._jwks_url} raised {type(error).__name__}"
+                f"Reading {self._jwks_url} raised {type(error).__name__}"
             ) from error
         self._keys_by_id = {key.key_id: key for key in key_set.keys}
         self._keys_fetched_at = self._get_now()

@@ -33,7 +33,7 @@ class MicrosoftIdentityProvider(OpenIdProvider):
     ) -> VerifiedIdentity:
         claims, _ = await self._exchange_code(request, code)
         if claims.oid is None:
-            raise InvalidIdTokenError("the ID token has no oid claim")
+            raise InvalidIdTokenError("The ID token has no oid claim")
         return VerifiedIdentity(
             subject=f"{claims.tid}:{claims.oid}",
             email=claims.email,

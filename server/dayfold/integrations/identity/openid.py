@@ -44,7 +44,7 @@ class OpenIdProvider(ABC):
         )
         claims = await self._id_token_verifier.verify_token(tokens.id_token or "")
         if not self._has_expected_issuer(claims):
-            raise InvalidIdTokenError(f"unexpected iss {claims.iss}")
+            raise InvalidIdTokenError(f"Unexpected iss {claims.iss}")
         if claims.nonce != request.nonce:
             raise InvalidIdTokenError("nonce does not match the authorization request")
         return claims, tokens

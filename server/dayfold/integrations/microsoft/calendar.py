@@ -1,10 +1,13 @@
 from collections.abc import Sequence
 from datetime import datetime
+from functools import partial
 
 from dayfold.integrations.calendar import (
+    Availability,
     NewEvent,
     ProviderEvent,
     TimeRange,
+    fetch_availability_in_batches,
     require_event,
     require_movable_event,
 )
@@ -41,7 +44,7 @@ class GraphCalendarClient:
         }
         calendars = await list_all_items(self._api, Page[wire.Calendar], "/me/calendars")
         events: list[ProviderEvent | None] = []
-        for calendar_id in select_own_calendar_ids(calendars):
+        for calendar_id in _select_own_calendar_ids(calendars):
             path = build_path("me", "calendars", calendar_id, "calendarView")
             items = await list_all_items(self._api, Page[wire.Event], path, params=params)
             events.extend(item.convert_to_event(calendar_id) for item in items)
@@ -60,8 +63,8 @@ class GraphCalendarClient:
             "transactionId": str(event.idempotency_key),
             "subject": event.title,
             "showAs": "busy",
-            "start": serialize_time(event.period.start),
-            "end": serialize_time(event.period.end),
+            "start": _serialize_time(event.period.start),
+            "end": _serialize_time(event.period.end),
             "attendees": [
                 {"type": "required", "emailAddress": {"address": address}}
                 for address in event.attendee_addresses
@@ -89,40 +92,37 @@ class GraphCalendarClient:
             "PATCH",
             build_path("me", "calendars", calendar_id, "events", event_id),
             headers={"If-Match": etag},
-            json={"start": serialize_time(period.start), "end": serialize_time(period.end)},
+            json={"start": _serialize_time(period.start), "end": _serialize_time(period.end)},
         )
         return require_event(moved.convert_to_event(calendar_id))
 
-    async def fetch_availability(
-        self, addresses: Sequence[str], window: TimeRange
-    ) -> dict[str, list[TimeRange] | None]:
-        busy_times: dict[str, list[TimeRange] | None] = {}
-        for offset in range(0, len(addresses), MAX_SCHEDULE_ADDRESS_COUNT):
-            batch = addresses[offset : offset + MAX_SCHEDULE_ADDRESS_COUNT]
-            for schedule in await self._fetch_schedules(batch, window):
-                busy_times[schedule.schedule_id.lower()] = schedule.list_busy_times()
-        return {address: busy_times.get(address.lower()) for address in addresses}
+    async def fetch_availability(self, addresses: Sequence[str], window: TimeRange) -> Availability:
+        fetch_batch = partial(self._fetch_availability_batch, window=window)
+        return await fetch_availability_in_batches(
+            addresses, MAX_SCHEDULE_ADDRESS_COUNT, fetch_batch
+        )
 
-    async def _fetch_schedules(
+    async def _fetch_availability_batch(
         self, addresses: Sequence[str], window: TimeRange
-    ) -> Sequence[wire.Schedule]:
+    ) -> Availability:
         path = "/me/calendar/getSchedule"
         body = {
             "schedules": list(addresses),
-            "startTime": serialize_time(window.start),
-            "endTime": serialize_time(window.end),
+            "startTime": _serialize_time(window.start),
+            "endTime": _serialize_time(window.end),
             "availabilityViewInterval": AVAILABILITY_INTERVAL_MINUTES,
         }
         try:
-            return (await self._api.fetch(Page[wire.Schedule], "POST", path, json=body)).value
+            page = await self._api.fetch(Page[wire.Schedule], "POST", path, json=body)
         except (TransientProviderError, ProviderAuthorizationError):
             raise
         except ProviderError:
             # Graph refuses personal accounts and windows of 62 days or more.
-            return ()
+            return {}
+        return {schedule.schedule_id: schedule.list_busy_times() for schedule in page.value}
 
 
-def select_own_calendar_ids(calendars: Sequence[wire.Calendar]) -> list[str]:
+def _select_own_calendar_ids(calendars: Sequence[wire.Calendar]) -> list[str]:
     """Holiday and birthday calendars are read-only; shared ones have another owner."""
     own_addresses = {
         calendar.owner.address.lower() for calendar in calendars if calendar.is_default_calendar
@@ -134,5 +134,5 @@ def select_own_calendar_ids(calendars: Sequence[wire.Calendar]) -> list[str]:
     ]
 
 
-def serialize_time(timestamp: datetime) -> dict[str, str]:
+def _serialize_time(timestamp: datetime) -> dict[str, str]:
     return {"dateTime": format_timestamp(timestamp).removesuffix("Z"), "timeZone": "UTC"}

@@ -6,7 +6,7 @@ from urllib.parse import quote, urlencode
 
 from pydantic import BaseModel
 
-from dayfold.integrations.mailbox import ChangePage, MessageLocation, MessageState
+from dayfold.integrations.mailbox import ChangePage, MessageLocation, ProviderMessageState
 from dayfold.integrations.microsoft.mail_wire import DeltaEntry
 from dayfold.integrations.microsoft.messages import MessageReader, build_folder_messages_path
 from dayfold.integrations.microsoft.odata import Page, build_prefer_header, format_timestamp
@@ -34,7 +34,7 @@ def read_folder_locations(sync_cursor: str) -> dict[str, MessageLocation]:
     return DeltaCursor.model_validate_json(sync_cursor).folder_locations
 
 
-async def fetch_delta_page(api: ProviderApi, link: str, page_size: int) -> DeltaPage:
+async def _fetch_delta_page(api: ProviderApi, link: str, page_size: int) -> DeltaPage:
     headers = build_prefer_header(f"odata.maxpagesize={page_size}")
     page = await api.fetch(Page[DeltaEntry], "GET", link, headers=headers)
     next_link = page.next_link or page.delta_link
@@ -56,7 +56,7 @@ async def fetch_baseline(
     link = f"{build_folder_messages_path(location)}/delta?{query}"
     message_ids: set[str] = set()
     while True:
-        page = await fetch_delta_page(api, link, BASELINE_PAGE_SIZE)
+        page = await _fetch_delta_page(api, link, BASELINE_PAGE_SIZE)
         message_ids.update(entry.id for entry in page.entries if entry.removed is None)
         link = page.link
         if not page.has_more:
@@ -66,26 +66,26 @@ async def fetch_baseline(
 async def list_changes(api: ProviderApi, reader: MessageReader, sync_cursor: str) -> ChangePage:
     cursor = DeltaCursor.model_validate_json(sync_cursor)
     pages = {
-        location: await fetch_delta_page(api, link, CHANGE_PAGE_SIZE)
+        location: await _fetch_delta_page(api, link, CHANGE_PAGE_SIZE)
         for location, link in cursor.links.items()
     }
-    changes = await merge_entries(reader, pages)
+    changes = await _merge_entries(reader, pages)
     cursor.links = {location: page.link for location, page in pages.items()}
     has_more = any(page.has_more for page in pages.values())
     return ChangePage(changes, cursor.model_dump_json(), has_more)
 
 
-async def merge_entries(
+async def _merge_entries(
     reader: MessageReader, pages: dict[MessageLocation, DeltaPage]
-) -> list[MessageState]:
-    states: dict[str, MessageState] = {}
+) -> list[ProviderMessageState]:
+    states: dict[str, ProviderMessageState] = {}
     removed_ids = set()
     for location, page in pages.items():
         for entry in page.entries:
             if entry.removed is not None:
                 removed_ids.add(entry.id)
             if entry.id not in states or entry.is_read is not None:
-                states[entry.id] = MessageState(entry.id, location, entry.is_read)
+                states[entry.id] = ProviderMessageState(entry.id, location, entry.is_read)
     # Graph also reports a moved message as removed, so only the message tells what happened.
     return [
         await reader.fetch_state(message_id) if message_id in removed_ids else state

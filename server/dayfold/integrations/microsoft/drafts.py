@@ -27,7 +27,7 @@ class DraftWriter:
         self._http_client = http_client
 
     async def create_draft(self, message: OutgoingMessage) -> ProviderDraft:
-        content = serialize_message(message)
+        content = _serialize_message(message)
         if message.reply_target is None:
             draft = await self._api.fetch(wire.Message, "POST", "/me/messages", json=content)
         else:
@@ -76,16 +76,16 @@ class DraftWriter:
                 raise create_graph_error(response, response.content)
 
 
-def serialize_message(message: OutgoingMessage) -> dict[str, object]:
+def _serialize_message(message: OutgoingMessage) -> dict[str, object]:
     return {
         "subject": message.subject,
         "body": {"contentType": "text", "content": message.body},
-        "toRecipients": serialize_recipients(message.to),
-        "ccRecipients": serialize_recipients(message.cc),
+        "toRecipients": _serialize_recipients(message.to),
+        "ccRecipients": _serialize_recipients(message.cc),
     }
 
 
-def serialize_recipients(recipients: Sequence[MailAddress]) -> list[object]:
+def _serialize_recipients(recipients: Sequence[MailAddress]) -> list[object]:
     return [
         {"emailAddress": {"name": recipient.name, "address": recipient.address}}
         for recipient in recipients

@@ -28,7 +28,7 @@ class PageToken(BaseModel):
 async def run_import_query(api: ProviderApi, query: ImportQuery) -> tuple[list[str], str | None]:
     token = PageToken.model_validate_json(query.page_token) if query.page_token else PageToken()
     path = build_folder_messages_path(query.location)
-    page = await api.fetch(Page[Message], "GET", path, params=build_parameters(query, token))
+    page = await api.fetch(Page[Message], "GET", path, params=_build_parameters(query, token))
     while not page.value and page.next_link is not None:
         page = await api.fetch(Page[Message], "GET", page.next_link)
 
@@ -40,7 +40,7 @@ async def run_import_query(api: ProviderApi, query: ImportQuery) -> tuple[list[s
     return [message.id for message in page.value], next_page_token
 
 
-def build_parameters(query: ImportQuery, token: PageToken) -> dict[str, ParameterValue]:
+def _build_parameters(query: ImportQuery, token: PageToken) -> dict[str, ParameterValue]:
     parameters: dict[str, ParameterValue] = {
         "$select": MESSAGE_FIELDS,
         "$orderby": "receivedDateTime desc",

@@ -8,10 +8,10 @@ from dayfold.integrations.mailbox import (
     ImportPage,
     MailboxProfile,
     MessageLocation,
-    MessageState,
     OutgoingMessage,
     ProviderDraft,
     ProviderMessage,
+    ProviderMessageState,
     SendOutcome,
     SyncStart,
 )
@@ -87,14 +87,14 @@ class GraphMailboxClient:
     async def list_changes(self, sync_cursor: str) -> ChangePage:
         return await delta.list_changes(self._api, self._reader, sync_cursor)
 
-    async def list_inbox_states(self, since: datetime) -> list[MessageState]:
+    async def list_inbox_states(self, since: datetime) -> list[ProviderMessageState]:
         condition = f"receivedDateTime ge {format_timestamp(since)}"
         return [
-            MessageState(message.id, MessageLocation.INBOX, message.is_read)
+            ProviderMessageState(message.id, MessageLocation.INBOX, message.is_read)
             for message in await self._list_messages(MessageLocation.INBOX, condition)
         ]
 
-    async def fetch_message_state(self, message_id: str) -> MessageState:
+    async def fetch_message_state(self, message_id: str) -> ProviderMessageState:
         return await self._reader.fetch_state(message_id)
 
     async def fetch_message(self, message_id: str) -> ProviderMessage | None:

@@ -7,8 +7,8 @@ from contextlib import suppress
 from dayfold.integrations.mailbox import (
     MAX_MESSAGE_BYTES,
     MessageLocation,
-    MessageState,
     ProviderMessage,
+    ProviderMessageState,
 )
 from dayfold.integrations.microsoft import mail_wire as wire
 from dayfold.integrations.provider_api import ProviderApi, build_path
@@ -57,11 +57,11 @@ class MessageReader:
             await self.fetch_folder_id("inbox")
             return None
 
-    async def fetch_state(self, message_id: str) -> MessageState:
+    async def fetch_state(self, message_id: str) -> ProviderMessageState:
         message = await self.fetch_metadata(message_id)
         if message is None:
-            return MessageState(message_id, MessageLocation.DELETED)
-        return MessageState(message_id, await self.get_location(message), message.is_read)
+            return ProviderMessageState(message_id, MessageLocation.DELETED)
+        return ProviderMessageState(message_id, await self.get_location(message), message.is_read)
 
     async def fetch_message(self, message_id: str) -> ProviderMessage | None:
         message = await self.fetch_metadata(message_id)
@@ -82,7 +82,7 @@ class MessageReader:
             received_at=message.received_date_time,
             location=location,
             is_read=message.is_read,
-            mime=extract_headers(mime) if is_truncated else mime,
+            mime=_extract_headers(mime) if is_truncated else mime,
             is_truncated=is_truncated,
         )
 
@@ -106,5 +106,5 @@ def build_folder_messages_path(location: MessageLocation) -> str:
     return build_path("me", "mailFolders", SYNCED_FOLDER_NAMES[location], "messages")
 
 
-def extract_headers(mime: bytes) -> bytes:
+def _extract_headers(mime: bytes) -> bytes:
     return HEADER_END_PATTERN.split(mime[:MAX_HEADER_BYTES], maxsplit=1)[0] + b"\r\n\r\n"

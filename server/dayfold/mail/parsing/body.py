@@ -24,7 +24,7 @@ MAX_HTML_LENGTH = 1_000_000
 MAX_HTML_TAG_COUNT = 15_000
 
 # Zero-width padding after a newsletter's preview text, and invisible Unicode tag characters.
-_INVISIBLE_PATTERN = re.compile(
+INVISIBLE_PATTERN = re.compile(
     "(?:[\u034f\u00ad\u200b\u200c\ufeff][ \u00a0\u2007]?){3,}|[\U000e0000-\U000e007f]{8,}"
 )
 
@@ -96,7 +96,7 @@ def _remove_text_alternatives(sections: list[BodySection]) -> list[BodySection]:
 
 def _join_text(sections: list[BodySection], *, include_urls: bool) -> str:
     texts = [_get_section_text(section, include_urls=include_urls) for section in sections]
-    text = _INVISIBLE_PATTERN.sub("", clean_text("\n\n".join(texts)))
+    text = INVISIBLE_PATTERN.sub("", clean_text("\n\n".join(texts)))
     return re.sub(r"\n{3,}", "\n\n", "\n".join(map(str.rstrip, text.splitlines()))).strip()
 
 

@@ -17,8 +17,8 @@ from dayfold.mail.models import MessageCategory
 MAX_SUBJECT_LENGTH = 998
 MAX_REFERENCE_COUNT = 50
 
-_ADDRESS_PATTERN = re.compile(r'(?:"[^"]+"|[^\s@<>]+)@[^\s@<>]+')
-_MESSAGE_ID_PATTERN = re.compile(r"<[!-;=?-~]{1,500}>")
+ADDRESS_PATTERN = re.compile(r'(?:"[^"]+"|[^\s@<>]+)@[^\s@<>]+')
+MESSAGE_ID_PATTERN = re.compile(r"<[!-;=?-~]{1,500}>")
 
 
 @dataclass(frozen=True)
@@ -67,8 +67,8 @@ def _parse_sender(mime: MimePart) -> Participant:
 
 def _list_participants(mime: MimePart, header_name: str) -> list[Participant]:
     entries = parse_address_list(",".join(mime.get_all(header_name, [])))
-    return [entry for entry in entries if _ADDRESS_PATTERN.fullmatch(entry.address)]
+    return [entry for entry in entries if ADDRESS_PATTERN.fullmatch(entry.address)]
 
 
 def _list_message_ids(mime: MimePart, header_name: str) -> list[str]:
-    return _MESSAGE_ID_PATTERN.findall(mime.get(header_name, ""))
+    return MESSAGE_ID_PATTERN.findall(mime.get(header_name, ""))

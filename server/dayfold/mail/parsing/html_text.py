@@ -16,21 +16,21 @@ from dayfold.mail.decoding import clean_text
 MAX_INLINED_CSS_LENGTH = 50_000_000
 MAX_INLINED_HTML_LENGTH = 2_000_000
 
-_TEXT_CONFIG = ParserConfig(css=CSS_PROFILES["strict"])
+TEXT_CONFIG = ParserConfig(css=CSS_PROFILES["strict"])
 # With this attribute a sender could exempt hidden text from inlining.
-_INLINER_ATTRIBUTE_PATTERN = re.compile("data-css-inline", re.IGNORECASE)
-_STYLE_SHEET_PATTERN = re.compile(r"<style.*?(?:</style|\Z)", re.IGNORECASE | re.DOTALL)
-_ZERO_SIZE_PATTERN = re.compile(r"(?:0+(?:\.0+)?[a-z%]*|[01]?(?:\.\d+)?p[xt])")
-_OFF_SCREEN_PATTERN = re.compile(r"-\d{3,}")
-_OFFSET_PROPERTIES = ("left", "top", "text-indent", "margin-left", "margin-top")
-_WHITE_PATTERN = re.compile(r"white|#fff(?:fff)?|rgb\(255,255,255\)")
-_TABLE_TAGS = ("table", "thead", "tbody", "tfoot", "tr")
+INLINER_ATTRIBUTE_PATTERN = re.compile("data-css-inline", re.IGNORECASE)
+STYLE_SHEET_PATTERN = re.compile(r"<style.*?(?:</style|\Z)", re.IGNORECASE | re.DOTALL)
+ZERO_SIZE_PATTERN = re.compile(r"(?:0+(?:\.0+)?[a-z%]*|[01]?(?:\.\d+)?p[xt])")
+OFF_SCREEN_PATTERN = re.compile(r"-\d{3,}")
+OFFSET_PROPERTIES = ("left", "top", "text-indent", "margin-left", "margin-top")
+WHITE_PATTERN = re.compile(r"white|#fff(?:fff)?|rgb\(255,255,255\)")
+TABLE_TAGS = ("table", "thead", "tbody", "tfoot", "tr")
 
 
 def parse_html(html: str) -> HtmlElement:
     """Parse `html`, with the rules of its style sheets moved into `style` attributes."""
-    html = _INLINER_ATTRIBUTE_PATTERN.sub(" ", html)
-    css_length = sum(map(len, _STYLE_SHEET_PATTERN.findall(html)))
+    html = INLINER_ATTRIBUTE_PATTERN.sub(" ", html)
+    css_length = sum(map(len, STYLE_SHEET_PATTERN.findall(html)))
     can_inline = css_length * html.count("<") <= MAX_INLINED_CSS_LENGTH
     inlined_html = css_inline.inline(
         html,
@@ -50,7 +50,7 @@ def extract_visible_text(document: HtmlElement, *, include_urls: bool) -> str:
     if include_urls:
         _append_link_urls(document)
     # Mail uses tables for layout, and their columns do not fit a phone's screen as text.
-    for element in document.iter(*_TABLE_TAGS):
+    for element in document.iter(*TABLE_TAGS):
         element.tag = "div"
     for cell in document.iter("td", "th"):
         cell.tag, cell.tail = "span", " "
@@ -63,7 +63,7 @@ def extract_visible_text(document: HtmlElement, *, include_urls: bool) -> str:
 
 def _render_text(element: HtmlElement) -> str:
     tail, element.tail = element.tail, None
-    text: str = Inscriptis(element, _TEXT_CONFIG).get_text()
+    text: str = Inscriptis(element, TEXT_CONFIG).get_text()
     element.tail = tail
     return "\n".join(line.strip() for line in text.strip().splitlines())
 
@@ -73,7 +73,7 @@ def _remove_hidden_text(element: HtmlElement, inherited_style: dict[str, str]) -
     if "hidden" in element.attrib or _is_box_hidden(own_style):
         element.clear(keep_tail=True)
         return
-    # A descendant can override the font size and the colour, so its text is judged separately.
+    # A descendant can override the font size and the color, so its text is judged separately.
     style = inherited_style | own_style
     is_text_hidden = _is_text_hidden(style)
     if is_text_hidden:
@@ -95,7 +95,7 @@ def _parse_style(element: HtmlElement) -> dict[str, str]:
         name, _, value = declaration.partition(":")
         style["background" if name in ("background-color", "background-image") else name] = value
     return {
-        name: "white" if _WHITE_PATTERN.fullmatch(value) else value
+        name: "white" if WHITE_PATTERN.fullmatch(value) else value
         for name, value in style.items()
         if value not in ("", "inherit")
     }
@@ -103,20 +103,20 @@ def _parse_style(element: HtmlElement) -> dict[str, str]:
 
 def _is_box_hidden(style: dict[str, str]) -> bool:
     has_zero_size = any(
-        _ZERO_SIZE_PATTERN.fullmatch(style.get(name, ""))
+        ZERO_SIZE_PATTERN.fullmatch(style.get(name, ""))
         for name in ("height", "max-height", "width", "max-width")
     )
     return (
         style.get("display") == "none"
         or style.get("visibility") in ("hidden", "collapse")
-        or _ZERO_SIZE_PATTERN.fullmatch(style.get("opacity", "")) is not None
+        or ZERO_SIZE_PATTERN.fullmatch(style.get("opacity", "")) is not None
         or (has_zero_size and style.get("overflow") == "hidden")
-        or any(_OFF_SCREEN_PATTERN.match(style.get(name, "")) for name in _OFFSET_PROPERTIES)
+        or any(OFF_SCREEN_PATTERN.match(style.get(name, "")) for name in OFFSET_PROPERTIES)
     )
 
 
 def _is_text_hidden(style: dict[str, str]) -> bool:
-    has_zero_size = _ZERO_SIZE_PATTERN.fullmatch(style.get("font-size", "")) is not None
+    has_zero_size = ZERO_SIZE_PATTERN.fullmatch(style.get("font-size", "")) is not None
     return has_zero_size or style.get("color") in ("transparent", style["background"])
 
 

@@ -21,7 +21,7 @@ class MimeLimitError(Exception):
     """The message exceeds `MAX_MIME_DEPTH` or `MAX_PART_COUNT`."""
 
 
-class _LimitedPart(MimePart):
+class LimitedPart(MimePart):
     """Stops the parser at a limit, because its cost per line grows with the depth."""
 
     def __init__(self, policy: Any) -> None:
@@ -37,10 +37,10 @@ class _LimitedPart(MimePart):
         super().attach(payload)
 
 
-class _UnstructuredPolicy(Compat32):
+class UnstructuredPolicy(Compat32):
     """Returns every header as one line of text. The default policy raises on malformed ones."""
 
-    message_factory = _LimitedPart
+    message_factory = LimitedPart
 
     def header_fetch_parse(self, name: str, value: str) -> str:
         if name.lower().startswith("content-"):
@@ -52,7 +52,7 @@ class _UnstructuredPolicy(Compat32):
 
 def parse_mime(raw: bytes, *, headers_only: bool = False) -> MimePart:
     # Unlike `parsebytes`, `parse` reads in chunks instead of copying the whole message.
-    return BytesParser(policy=_UnstructuredPolicy()).parse(BytesIO(raw), headersonly=headers_only)
+    return BytesParser(policy=UnstructuredPolicy()).parse(BytesIO(raw), headersonly=headers_only)
 
 
 def list_child_parts(part: MimePart) -> list[MimePart]:

@@ -9,10 +9,10 @@ from email.message import Message as MimePart
 from dayfold.mail.decoding import decode_header_value
 from dayfold.mail.parsing.mime import decode_content, decode_text, get_filename, list_child_parts
 
-_EMBEDDED_MESSAGE_HEADERS = ("From", "Date", "Subject", "To")
-_BODY_MAIN_TYPES = ("text", "message", "multipart")
+EMBEDDED_MESSAGE_HEADERS = ("From", "Date", "Subject", "To")
+BODY_MAIN_TYPES = ("text", "message", "multipart")
 # RFC 3676: a trailing space continues the line, except after a signature separator.
-_FLOWED_LINE_PATTERN = re.compile(r"^(?!>|-- $)(.+) \n(?!>)", re.MULTILINE)
+FLOWED_LINE_PATTERN = re.compile(r"^(?!>|-- $)(.+) \n(?!>)", re.MULTILINE)
 
 
 @dataclass(frozen=True)
@@ -75,7 +75,7 @@ def iterate_files(part: MimePart) -> Iterator[AttachmentContent]:
 def _is_file(part: MimePart) -> bool:
     if part.get_content_maintype() == "multipart":
         return False
-    return bool(get_filename(part)) or part.get_content_maintype() not in _BODY_MAIN_TYPES
+    return bool(get_filename(part)) or part.get_content_maintype() not in BODY_MAIN_TYPES
 
 
 def _is_malformed_multipart(part: MimePart) -> bool:
@@ -87,11 +87,11 @@ def _decode_plain_text(part: MimePart) -> str:
     if str(part.get_param("format")).lower() != "flowed":
         return text
     separator = "" if str(part.get_param("delsp")).lower() == "yes" else " "
-    return _FLOWED_LINE_PATTERN.sub(rf"\1{separator}", text)
+    return FLOWED_LINE_PATTERN.sub(rf"\1{separator}", text)
 
 
 def _format_headers(message: MimePart) -> str:
-    names = [name for name in _EMBEDDED_MESSAGE_HEADERS if name in message]
+    names = [name for name in EMBEDDED_MESSAGE_HEADERS if name in message]
     return "\n".join(f"{name}: {decode_header_value(message[name])}" for name in names)
 
 

@@ -9,13 +9,13 @@ import quotequail
 MAX_SCANNED_LINE_COUNT = 1_000
 MAX_SCANNED_LINE_LENGTH = 5_000
 
-_LIST_TAG = r"(?:\[[^\]]*\]\s*)*"
-_FORWARD_SUBJECT_PATTERN = re.compile(
-    rf"{_LIST_TAG}\[?(?:fwd?|wg|tr|rv|enc|i|vb|vl|pd|doorst|转发|轉寄|転送|전달)\s*[:：]",
+LIST_TAG = r"(?:\[[^\]]*\]\s*)*"
+FORWARD_SUBJECT_PATTERN = re.compile(
+    rf"{LIST_TAG}\[?(?:fwd?|wg|tr|rv|enc|i|vb|vl|pd|doorst|转发|轉寄|転送|전달)\s*[:：]",
     re.IGNORECASE,
 )
-_REPLY_SUBJECT_PATTERN = re.compile(
-    rf"{_LIST_TAG}(?:re|aw|sv|vs|r|res|odp|antw|回复|回覆|答复)\s*[:：]", re.IGNORECASE
+REPLY_SUBJECT_PATTERN = re.compile(
+    rf"{LIST_TAG}(?:re|aw|sv|vs|r|res|odp|antw|回复|回覆|答复)\s*[:：]", re.IGNORECASE
 )
 
 
@@ -25,7 +25,7 @@ class SplitText(NamedTuple):
 
 
 def is_forward_subject(subject: str) -> bool:
-    return _FORWARD_SUBJECT_PATTERN.match(subject) is not None
+    return FORWARD_SUBJECT_PATTERN.match(subject) is not None
 
 
 def split_quoted_text(text: str, *, subject: str, has_parent: bool) -> SplitText:
@@ -43,7 +43,7 @@ def split_quoted_text(text: str, *, subject: str, has_parent: bool) -> SplitText
     if is_bottom_incomplete or not (top or bottom):
         return whole
     # Outside a reply, lines such as "From: London" and "To: Leeds" are content.
-    is_reply = has_parent or _REPLY_SUBJECT_PATTERN.match(subject)
+    is_reply = has_parent or REPLY_SUBJECT_PATTERN.match(subject)
     if not is_reply and parts["type"] == "forward" and not {"from", "subject"} <= parts.keys():
         return whole
     quoted_text = text.strip().removeprefix(top).removesuffix(bottom)

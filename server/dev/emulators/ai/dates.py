@@ -11,12 +11,12 @@ MONTHS = (
 DAY_OFFSETS = {"yesterday": -1, "today": 0, "tonight": 0, "tomorrow": 1}
 FRIDAY_INDEX = WEEKDAYS.index("friday")
 
-_WEEKDAY = "|".join(WEEKDAYS)
-_MONTH = "|".join(MONTHS)
+WEEKDAY = "|".join(WEEKDAYS)
+MONTH = "|".join(MONTHS)
 DATE_PATTERN = re.compile(
     rf"\b(?:(?P<iso>20\d\d-\d\d-\d\d)"
-    rf"|(?:(?:{_WEEKDAY}),? )?(?P<day>\d\d?)(?:st|nd|rd|th)? (?P<month>{_MONTH})"
-    rf"|(?P<weekday>{_WEEKDAY})|(?P<relative>{'|'.join(DAY_OFFSETS)})"
+    rf"|(?:(?:{WEEKDAY}),? )?(?P<day>\d\d?)(?:st|nd|rd|th)? (?P<month>{MONTH})"
+    rf"|(?P<weekday>{WEEKDAY})|(?P<relative>{'|'.join(DAY_OFFSETS)})"
     rf"|(?P<week>this|next) week)\b",
     re.IGNORECASE,
 )

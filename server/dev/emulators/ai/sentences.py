@@ -2,17 +2,17 @@ import re
 
 from dayfold.text import collapse_whitespace
 
-_SENTENCE_END_PATTERN = re.compile(r"(?<=[.!?])\s+|\n\s*\n|(?<=,)\n")
-_SUBJECT_PREFIX_PATTERN = re.compile(r"^(?:(?:re|fwd?):\s*)+", re.IGNORECASE)
+SENTENCE_END_PATTERN = re.compile(r"(?<=[.!?])\s+|\n\s*\n|(?<=,)\n")
+SUBJECT_PREFIX_PATTERN = re.compile(r"^(?:(?:re|fwd?):\s*)+", re.IGNORECASE)
 
 
 def split_sentences(text: str) -> list[str]:
-    parts = _SENTENCE_END_PATTERN.split(text.replace("’", "'"))
+    parts = SENTENCE_END_PATTERN.split(text.replace("’", "'"))
     return [collapse_whitespace(part) for part in parts if part.strip()]
 
 
 def remove_subject_prefix(subject: str) -> str:
-    return _SUBJECT_PREFIX_PATTERN.sub("", subject)
+    return SUBJECT_PREFIX_PATTERN.sub("", subject)
 
 
 def capitalize_first_letter(text: str) -> str:

@@ -30,7 +30,7 @@ class BusyPeriod(ApiModel):
     end: AwareDatetime
 
 
-def require_event(mailbox: Mailbox, event_id: str) -> Event:
+def _require_event(mailbox: Mailbox, event_id: str) -> Event:
     if event_id not in mailbox.calendar.events:
         raise HTTPException(404, f"{mailbox.address} has no event with id={event_id}")
     return mailbox.calendar.events[event_id]
@@ -53,13 +53,13 @@ async def add_series(body: NewSeries, mailbox: AddressedMailbox) -> list[Event]:
 
 @router.patch("/events/{event_id}")
 async def update_event(event_id: str, changes: EventChanges, mailbox: AddressedMailbox) -> Event:
-    event = require_event(mailbox, event_id)
+    event = _require_event(mailbox, event_id)
     return mailbox.calendar.update_event(event.id, **changes.model_dump(exclude_none=True))
 
 
 @router.delete("/events/{event_id}", status_code=204)
 async def delete_event(event_id: str, mailbox: AddressedMailbox) -> None:
-    mailbox.calendar.delete_event(require_event(mailbox, event_id).id)
+    mailbox.calendar.delete_event(_require_event(mailbox, event_id).id)
 
 
 @router.get("/invitations")

@@ -35,16 +35,16 @@ class MessageChanges(ApiModel):
     is_read: bool | None = None
 
 
-async def require_mailbox(address: str, emulators: EmulatorState) -> Mailbox:
+async def _require_mailbox(address: str, emulators: EmulatorState) -> Mailbox:
     if address.lower() not in emulators.mailboxes:
         raise HTTPException(404, f"No emulated mailbox has address={address}; connect it first")
     return emulators.get_mailbox(address)
 
 
-AddressedMailbox = Annotated[Mailbox, Depends(require_mailbox)]
+AddressedMailbox = Annotated[Mailbox, Depends(_require_mailbox)]
 
 
-def require_message(mailbox: Mailbox, message_id: str) -> StoredMessage:
+def _require_message(mailbox: Mailbox, message_id: str) -> StoredMessage:
     if message_id not in mailbox.messages:
         raise HTTPException(404, f"{mailbox.address} has no message with id={message_id}")
     return mailbox.messages[message_id]
@@ -87,7 +87,7 @@ async def add_message(
 async def update_message(
     message_id: str, changes: MessageChanges, mailbox: AddressedMailbox
 ) -> MessageResponse:
-    message = require_message(mailbox, message_id)
+    message = _require_message(mailbox, message_id)
     if changes.label is not None:
         mailbox.move_message(message.id, changes.label)
     if changes.is_read is not None:
@@ -97,7 +97,7 @@ async def update_message(
 
 @router.delete("/{address}/messages/{message_id}", status_code=204)
 async def delete_message(message_id: str, mailbox: AddressedMailbox) -> None:
-    mailbox.delete_message(require_message(mailbox, message_id).id)
+    mailbox.delete_message(_require_message(mailbox, message_id).id)
 
 
 @router.get("/{address}/deliveries")

@@ -41,9 +41,9 @@ class StackController:
                 self._celery_app.send_task(task.name, queue=task.queue.value)
 
 
-async def get_controller(request: Request) -> StackController:
+async def _get_controller(request: Request) -> StackController:
     controller: StackController = request.app.state.controller
     return controller
 
 
-Controller = Annotated[StackController, Depends(get_controller)]
+Controller = Annotated[StackController, Depends(_get_controller)]

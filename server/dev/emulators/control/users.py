@@ -19,7 +19,7 @@ IMPORT_TIMEOUT_SECONDS = 20
 IMPORT_POLL_SECONDS = 0.05
 
 
-async def report_api_errors() -> AsyncIterator[None]:
+async def _report_api_errors() -> AsyncIterator[None]:
     try:
         yield
     except httpx2.HTTPStatusError as error:
@@ -31,7 +31,7 @@ async def report_api_errors() -> AsyncIterator[None]:
         raise HTTPException(504, "The first import did not finish; check the workers") from error
 
 
-router = APIRouter(dependencies=[Depends(report_api_errors, scope="function")])
+router = APIRouter(dependencies=[Depends(_report_api_errors, scope="function")])
 
 
 class SignInCodeResponse(ApiModel):
@@ -123,7 +123,7 @@ async def connect_account(
     )
     # Waiting makes every message that the caller adds next arrive as new mail, not as backlog.
     if not mailbox.messages:
-        await wait_for_import(client, body.address)
+        await _wait_for_import(client, body.address)
     return AccountResponse(id=account_id)
 
 
@@ -133,7 +133,7 @@ async def find_account(client: httpx2.AsyncClient, address: str) -> Json | None:
     return next((account for account in accounts if account["address"] == address), None)
 
 
-async def wait_for_import(client: httpx2.AsyncClient, address: str) -> None:
+async def _wait_for_import(client: httpx2.AsyncClient, address: str) -> None:
     async with asyncio.timeout(IMPORT_TIMEOUT_SECONDS):
         while True:
             account = await find_account(client, address)

@@ -28,7 +28,7 @@ def create_google_error(
     return WireError(status_code, body, retry_after_seconds)
 
 
-def create_standard_error(kind: ErrorKind, retry_after_seconds: int | None) -> WireError:
+def _create_standard_error(kind: ErrorKind, retry_after_seconds: int | None) -> WireError:
     status_code, reason, message = ERRORS.get(kind, ERRORS["rejected"])
     # Google's 403 for an exhausted quota has no Retry-After header.
     return create_google_error(
@@ -46,5 +46,5 @@ def omit_empty_fields(resource: Json) -> Json:
 
 
 GOOGLE_API = ProviderApi(
-    Provider.GMAIL, Quota(max_units=6000, window_seconds=60), create_standard_error
+    Provider.GMAIL, Quota(max_units=6000, window_seconds=60), _create_standard_error
 )

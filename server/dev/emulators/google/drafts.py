@@ -26,9 +26,9 @@ from dev.emulators.headers import (
     parse_threading_headers,
     replace_header,
 )
+from dev.emulators.ids import generate_id
 from dev.emulators.mailbox import Folder, Mailbox, StoredMessage
 from dev.emulators.state import EmulatorState
-from dev.emulators.threads import generate_id
 
 DRAFT_ID_PREFIX = "r-"
 
@@ -41,15 +41,15 @@ class DraftMessage(ApiModel):
     thread_id: str | None = None
 
 
-def require_draft(mailbox: Mailbox, draft_id: str) -> StoredMessage:
+def _require_draft(mailbox: Mailbox, draft_id: str) -> StoredMessage:
     draft = mailbox.messages.get(draft_id.removeprefix(DRAFT_ID_PREFIX))
     if draft is None or draft.folder is not Folder.DRAFTS or draft.id == draft_id:
         raise create_not_found_error()
     return draft
 
 
-def is_reply_to_thread(raw: bytes, thread: list[StoredMessage]) -> bool:
-    """Gmail honours `threadId` only with a matching subject and a reference into the thread."""
+def _is_reply_to_thread(raw: bytes, thread: list[StoredMessage]) -> bool:
+    """Gmail honors `threadId` only with a matching subject and a reference into the thread."""
     reply = parse_threading_headers(raw)
     return any(
         parent.base_subject == reply.base_subject and parent.message_id in (None, *reply.references)
@@ -57,7 +57,7 @@ def is_reply_to_thread(raw: bytes, thread: list[StoredMessage]) -> bool:
     )
 
 
-def rewrite_sent_headers(mailbox: Mailbox, raw: bytes) -> bytes:
+def _rewrite_sent_headers(mailbox: Mailbox, raw: bytes) -> bytes:
     """Gmail replaces the Message-ID, and a From address that is not verified."""
     if not set(list_addresses(parse_headers(raw), "From")) & {mailbox.address, *mailbox.aliases}:
         raw = replace_header(raw, "From", mailbox.address)
@@ -76,7 +76,7 @@ async def create_draft(
     thread = mailbox.list_thread_messages(message.thread_id or "")
     if message.thread_id and not thread:
         raise create_not_found_error()
-    draft = mailbox.add_draft(raw, message.thread_id if is_reply_to_thread(raw, thread) else None)
+    draft = mailbox.add_draft(raw, message.thread_id if _is_reply_to_thread(raw, thread) else None)
     return {"id": DRAFT_ID_PREFIX + draft.id, "message": build_message_reference(draft)}
 
 
@@ -101,13 +101,13 @@ async def send_draft(
 ) -> Json:
     if draft_id.removeprefix(DRAFT_ID_PREFIX) in mailbox.sent_ids_by_draft_id:
         raise create_google_error(400, "invalidArgument", "Message not a draft")
-    draft = require_draft(mailbox, draft_id)
+    draft = _require_draft(mailbox, draft_id)
     if not list_addresses(parse_headers(draft.raw), "To", "Cc", "Bcc"):
         raise create_google_error(400, "invalidArgument", "Recipient address required")
     sent = mailbox.send_draft(
         draft,
         sent_id=generate_id(),
-        raw=rewrite_sent_headers(mailbox, draft.raw),
+        raw=_rewrite_sent_headers(mailbox, draft.raw),
         delay_seconds=emulators.get_faults(mailbox.address).sent_items_delay_seconds,
     )
     return build_message_reference(sent)
@@ -129,7 +129,7 @@ async def get_draft(
     if sent_id in mailbox.messages and sent_draft_response == "sent_message":
         message = mailbox.messages[sent_id]
     else:
-        message = require_draft(mailbox, draft_id)
+        message = _require_draft(mailbox, draft_id)
     return {"id": draft_id, "message": build_message_resource(message, message_format)}
 
 
@@ -138,4 +138,4 @@ async def delete_draft(
     draft_id: str,
     mailbox: Annotated[Mailbox, GOOGLE_API.require_mailbox("mail.modify", GMAIL_SCOPE, units=10)],
 ) -> None:
-    mailbox.delete_message(require_draft(mailbox, draft_id).id)
+    mailbox.delete_message(_require_draft(mailbox, draft_id).id)

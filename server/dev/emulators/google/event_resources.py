@@ -9,7 +9,7 @@ from dayfold.schemas import ApiModel
 from dev.emulators.calendar import Attendee, Event
 from dev.emulators.errors import Json
 from dev.emulators.google.api import omit_empty_fields
-from dev.emulators.threads import generate_id
+from dev.emulators.ids import generate_id
 
 
 class EventTime(ApiModel):
@@ -69,14 +69,14 @@ def build_event_resource(event: Event, owner_address: str) -> Json:
             "summary": event.title,
             "description": event.description,
             "location": event.location,
-            "start": build_event_time(event, event.start),
-            "end": build_event_time(event, event.end),
+            "start": _build_event_time(event, event.start),
+            "end": _build_event_time(event, event.end),
             "transparency": "transparent" if event.is_free else None,
-            "organizer": build_person(organizer, owner_address),
-            "attendees": build_attendees(event, owner_address),
+            "organizer": _build_person(organizer, owner_address),
+            "attendees": _build_attendees(event, owner_address),
             "recurringEventId": event.series_id,
             "originalStartTime": event.original_start
-            and build_event_time(event, event.original_start),
+            and _build_event_time(event, event.original_start),
             "hangoutLink": event.meeting_url,
             "conferenceData": event.meeting_url
             and {"entryPoints": [{"entryPointType": "video", "uri": event.meeting_url}]},
@@ -88,20 +88,20 @@ def format_etag(event: Event) -> str:
     return f'"{event.version}"'
 
 
-def build_event_time(event: Event, time: datetime) -> Json:
+def _build_event_time(event: Event, time: datetime) -> Json:
     if event.is_all_day:
         return {"date": time.date().isoformat()}
     return {"dateTime": time.isoformat(), "timeZone": event.time_zone}
 
 
-def build_person(person: Attendee, owner_address: str) -> Json:
+def _build_person(person: Attendee, owner_address: str) -> Json:
     is_self = person.address == owner_address
     return omit_empty_fields(
         {"email": person.address, "displayName": person.name, "self": is_self or None}
     )
 
 
-def build_attendees(event: Event, owner_address: str) -> list[Json]:
+def _build_attendees(event: Event, owner_address: str) -> list[Json]:
     """Google lists the owner and the organizer among the attendees of a meeting."""
     if not event.attendees and event.organizer is None:
         return []
@@ -112,7 +112,7 @@ def build_attendees(event: Event, owner_address: str) -> list[Json]:
         people[organizer_address] = event.organizer.model_copy(update={"response": "accepted"})
     return [
         {
-            **build_person(person, owner_address),
+            **_build_person(person, owner_address),
             **({"organizer": True} if person.address == organizer_address else {}),
             "responseStatus": "needsAction" if person.response == "none" else person.response,
         }

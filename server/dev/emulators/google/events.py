@@ -52,7 +52,7 @@ class FreeBusyRequest(TimeWindow):
     items: list[CalendarReference] = Field(max_length=50)
 
 
-def require_calendar_id(mailbox: Mailbox, google_id: str) -> str:
+def _require_calendar_id(mailbox: Mailbox, google_id: str) -> str:
     if google_id == mailbox.address:
         return PRIMARY_CALENDAR_ID
     calendar_id = google_id.removesuffix(SECONDARY_CALENDAR_SUFFIX)
@@ -61,14 +61,14 @@ def require_calendar_id(mailbox: Mailbox, google_id: str) -> str:
     return calendar_id
 
 
-def require_event(mailbox: Mailbox, google_id: str, event_id: str) -> Event:
+def _require_event(mailbox: Mailbox, google_id: str, event_id: str) -> Event:
     event = mailbox.calendar.events.get(event_id)
-    if event is None or event.calendar_id != require_calendar_id(mailbox, google_id):
+    if event is None or event.calendar_id != _require_calendar_id(mailbox, google_id):
         raise create_not_found_error()
     return event
 
 
-def build_calendar_entry(mailbox: Mailbox, calendar_id: str) -> Json:
+def _build_calendar_entry(mailbox: Mailbox, calendar_id: str) -> Json:
     is_read_only = calendar_id in mailbox.calendar.read_only_calendar_ids
     entry: Json = {
         "id": f"{calendar_id}{SECONDARY_CALENDAR_SUFFIX}",
@@ -87,14 +87,14 @@ async def list_calendars(
     ],
 ) -> Json:
     calendar_ids = mailbox.calendar.list_calendar_ids()
-    return {"items": [build_calendar_entry(mailbox, calendar_id) for calendar_id in calendar_ids]}
+    return {"items": [_build_calendar_entry(mailbox, calendar_id) for calendar_id in calendar_ids]}
 
 
 @router.get("/calendars/{google_id}/events")
 async def list_events(
     google_id: str, query: Annotated[EventQuery, Query()], mailbox: ReadMailbox
 ) -> Json:
-    calendar_id = require_calendar_id(mailbox, google_id)
+    calendar_id = _require_calendar_id(mailbox, google_id)
     events = mailbox.calendar.list_events(calendar_id, query.time_min, query.time_max)
     end_index = query.page_token + query.max_results
     # Filtering after paging reproduces Google's short and empty pages.
@@ -107,7 +107,7 @@ async def list_events(
 
 @router.get("/calendars/{google_id}/events/{event_id}")
 async def get_event(google_id: str, event_id: str, mailbox: ReadMailbox) -> Json:
-    return build_event_resource(require_event(mailbox, google_id, event_id), mailbox.address)
+    return build_event_resource(_require_event(mailbox, google_id, event_id), mailbox.address)
 
 
 @router.post("/calendars/{google_id}/events")
@@ -119,7 +119,7 @@ async def insert_event(
     conference_data_version: Annotated[int, Query(alias="conferenceDataVersion")] = 0,
 ) -> Json:
     calendar = mailbox.calendar
-    calendar_id = require_calendar_id(mailbox, google_id)
+    calendar_id = _require_calendar_id(mailbox, google_id)
     if body.id in calendar.events:
         raise create_google_error(409, "duplicate", "The requested identifier already exists.")
     has_conference = conference_data_version == 1 and body.conference_data is not None
@@ -143,7 +143,7 @@ async def patch_event(
     send_updates: SendUpdates = "none",
     if_match: Annotated[str | None, Header()] = None,
 ) -> Json:
-    event = require_event(mailbox, google_id, event_id)
+    event = _require_event(mailbox, google_id, event_id)
     if if_match not in (None, format_etag(event)):
         raise create_google_error(412, "conditionNotMet", "Precondition Failed")
     if event.organizer is not None:
@@ -161,10 +161,10 @@ async def query_free_busy(
         Mailbox, GOOGLE_API.require_mailbox("calendar.availability", "calendar.events.freebusy")
     ],
 ) -> Json:
-    return {"calendars": {item.id: build_free_busy(mailbox, item.id, body) for item in body.items}}
+    return {"calendars": {item.id: _build_free_busy(mailbox, item.id, body) for item in body.items}}
 
 
-def build_free_busy(mailbox: Mailbox, address: str, window: TimeWindow) -> Json:
+def _build_free_busy(mailbox: Mailbox, address: str, window: TimeWindow) -> Json:
     periods = mailbox.calendar.find_busy_periods(address, window.time_min, window.time_max)
     if periods is None:
         return {"errors": [{"domain": "global", "reason": "notFound"}], "busy": []}

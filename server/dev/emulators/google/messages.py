@@ -50,7 +50,7 @@ def get_fetch_units(request: Request) -> int:
     return 60 if request.query_params.get("format") == "raw" else 20
 
 
-def require_message(mailbox: Mailbox, message_id: str) -> StoredMessage:
+def _require_message(mailbox: Mailbox, message_id: str) -> StoredMessage:
     if message_id not in mailbox.messages:
         raise create_not_found_error()
     return mailbox.messages[message_id]
@@ -91,7 +91,7 @@ async def get_message(
         Mailbox, GOOGLE_API.require_mailbox("mail.get", GMAIL_SCOPE, units=get_fetch_units)
     ],
 ) -> Json:
-    return build_message_resource(require_message(mailbox, message_id), message_format)
+    return build_message_resource(_require_message(mailbox, message_id), message_format)
 
 
 @router.post("/messages/{message_id}/modify")
@@ -100,7 +100,7 @@ async def modify_message(
     changes: LabelChanges,
     mailbox: Annotated[Mailbox, GOOGLE_API.require_mailbox("mail.modify", GMAIL_SCOPE, units=5)],
 ) -> Json:
-    message = require_message(mailbox, message_id)
+    message = _require_message(mailbox, message_id)
     if "INBOX" in changes.add_label_ids:
         mailbox.move_message(message_id, Folder.INBOX)
     elif "INBOX" in changes.remove_label_ids and message.folder is Folder.INBOX:

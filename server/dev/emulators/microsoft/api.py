@@ -42,7 +42,7 @@ def create_graph_error(
     return WireError(status_code, {"error": {"code": code, "message": code}}, retry_after_seconds)
 
 
-def create_standard_error(kind: ErrorKind, retry_after_seconds: int | None) -> WireError:
+def _create_standard_error(kind: ErrorKind, retry_after_seconds: int | None) -> WireError:
     return create_graph_error(*ERRORS.get(kind, ERRORS["rejected"]), retry_after_seconds)
 
 
@@ -91,5 +91,5 @@ def format_timestamp(time: datetime) -> str:
 GRAPH_API = ProviderApi(
     Provider.OUTLOOK,
     Quota(max_units=10_000, window_seconds=600, default_units=1, max_concurrent_requests=4),
-    create_standard_error,
+    _create_standard_error,
 )

@@ -8,12 +8,12 @@ from fastapi.responses import JSONResponse
 from pydantic import Base64Bytes
 
 from dev.emulators.errors import Json
+from dev.emulators.ids import generate_id
 from dev.emulators.microsoft.api import GRAPH_PREFIX, create_graph_error
 from dev.emulators.microsoft.draft_mime import Attachment, attach_file
 from dev.emulators.microsoft.drafts import DraftMailbox
 from dev.emulators.microsoft.message_resources import require_draft
 from dev.emulators.state import EmulatorState
-from dev.emulators.threads import generate_id
 
 MAX_INLINE_BYTES = 3 * 1024 * 1024
 MAX_CHUNK_BYTES = 4 * 1024 * 1024

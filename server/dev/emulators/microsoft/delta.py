@@ -41,11 +41,11 @@ async def get_delta(
     if not mailbox.is_cursor_valid(int(sequence)):
         raise create_graph_error(410, "SyncStateNotFound")
     if separator:
-        return build_first_round_page(request, mailbox, folder, int(sequence), before_key)
-    return build_change_page(request, mailbox, folder, int(sequence))
+        return _build_first_round_page(request, mailbox, folder, int(sequence), before_key)
+    return _build_change_page(request, mailbox, folder, int(sequence))
 
 
-def build_first_round_page(
+def _build_first_round_page(
     request: Request, mailbox: Mailbox, folder: Folder, sequence: int, before_key: str
 ) -> Json:
     page_size = get_page_size(request)
@@ -53,20 +53,20 @@ def build_first_round_page(
     entries = [build_message_resource(request, message) for message in messages]
     if len(messages) == page_size:
         token = f"{sequence}.{messages[-1].sort_key}"
-        return build_delta_page(request, entries, token, has_more=True)
-    return build_delta_page(request, entries, str(sequence), has_more=False)
+        return _build_delta_page(request, entries, token, has_more=True)
+    return _build_delta_page(request, entries, str(sequence), has_more=False)
 
 
-def build_change_page(request: Request, mailbox: Mailbox, folder: Folder, sequence: int) -> Json:
+def _build_change_page(request: Request, mailbox: Mailbox, folder: Folder, sequence: int) -> Json:
     """A page can be empty, repeat a message or hold one outside the filter, as Graph's can."""
     changes = mailbox.list_changes(sequence, get_page_size(request))
-    entries = [entry for change in changes if (entry := build_entry(request, change, folder))]
+    entries = [entry for change in changes if (entry := _build_entry(request, change, folder))]
     last_sequence = changes[-1].sequence if changes else mailbox.sequence
     has_more = last_sequence < mailbox.sequence
-    return build_delta_page(request, entries, str(last_sequence), has_more)
+    return _build_delta_page(request, entries, str(last_sequence), has_more)
 
 
-def build_entry(request: Request, change: MessageChange, folder: Folder) -> Json | None:
+def _build_entry(request: Request, change: MessageChange, folder: Folder) -> Json | None:
     message, previous = change.message, change.previous
     is_in_folder = message.folder is folder and not change.is_deleted
     if previous is None or previous.folder is not folder:
@@ -77,7 +77,7 @@ def build_entry(request: Request, change: MessageChange, folder: Folder) -> Json
     return {"id": format_message_id(request, previous), "@removed": {"reason": "deleted"}}
 
 
-def build_delta_page(request: Request, entries: list[Json], token: str, has_more: bool) -> Json:
+def _build_delta_page(request: Request, entries: list[Json], token: str, has_more: bool) -> Json:
     if has_more:
         return {"value": entries, "@odata.nextLink": build_link(request, {"$skiptoken": token})}
     return {"value": entries, "@odata.deltaLink": build_link(request, {"$deltatoken": token})}

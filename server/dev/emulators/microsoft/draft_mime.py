@@ -8,10 +8,10 @@ from typing import Literal
 
 from dayfold.schemas import ApiModel
 from dev.emulators.headers import parse_threading_headers
+from dev.emulators.ids import generate_id
 from dev.emulators.mailbox import StoredMessage
 from dev.emulators.microsoft.api import Recipient
 from dev.emulators.oauth.vendors import derive_display_name
-from dev.emulators.threads import generate_id
 
 # At the default line length, a long Message-ID would be folded into encoded words.
 DRAFT_POLICY = policy.SMTP.clone(max_line_length=998)
@@ -47,8 +47,8 @@ def build_empty_draft(sender_address: str, parent: StoredMessage | None) -> byte
 def set_draft_content(draft: StoredMessage, content: DraftContent) -> None:
     mime = email.message_from_bytes(draft.raw, policy=DRAFT_POLICY)
     fields = {
-        "To": format_recipients(content.to_recipients),
-        "Cc": format_recipients(content.cc_recipients),
+        "To": _format_recipients(content.to_recipients),
+        "Cc": _format_recipients(content.cc_recipients),
         "Subject": content.subject,
     }
     for name, value in fields.items():
@@ -66,6 +66,6 @@ def attach_file(draft: StoredMessage, attachment: Attachment, content: bytes) ->
     draft.raw = mime.as_bytes()
 
 
-def format_recipients(recipients: list[Recipient]) -> str:
+def _format_recipients(recipients: list[Recipient]) -> str:
     addresses = [recipient.email_address for recipient in recipients]
     return ", ".join(formataddr((address.name, address.address)) for address in addresses)

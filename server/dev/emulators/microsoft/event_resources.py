@@ -9,8 +9,8 @@ from pydantic import Field, NaiveDatetime
 from dayfold.schemas import ApiModel
 from dev.emulators.calendar import Attendee, Event, Response
 from dev.emulators.errors import Json
+from dev.emulators.ids import generate_id
 from dev.emulators.microsoft.api import Recipient, select_fields
-from dev.emulators.threads import generate_id
 
 RESPONSE_NAMES: dict[Response, str] = {
     "accepted": "accepted",
@@ -80,12 +80,12 @@ def build_event_resource(request: Request, event: Event, owner_address: str) -> 
         "isCancelled": event.is_cancelled,
         "showAs": "free" if event.is_free else "busy",
         "isOrganizer": is_organizer,
-        "organizer": build_recipient(event.organizer or owner),
-        "attendees": [build_attendee(attendee) for attendee in attendees],
+        "organizer": _build_recipient(event.organizer or owner),
+        "attendees": [_build_attendee(attendee) for attendee in attendees],
         "responseStatus": {
             "response": "organizer" if is_organizer else RESPONSE_NAMES[event.response]
         },
-        "type": get_event_type(event),
+        "type": _get_event_type(event),
         "seriesMasterId": event.series_id,
         "isOnlineMeeting": event.meeting_url is not None,
         "onlineMeeting": event.meeting_url and {"joinUrl": event.meeting_url},
@@ -98,7 +98,7 @@ def format_etag(event: Event) -> str:
     return f'W/"{event.version}"'
 
 
-def get_event_type(event: Event) -> str:
+def _get_event_type(event: Event) -> str:
     if event.series_id is None:
         return "singleInstance"
     return "occurrence" if event.start == event.original_start else "exception"
@@ -108,10 +108,10 @@ def build_event_time(time: datetime) -> Json:
     return {"dateTime": f"{time.astimezone(UTC):%Y-%m-%dT%H:%M:%S.%f}0", "timeZone": "UTC"}
 
 
-def build_recipient(person: Attendee) -> Json:
+def _build_recipient(person: Attendee) -> Json:
     return {"emailAddress": {"name": person.name or person.address, "address": person.address}}
 
 
-def build_attendee(attendee: Attendee) -> Json:
+def _build_attendee(attendee: Attendee) -> Json:
     status = {"response": RESPONSE_NAMES[attendee.response]}
-    return {**build_recipient(attendee), "type": "required", "status": status}
+    return {**_build_recipient(attendee), "type": "required", "status": status}

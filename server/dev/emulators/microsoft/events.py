@@ -50,19 +50,19 @@ class ScheduleRequest(ApiModel):
     availability_view_interval: int = Field(default=30, ge=5, le=1440)
 
 
-def require_calendar(mailbox: Mailbox, calendar_id: str) -> None:
+def _require_calendar(mailbox: Mailbox, calendar_id: str) -> None:
     if calendar_id not in mailbox.calendar.list_calendar_ids():
         raise create_not_found_error()
 
 
-def require_event(mailbox: Mailbox, calendar_id: str, event_id: str) -> Event:
+def _require_event(mailbox: Mailbox, calendar_id: str, event_id: str) -> Event:
     event = mailbox.calendar.events.get(event_id)
     if event is None or event.calendar_id != calendar_id:
         raise create_not_found_error()
     return event
 
 
-def build_calendar_resource(request: Request, mailbox: Mailbox, calendar_id: str) -> Json:
+def _build_calendar_resource(request: Request, mailbox: Mailbox, calendar_id: str) -> Json:
     meeting_providers = [] if mailbox.is_personal_account else ["teamsForBusiness"]
     resource = {
         "id": calendar_id,
@@ -76,7 +76,7 @@ def build_calendar_resource(request: Request, mailbox: Mailbox, calendar_id: str
     return select_fields(request, resource)
 
 
-def find_original_event(mailbox: Mailbox, event: Event) -> Event | None:
+def _find_original_event(mailbox: Mailbox, event: Event) -> Event | None:
     """Return the event that an identical request with the same `transactionId` created."""
     compared_fields = {"title", "start", "end", "attendees"}
     for original in mailbox.calendar.events.values():
@@ -90,20 +90,20 @@ def find_original_event(mailbox: Mailbox, event: Event) -> Event | None:
 
 @router.get("/calendar")
 async def get_default_calendar(request: Request, mailbox: ReadMailbox) -> Json:
-    return build_calendar_resource(request, mailbox, PRIMARY_CALENDAR_ID)
+    return _build_calendar_resource(request, mailbox, PRIMARY_CALENDAR_ID)
 
 
 @router.get("/calendars")
 async def list_calendars(request: Request, mailbox: ReadMailbox) -> Json:
     calendar_ids = mailbox.calendar.list_calendar_ids()
-    return {"value": [build_calendar_resource(request, mailbox, item) for item in calendar_ids]}
+    return {"value": [_build_calendar_resource(request, mailbox, item) for item in calendar_ids]}
 
 
 @router.get("/calendars/{calendar_id}/calendarView")
 async def list_events(
     calendar_id: str, window: Annotated[ViewWindow, Query()], request: Request, mailbox: ReadMailbox
 ) -> Json:
-    require_calendar(mailbox, calendar_id)
+    _require_calendar(mailbox, calendar_id)
     events = mailbox.calendar.list_events(calendar_id, window.start_date_time, window.end_date_time)
     start_index, end_index = get_page_bounds(request)
     page = events[start_index:end_index]
@@ -115,7 +115,7 @@ async def list_events(
 async def get_event(
     calendar_id: str, event_id: str, request: Request, mailbox: ReadMailbox
 ) -> Json:
-    event = require_event(mailbox, calendar_id, event_id)
+    event = _require_event(mailbox, calendar_id, event_id)
     return build_event_resource(request, event, mailbox.address)
 
 
@@ -123,9 +123,9 @@ async def get_event(
 async def create_event(
     calendar_id: str, body: NewEvent, request: Request, mailbox: WriteMailbox
 ) -> Json:
-    require_calendar(mailbox, calendar_id)
+    _require_calendar(mailbox, calendar_id)
     event = convert_new_event(body, calendar_id, mailbox.is_personal_account)
-    if original := find_original_event(mailbox, event):
+    if original := _find_original_event(mailbox, event):
         return build_event_resource(request, original, mailbox.address)
     mailbox.calendar.add_event(event)
     mailbox.calendar.notify_attendees("created", event)
@@ -144,7 +144,7 @@ async def update_event(
     mailbox: WriteMailbox,
     if_match: Annotated[str | None, Header()] = None,
 ) -> Json:
-    event = require_event(mailbox, calendar_id, event_id)
+    event = _require_event(mailbox, calendar_id, event_id)
     if if_match not in (None, format_etag(event)):
         raise create_graph_error(412, "ErrorIrresolvableConflict")
     mailbox.calendar.update_event(event.id, start=body.start.utc_time, end=body.end.utc_time)
@@ -166,10 +166,10 @@ async def get_schedules(
         raise create_graph_error(400, "ErrorInvalidMergedFreeBusyInterval")
     if duration.days >= MAX_SCHEDULE_DAYS:
         raise create_graph_error(400, "ErrorTimeIntervalTooBig")
-    return {"value": [build_schedule(mailbox, address, body) for address in body.schedules]}
+    return {"value": [_build_schedule(mailbox, address, body) for address in body.schedules]}
 
 
-def build_schedule(mailbox: Mailbox, address: str, body: ScheduleRequest) -> Json:
+def _build_schedule(mailbox: Mailbox, address: str, body: ScheduleRequest) -> Json:
     window = (body.start_time.utc_time, body.end_time.utc_time)
     periods = mailbox.calendar.find_busy_periods(address, *window)
     if periods is None:

@@ -25,7 +25,7 @@ FOLDERS_BY_NAME = {
     "junkemail": Folder.SPAM,
     "drafts": Folder.DRAFTS,
 }
-FILTER_CONDITION = re.compile(r"(receivedDateTime (?:ge|lt)|conversationId eq) '?([^']+)'?")
+FILTER_CONDITION_PATTERN = re.compile(r"(receivedDateTime (?:ge|lt)|conversationId eq) '?([^']+)'?")
 
 
 def format_folder_id(folder: Folder) -> str:
@@ -39,19 +39,19 @@ def require_folder(name_or_id: str) -> Folder:
     raise create_not_found_error()
 
 
-def format_mutable_id(message: StoredMessage) -> str:
+def _format_mutable_id(message: StoredMessage) -> str:
     return f"{message.id}-{message.folder}"
 
 
 def format_message_id(request: Request, message: StoredMessage) -> str:
     """Without the immutable ID preference, a message's ID changes with its folder."""
     is_immutable = 'IdType="ImmutableId"' in get_preferences(request)
-    return message.id if is_immutable else format_mutable_id(message)
+    return message.id if is_immutable else _format_mutable_id(message)
 
 
 def require_message(mailbox: Mailbox, graph_id: str) -> StoredMessage:
     message = mailbox.messages.get(graph_id.partition("-")[0])
-    if message is None or graph_id not in (message.id, format_mutable_id(message)):
+    if message is None or graph_id not in (message.id, _format_mutable_id(message)):
         raise create_not_found_error()
     return message
 
@@ -75,11 +75,11 @@ def build_message_resource(request: Request, message: StoredMessage) -> Json:
     return select_fields(request, resource)
 
 
-def parse_filter(request: Request) -> dict[str, str]:
+def _parse_filter(request: Request) -> dict[str, str]:
     """Map each `<property> <operator>` of the request's `$filter` to its operand."""
     operands = {}
     for condition in filter(None, request.query_params.get("$filter", "").split(" and ")):
-        match = FILTER_CONDITION.fullmatch(condition)
+        match = FILTER_CONDITION_PATTERN.fullmatch(condition)
         if match is None:
             raise create_graph_error(400, "ErrorInvalidUrlQueryFilter")
         operands[match[1]] = match[2]
@@ -90,7 +90,7 @@ def iterate_folder(
     request: Request, mailbox: Mailbox, folder: Folder, before_key: str | None = None
 ) -> Iterator[StoredMessage]:
     """Yield the messages of `folder` that match the request's `$filter`, newest first."""
-    operands = parse_filter(request)
+    operands = _parse_filter(request)
     if end := operands.get("receivedDateTime lt"):
         before_key = build_sort_key(datetime.fromisoformat(end), sequence=0)
     messages = mailbox.iterate_messages(before_key)

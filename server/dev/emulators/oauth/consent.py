@@ -17,7 +17,7 @@ from dev.emulators.state import Emulators, EmulatorState
 
 ADDRESS_ADAPTER: TypeAdapter[str] = TypeAdapter(EmailAddress)
 # Android marks a WebView with "wv"; an iOS WebView omits the Safari token.
-WEBVIEW_USER_AGENT = re.compile(r"; wv\)|\((iPhone|iPad);(?!.*Safari/)")
+WEBVIEW_USER_AGENT_PATTERN = re.compile(r"; wv\)|\((iPhone|iPad);(?!.*Safari/)")
 ERROR_PARAMETERS = {
     "deny": {"error": "access_denied"},
     "admin_approval": {
@@ -52,7 +52,7 @@ def create_consent_router(vendor: Vendor) -> APIRouter:
         request: Annotated[AuthorizationRequest, Query()],
         user_agent: Annotated[str, Header()] = "",
     ) -> Response:
-        if vendor is GOOGLE and WEBVIEW_USER_AGENT.search(user_agent):
+        if vendor is GOOGLE and WEBVIEW_USER_AGENT_PATTERN.search(user_agent):
             return pages.render_error_page(vendor, 403, "disallowed_useragent")
         if vendor is APPLE and request.scope and request.response_mode != "form_post":
             return pages.render_error_page(vendor, 400, "invalid_request")
@@ -68,23 +68,23 @@ def create_consent_router(vendor: Vendor) -> APIRouter:
         address: Annotated[str, Form()] = "",
     ) -> Response:
         if decision in ERROR_PARAMETERS:
-            return build_callback_response(request, ERROR_PARAMETERS[decision])
+            return _build_callback_response(request, ERROR_PARAMETERS[decision])
         address = address.strip().lower()
-        grant = create_grant(vendor, request, address)
-        if error := find_address_error(emulators, vendor, grant):
+        grant = _create_grant(vendor, request, address)
+        if error := _find_address_error(emulators, vendor, grant):
             return pages.render_consent_page(vendor, request.scope, address, error)
-        ensure_mailbox(emulators, vendor, grant)
+        _ensure_mailbox(emulators, vendor, grant)
         if decision == "partial":
             grant.scopes = [scope for scope in grant.scopes if not vendor.is_mail_scope(scope)]
         parameters = {"code": encode_grant(emulators, grant, "code")}
         if vendor is APPLE:
-            parameters |= take_apple_user_parameter(emulators, address)
-        return build_callback_response(request, parameters)
+            parameters |= _take_apple_user_parameter(emulators, address)
+        return _build_callback_response(request, parameters)
 
     return router
 
 
-def create_grant(vendor: Vendor, request: AuthorizationRequest, address: str) -> Grant:
+def _create_grant(vendor: Vendor, request: AuthorizationRequest, address: str) -> Grant:
     scopes = request.scope.split()
     return Grant(
         vendor=vendor.name,
@@ -100,7 +100,7 @@ def create_grant(vendor: Vendor, request: AuthorizationRequest, address: str) ->
     )
 
 
-def find_address_error(emulators: Emulators, vendor: Vendor, grant: Grant) -> str | None:
+def _find_address_error(emulators: Emulators, vendor: Vendor, grant: Grant) -> str | None:
     try:
         ADDRESS_ADAPTER.validate_python(grant.address)
     except ValidationError:
@@ -112,7 +112,7 @@ def find_address_error(emulators: Emulators, vendor: Vendor, grant: Grant) -> st
     return None
 
 
-def ensure_mailbox(emulators: Emulators, vendor: Vendor, grant: Grant) -> None:
+def _ensure_mailbox(emulators: Emulators, vendor: Vendor, grant: Grant) -> None:
     needs_mailbox = any(map(vendor.is_mail_scope, grant.scopes))
     if vendor.provider and needs_mailbox and grant.address not in emulators.mailboxes:
         mailbox = emulators.create_mailbox(vendor.provider, grant.address)
@@ -120,7 +120,7 @@ def ensure_mailbox(emulators: Emulators, vendor: Vendor, grant: Grant) -> None:
             emulators.populate_mailbox(mailbox)
 
 
-def take_apple_user_parameter(emulators: Emulators, address: str) -> dict[str, str]:
+def _take_apple_user_parameter(emulators: Emulators, address: str) -> dict[str, str]:
     """Apple supplies the name only with the first authorization of `address`."""
     if address in emulators.apple_addresses:
         return {}
@@ -130,7 +130,7 @@ def take_apple_user_parameter(emulators: Emulators, address: str) -> dict[str, s
     return {"user": json.dumps(user)}
 
 
-def build_callback_response(request: AuthorizationRequest, result: dict[str, str]) -> Response:
+def _build_callback_response(request: AuthorizationRequest, result: dict[str, str]) -> Response:
     parameters = {**result, "state": request.state}
     if request.response_mode == "form_post":
         return pages.render_form_post_page(request.redirect_uri, parameters)

@@ -6,9 +6,9 @@ from typing import Literal
 import jwt
 from pydantic import BaseModel
 
+from dev.emulators.ids import generate_id
 from dev.emulators.oauth.vendors import VendorName, get_scope_name
 from dev.emulators.state import Emulators
-from dev.emulators.threads import generate_id
 
 TOKEN_KEY = jwt.Key.load("emulator-only-secret-that-protects-nothing", "HS256")
 
@@ -50,7 +50,7 @@ def encode_grant(emulators: Emulators, grant: Grant, kind: TokenKind) -> str:
         kind=kind,
         grant=grant,
         expires_at=emulators.clock.get_now() + TOKEN_LIFETIMES[kind],
-        version=get_token_version(emulators, grant.address, kind),
+        version=_get_token_version(emulators, grant.address, kind),
     )
     return jwt.encode(payload.model_dump(mode="json", exclude_none=True), TOKEN_KEY)
 
@@ -64,12 +64,12 @@ def decode_grant(emulators: Emulators, token: str, kind: TokenKind) -> Grant | N
     is_valid = (
         payload.kind == kind
         and payload.expires_at > emulators.clock.get_now()
-        and payload.version == get_token_version(emulators, payload.grant.address, kind)
+        and payload.version == _get_token_version(emulators, payload.grant.address, kind)
     )
     return payload.grant if is_valid else None
 
 
-def get_token_version(emulators: Emulators, address: str, kind: TokenKind) -> int:
+def _get_token_version(emulators: Emulators, address: str, kind: TokenKind) -> int:
     mailbox = emulators.mailboxes.get(address)
     if mailbox is None:
         return 0

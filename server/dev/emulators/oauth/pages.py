@@ -26,7 +26,7 @@ EXTRA_DECISIONS: dict[VendorName, tuple[str, str]] = {
 }
 
 
-def render_page(vendor: Vendor, title: str, content: str, status_code: int) -> HTMLResponse:
+def _render_page(vendor: Vendor, title: str, content: str, status_code: int) -> HTMLResponse:
     page = PAGE_TEMPLATE.substitute(vendor=vendor.name.title(), title=title, content=content)
     return HTMLResponse(page, status_code)
 
@@ -39,19 +39,19 @@ def render_consent_page(vendor: Vendor, scope: str, address: str, error: str = "
         address=escape(address),
         error=escape(error),
         permissions="".join(f"<li>{description}</li>" for description in descriptions),
-        extra_button=render_extra_button(vendor) if is_mailbox_consent else "",
+        extra_button=_render_extra_button(vendor) if is_mailbox_consent else "",
     )
     title = "Dayfold wants access to your account" if is_mailbox_consent else "Sign in to Dayfold"
-    return render_page(vendor, title, form, 422 if error else 200)
+    return _render_page(vendor, title, form, 422 if error else 200)
 
 
-def render_extra_button(vendor: Vendor) -> str:
+def _render_extra_button(vendor: Vendor) -> str:
     decision, label = EXTRA_DECISIONS[vendor.name]
     return f'<button class="plain" name="decision" value="{decision}">{label}</button>'
 
 
 def render_error_page(vendor: Vendor, status_code: int, error: str) -> HTMLResponse:
-    return render_page(
+    return _render_page(
         vendor, "Access blocked", f"<p>Error {status_code}: {error}</p>", status_code
     )
 

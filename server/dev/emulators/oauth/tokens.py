@@ -33,7 +33,7 @@ class TokenRequest(BaseModel):
     refresh_token: str = ""
 
 
-def create_oauth_error(kind: ErrorKind, retry_after_seconds: int | None = None) -> WireError:
+def _create_oauth_error(kind: ErrorKind, retry_after_seconds: int | None = None) -> WireError:
     status_code, error = OAUTH_ERRORS.get(kind, (400, "invalid_request"))
     return WireError(status_code, {"error": error}, retry_after_seconds)
 
@@ -43,19 +43,19 @@ def create_token_router(vendor: Vendor) -> APIRouter:
 
     @router.post(vendor.token_path)
     async def issue_tokens(form: Annotated[TokenRequest, Form()], emulators: EmulatorState) -> Json:
-        grant = validate_grant(emulators, vendor, form)
-        async with inject_faults(emulators, "token", grant.address, create_oauth_error):
+        grant = _validate_grant(emulators, vendor, form)
+        async with inject_faults(emulators, "token", grant.address, _create_oauth_error):
             if form.grant_type == "authorization_code":
-                redeem_code(emulators, grant, form)
+                _redeem_code(emulators, grant, form)
             # Only Microsoft rotates the refresh token.
             has_refresh_token = grant.is_offline and (bool(form.code) or vendor is MICROSOFT)
-            return build_token_response(emulators, vendor, grant, has_refresh_token)
+            return _build_token_response(emulators, vendor, grant, has_refresh_token)
 
     async def revoke_token(token: Annotated[str, Form()], emulators: EmulatorState) -> Json:
         grant = decode_grant(emulators, token, "refresh_token")
         if grant is None:
-            raise create_oauth_error("invalid_token")
-        async with inject_faults(emulators, "revoke", grant.address, create_oauth_error):
+            raise _create_oauth_error("invalid_token")
+        async with inject_faults(emulators, "revoke", grant.address, _create_oauth_error):
             # Google cancels all of the user's grants to the project.
             if vendor is GOOGLE and grant.address in emulators.mailboxes:
                 emulators.get_mailbox(grant.address).revoke_tokens()
@@ -66,19 +66,19 @@ def create_token_router(vendor: Vendor) -> APIRouter:
     return router
 
 
-def validate_grant(emulators: Emulators, vendor: Vendor, form: TokenRequest) -> Grant:
+def _validate_grant(emulators: Emulators, vendor: Vendor, form: TokenRequest) -> Grant:
     if not form.client_id or not form.client_secret:
-        raise create_oauth_error("invalid_client")
+        raise _create_oauth_error("invalid_client")
     if form.grant_type == "authorization_code":
         grant = decode_grant(emulators, form.code, "code")
     else:
         grant = decode_grant(emulators, form.refresh_token, "refresh_token")
     if grant is None or (grant.vendor, grant.client_id) != (vendor.name, form.client_id):
-        raise create_oauth_error("invalid_grant")
+        raise _create_oauth_error("invalid_grant")
     return grant
 
 
-def redeem_code(emulators: Emulators, grant: Grant, form: TokenRequest) -> None:
+def _redeem_code(emulators: Emulators, grant: Grant, form: TokenRequest) -> None:
     digest = hashlib.sha256(form.code_verifier.encode()).digest()
     code_challenge = urlsafe_b64encode(digest).decode().rstrip("=")
     if (
@@ -86,11 +86,11 @@ def redeem_code(emulators: Emulators, grant: Grant, form: TokenRequest) -> None:
         or form.redirect_uri != grant.redirect_uri
         or grant.code_challenge not in (None, code_challenge)
     ):
-        raise create_oauth_error("invalid_grant")
+        raise _create_oauth_error("invalid_grant")
     emulators.redeemed_codes.add(form.code)
 
 
-def build_token_response(
+def _build_token_response(
     emulators: Emulators, vendor: Vendor, grant: Grant, has_refresh_token: bool
 ) -> Json:
     response: Json = {

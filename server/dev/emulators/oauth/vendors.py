@@ -38,7 +38,7 @@ def get_scope_name(scope: str) -> str:
     return scope.rpartition("/")[2].lower()
 
 
-def derive_id(name: str) -> UUID:
+def _derive_id(name: str) -> UUID:
     return uuid5(NAMESPACE_DNS, name)
 
 
@@ -49,7 +49,7 @@ def derive_display_name(address: str) -> str:
 def build_google_claims(address: str) -> Json:
     domain = address.partition("@")[2]
     return {
-        "sub": str(derive_id(address).int)[:21],
+        "sub": str(_derive_id(address).int)[:21],
         "email": address,
         "email_verified": True,
         "name": derive_display_name(address),
@@ -61,21 +61,21 @@ def build_microsoft_claims(address: str) -> Json:
     """`xms_edov` is absent, as it is by default, so `email` is unverified."""
     domain = address.partition("@")[2]
     is_personal = domain in MICROSOFT_PERSONAL_DOMAINS
-    tenant_id = MICROSOFT_PERSONAL_TENANT_ID if is_personal else str(derive_id(domain))
+    tenant_id = MICROSOFT_PERSONAL_TENANT_ID if is_personal else str(_derive_id(domain))
     return {
         "iss": MICROSOFT_ISSUER.format(tenantid=tenant_id),
-        "sub": derive_id(f"microsoft {address}").hex,
+        "sub": _derive_id(f"microsoft {address}").hex,
         "tid": tenant_id,
-        "oid": str(derive_id(address)),
+        "oid": str(_derive_id(address)),
         "email": address,
         "preferred_username": address,
         "name": derive_display_name(address),
     }
 
 
-def build_apple_claims(address: str) -> Json:
+def _build_apple_claims(address: str) -> Json:
     return {
-        "sub": f"001234.{derive_id(address).hex}.0001",
+        "sub": f"001234.{_derive_id(address).hex}.0001",
         "email": address,
         "email_verified": "true",
     }
@@ -109,6 +109,6 @@ APPLE = Vendor(
     token_path="/appleid.apple.com/auth/token",
     keys_path="/appleid.apple.com/auth/keys",
     revocation_path="/appleid.apple.com/auth/revoke",
-    build_claims=build_apple_claims,
+    build_claims=_build_apple_claims,
 )
 VENDORS = (GOOGLE, MICROSOFT, APPLE)

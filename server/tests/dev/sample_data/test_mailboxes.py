@@ -37,7 +37,7 @@ def test_no_sample_message_is_dated_in_the_future(clock, provider, now):
     assert next(mailbox.iterate_messages()).received_at < clock.get_now()
 
 
-def test_a_series_keeps_its_local_time_across_a_daylight_saving_change(clock):
+def test_series_keeps_its_local_time_across_a_daylight_saving_change(clock):
     clock.set_now(datetime.fromisoformat("2027-03-25T08:00Z"))
 
     events = create_sample_mailbox(Provider.GMAIL, clock).calendar.events.values()

@@ -58,7 +58,7 @@ async def test_seeding_twice_writes_the_history_once(seeder, sign_in, emulators)
     assert [week["minutes"] for week in weeks] == [72, 126, 156, 138, 186, 54, 204, 226]
 
 
-async def test_an_interrupted_run_can_be_repeated(seeder, sign_in, emulators):
+async def test_interrupted_run_can_be_repeated(seeder, sign_in, emulators):
     emulators.populate_mailbox = None
     failing_seeder = replace(seeder, wait_for_jobs=AsyncMock(side_effect=TimeoutError))
     with pytest.raises(TimeoutError):

@@ -35,7 +35,7 @@ def test_only_an_offset_from_workday_skips_weekends(relative_day, expected_day):
     assert timeline.resolve_day(relative_day) == expected_day
 
 
-def test_an_unknown_relative_day_is_named_in_the_error(clock):
+def test_unknown_relative_day_is_named_in_the_error(clock):
     with pytest.raises(ValueError, match="got 'tomorrow'"):
         Timeline(clock.get_now()).resolve_day("tomorrow")
 
@@ -44,5 +44,5 @@ def test_an_unknown_relative_day_is_named_in_the_error(clock):
     ("day", "expected_text"),
     [(date(2027, 1, 18), "Monday"), (date(2027, 1, 19), "Tuesday 19 January")],
 )
-def test_a_day_has_its_date_once_the_weekday_is_ambiguous(day, expected_text):
+def test_day_has_its_date_once_the_weekday_is_ambiguous(day, expected_text):
     assert format_day(day, sent_date=date(2027, 1, 12)) == expected_text

@@ -67,13 +67,13 @@ def create_client(redis, settings, requests):
     "content",
     ['{"score": 80}', [{"type": "thinking"}, {"type": "text", "text": '{"score": 80}'}]],
 )
-async def test_a_complete_answer_is_parsed(create_client, content):
+async def test_complete_answer_is_parsed(create_client, content):
     client = create_client(build_completion(content))
 
     assert await client.complete(TASK, EMAIL) == Rating(score=80)
 
 
-async def test_the_schema_is_sent_without_constraints(create_client, requests):
+async def test_schema_is_sent_without_constraints(create_client, requests):
     await create_client(build_completion()).complete(TASK, EMAIL)
 
     assert json.loads(requests[0].content)["response_format"]["json_schema"]["schema"] == {
@@ -84,7 +84,7 @@ async def test_the_schema_is_sent_without_constraints(create_client, requests):
     }
 
 
-async def test_the_token_parameter_is_configurable(create_client, requests):
+async def test_token_parameter_is_configurable(create_client, requests):
     client = create_client(build_completion(), max_tokens_parameter="max_completion_tokens")
 
     await client.complete(TASK, EMAIL)
@@ -107,7 +107,7 @@ async def test_the_token_parameter_is_configurable(create_client, requests):
         (httpx2.ConnectError("refused"), AiUnavailableError),
     ],
 )
-async def test_a_failure_raises_its_typed_error(create_client, response, expected_error):
+async def test_failure_raises_its_typed_error(create_client, response, expected_error):
     with pytest.raises(expected_error):
         await create_client(response).complete(TASK, EMAIL)
 
@@ -115,14 +115,14 @@ async def test_a_failure_raises_its_typed_error(create_client, response, expecte
 @pytest.mark.parametrize(
     "response", [httpx2.Response(422, text="CANARY"), build_completion('{"score": "CANARY"}')]
 )
-async def test_a_traceback_has_no_response_content(create_client, response):
+async def test_traceback_has_no_response_content(create_client, response):
     with pytest.raises(AiError) as raised:
         await create_client(response).complete(TASK, EMAIL)
 
     assert "CANARY" not in "".join(traceback.format_exception(raised.value))
 
 
-async def test_a_redirect_is_not_followed(create_client, requests):
+async def test_redirect_is_not_followed(create_client, requests):
     redirect = httpx2.Response(307, headers={"Location": "https://other.example/v1"})
 
     with pytest.raises(AiUnavailableError):
@@ -134,7 +134,7 @@ async def test_a_redirect_is_not_followed(create_client, requests):
 @pytest.mark.parametrize(
     ("headers", "expected_seconds"), [({"Retry-After": "7"}, 7), ({"retry-after-ms": "250"}, 0.25)]
 )
-async def test_a_429_reports_the_requested_delay(create_client, headers, expected_seconds):
+async def test_429_reports_the_requested_delay(create_client, headers, expected_seconds):
     with pytest.raises(AiRateLimitError) as raised:
         await create_client(httpx2.Response(429, headers=headers)).complete(TASK, EMAIL)
 

@@ -36,5 +36,5 @@ def test_only_https_on_an_exact_eu_host_is_accepted(base_url, expected):
 
 
 @pytest.mark.parametrize(("host", "expected"), [("llm.example", True), ("other.example", False)])
-def test_an_attestation_covers_only_its_host(host, expected):
+def test_attestation_covers_only_its_host(host, expected):
     assert is_accepted(f"https://{host}/v1", attested_eu_host="LLM.example") is expected

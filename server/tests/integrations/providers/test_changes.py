@@ -1,7 +1,7 @@
 import pytest
 
 from dayfold.accounts.connections import open_mailbox
-from dayfold.integrations.mailbox import MessageLocation, MessageState
+from dayfold.integrations.mailbox import MessageLocation, ProviderMessageState
 from dayfold.integrations.provider_errors import SyncCursorExpiredError
 from dev.emulators.mailbox import Folder
 from tests.support.messages import build_message
@@ -125,6 +125,6 @@ async def test_inbox_states_cover_only_the_inbox(mail_client, mailbox, since, ex
     states = await mail_client.list_inbox_states(since)
 
     assert set(states) == {
-        MessageState(existing_id, MessageLocation.INBOX, is_read=False),
-        MessageState(read_message.id, MessageLocation.INBOX, is_read=True),
+        ProviderMessageState(existing_id, MessageLocation.INBOX, is_read=False),
+        ProviderMessageState(read_message.id, MessageLocation.INBOX, is_read=True),
     }

@@ -34,11 +34,11 @@ def extract_meeting_request(text, earlier_messages=()):
         ),
     ],
 )
-def test_a_request_to_meet_is_extracted(text, expected):
+def test_request_to_meet_is_extracted(text, expected):
     assert extract_meeting_request(text) == {"intent": "book", "title": "Demo"} | expected
 
 
-def test_a_request_to_move_has_the_new_time():
+def test_request_to_move_has_the_new_time():
     text = "Can we move the design review from today at 14:00 to tomorrow at 10:30?"
 
     assert extract_meeting_request(text) == {

@@ -28,7 +28,7 @@ def test_every_task_has_a_portable_schema(responder):
         (build_object(details={"type": "object"}), "additionalProperties"),
     ],
 )
-async def test_the_endpoint_rejects_a_schema_outside_the_portable_subset(
+async def test_endpoint_rejects_a_schema_outside_the_portable_subset(
     emulator_http_client, settings, schema, expected_message
 ):
     body = {

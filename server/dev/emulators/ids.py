@@ -1,0 +1,5 @@
+import secrets
+
+
+def generate_id() -> str:
+    return secrets.token_hex(8)
