@@ -17,7 +17,7 @@ MAX_REQUEST_BYTES = 1024 * 1024
 
 
 @asynccontextmanager
-async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # Otherwise each full garbage collection scans every imported object while requests wait.
     gc.freeze()
     yield
@@ -34,7 +34,7 @@ def define_api() -> FastAPI:
         responses={"4XX": {"model": ErrorResponse, "description": "Refused"}},
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
-        lifespan=manage_lifespan,
+        lifespan=_manage_lifespan,
     )
     for router in ROUTERS:
         app.include_router(router)

@@ -20,47 +20,47 @@ MAX_REPORTED_FIELD_COUNT = 10
 logger = structlog.get_logger()
 
 
-def build_error_response(
+def _build_error_response(
     status_code: int, code: str, message: str, headers: Mapping[str, str] | None = None
 ) -> JSONResponse:
     body = {"code": code, "message": remove_unstorable_characters(message)}
     return JSONResponse(body, status_code, headers)
 
 
-async def handle_dayfold_error(request: Request, error: DayfoldError) -> JSONResponse:
+async def _handle_dayfold_error(request: Request, error: DayfoldError) -> JSONResponse:
     headers = {}
     if isinstance(error, RateLimitedError):
         headers["Retry-After"] = str(error.retry_after_seconds)
-    return build_error_response(error.status_code, error.code, str(error), headers)
+    return _build_error_response(error.status_code, error.code, str(error), headers)
 
 
-async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
+async def _handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
     message = "; ".join(
         f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}"
         for detail in error.errors()[:MAX_REPORTED_FIELD_COUNT]
     )
-    return await handle_dayfold_error(request, InvalidRequestError(message))
+    return await _handle_dayfold_error(request, InvalidRequestError(message))
 
 
-async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
+async def _handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
     code = HTTPStatus(error.status_code).name.lower()
-    return build_error_response(error.status_code, code, error.detail, error.headers)
+    return _build_error_response(error.status_code, code, error.detail, error.headers)
 
 
-async def handle_storage_error(request: Request, error: Exception) -> JSONResponse:
+async def _handle_storage_error(request: Request, error: Exception) -> JSONResponse:
     logger.error("storage_unavailable", exc_info=error)
-    return await handle_dayfold_error(request, UnavailableError("A data store is unavailable"))
+    return await _handle_dayfold_error(request, UnavailableError("A data store is unavailable"))
 
 
-async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-    return await handle_dayfold_error(request, DayfoldError("Internal server error"))
+async def _handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+    return await _handle_dayfold_error(request, DayfoldError("Internal server error"))
 
 
 def register_error_handlers(app: FastAPI) -> None:
-    app.exception_handler(DayfoldError)(handle_dayfold_error)
-    app.exception_handler(RequestValidationError)(handle_validation_error)
-    app.exception_handler(HTTPException)(handle_http_exception)
-    app.exception_handler(OperationalError)(handle_storage_error)
-    app.exception_handler(PoolTimeoutError)(handle_storage_error)
-    app.exception_handler(RedisError)(handle_storage_error)
-    app.exception_handler(Exception)(handle_unexpected_error)
+    app.exception_handler(DayfoldError)(_handle_dayfold_error)
+    app.exception_handler(RequestValidationError)(_handle_validation_error)
+    app.exception_handler(HTTPException)(_handle_http_exception)
+    app.exception_handler(OperationalError)(_handle_storage_error)
+    app.exception_handler(PoolTimeoutError)(_handle_storage_error)
+    app.exception_handler(RedisError)(_handle_storage_error)
+    app.exception_handler(Exception)(_handle_unexpected_error)

@@ -48,7 +48,7 @@ class TaskRunner:
             logger.info("task_finished", duration_ms=duration_ms)
 
 
-def register_job(celery_app: Celery, runner: TaskRunner, task: Task) -> None:
+def _register_job(celery_app: Celery, runner: TaskRunner, task: Task) -> None:
     @celery_app.task(name=task.job.name, shared=False)
     def run_job(record_id: str) -> None:
         runner.run_handler(
@@ -58,7 +58,7 @@ def register_job(celery_app: Celery, runner: TaskRunner, task: Task) -> None:
         )
 
 
-def register_periodic_task(celery_app: Celery, runner: TaskRunner, task: PeriodicTask) -> None:
+def _register_periodic_task(celery_app: Celery, runner: TaskRunner, task: PeriodicTask) -> None:
     @celery_app.task(name=task.name, shared=False)
     def run_periodic_task() -> None:
         runner.run_handler(task.name, task.handler, task.timeout_seconds)
@@ -76,7 +76,7 @@ def create_worker_application(settings: Settings, build_runtime: Callable[[], Ru
     runner = TaskRunner(build_runtime)
     for task in TASKS:
         if isinstance(task, Task):
-            register_job(celery_app, runner, task)
+            _register_job(celery_app, runner, task)
         else:
-            register_periodic_task(celery_app, runner, task)
+            _register_periodic_task(celery_app, runner, task)
     return celery_app

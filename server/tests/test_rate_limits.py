@@ -8,6 +8,7 @@ from dayfold.drafts.style.router import STYLE_CHANGE_RATE_LIMIT
 from dayfold.outbox.service import PROVIDER_WRITE_RATE_LIMIT
 from dayfold.rate_limits import enforce_rate_limit
 from dayfold.scheduling.search import SEARCH_RATE_LIMIT
+from tests.support.api import get_error
 
 RECORD_ID = UUID(int=1)
 
@@ -35,7 +36,7 @@ async def test_route_that_spends_a_budget_is_limited(client, context, user, limi
 
     response = await client.post(path, json={})
 
-    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+    assert get_error(response) == (429, "rate_limited")
 
 
 async def test_refusal_names_the_rest_of_the_window(client, clock, context, user):

@@ -32,6 +32,12 @@ async def list_accounts(context: Context, user_id: UUID) -> list[MailAccount]:
     return list(await context.session.scalars(ACCOUNTS_QUERY, {"user_id": user_id}))
 
 
+async def list_connected_account_ids(context: Context) -> list[UUID]:
+    """List the connected accounts of all users."""
+    query = select(MailAccount.id).where(MailAccount.status == AccountStatus.CONNECTED)
+    return list(await context.session.scalars(query))
+
+
 async def get_account(context: Context, user_id: UUID, account_id: UUID) -> MailAccount:
     account = await context.session.get(MailAccount, account_id)
     if account is None or account.user_id != user_id:

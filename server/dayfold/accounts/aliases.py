@@ -3,12 +3,11 @@
 from uuid import UUID
 
 import structlog
-from sqlalchemy import select
 
-from dayfold.accounts.access import is_account_writable, lock_account
+from dayfold.accounts.access import is_account_writable, list_connected_account_ids, lock_account
 from dayfold.accounts.connections import open_mailbox
 from dayfold.accounts.jobs import REFRESH_ALIASES
-from dayfold.accounts.models import AccountStatus, MailAccount
+from dayfold.accounts.models import MailAccount
 from dayfold.context import Context
 from dayfold.integrations.provider_errors import ProviderError
 
@@ -16,10 +15,7 @@ logger = structlog.get_logger()
 
 
 async def enqueue_alias_refreshes(context: Context) -> None:
-    account_ids = await context.session.scalars(
-        select(MailAccount.id).where(MailAccount.status == AccountStatus.CONNECTED)
-    )
-    for account_id in account_ids:
+    for account_id in await list_connected_account_ids(context):
         context.enqueue_job(REFRESH_ALIASES, account_id)
 
 

@@ -30,10 +30,10 @@ SETTING_QUERY = (
 
 
 async def get_agent(context: Context, user_id: UUID, config_type: type[Config]) -> Agent[Config]:
-    setting = await load_setting(context, user_id, config_type.key)
+    setting = await _load_setting(context, user_id, config_type.key)
     config = config_type.model_validate(setting.config)
     if isinstance(config, DraftingConfig) and config.auto_send:
-        config.auto_send = await is_auto_send_allowed(context, user_id)
+        config.auto_send = await _is_auto_send_allowed(context, user_id)
 
     is_locked = False
     if config_type.requires_scheduling:
@@ -48,17 +48,17 @@ async def list_agents(context: Context, user_id: UUID) -> AgentsResponse:
         scheduler=await get_agent(context, user_id, SchedulerConfig),
         follow_up=await get_agent(context, user_id, FollowUpConfig),
         focus_protector=await get_agent(context, user_id, FocusConfig),
-        is_auto_send_allowed=await is_auto_send_allowed(context, user_id),
+        is_auto_send_allowed=await _is_auto_send_allowed(context, user_id),
     )
 
 
 async def update_agents(context: Context, user_id: UUID, request: UpdateAgentsRequest) -> None:
     await lock_user(context, user_id)
-    await update_agent(context, user_id, TriageConfig, request.triage)
-    await update_agent(context, user_id, DraftingConfig, request.drafting)
-    await update_agent(context, user_id, SchedulerConfig, request.scheduler)
-    await update_agent(context, user_id, FollowUpConfig, request.follow_up)
-    await update_agent(context, user_id, FocusConfig, request.focus_protector)
+    await _update_agent(context, user_id, TriageConfig, request.triage)
+    await _update_agent(context, user_id, DraftingConfig, request.drafting)
+    await _update_agent(context, user_id, SchedulerConfig, request.scheduler)
+    await _update_agent(context, user_id, FollowUpConfig, request.follow_up)
+    await _update_agent(context, user_id, FocusConfig, request.focus_protector)
     if request.triage and request.triage.enabled:
         context.enqueue_job(QUEUE_UNRANKED_MESSAGES, user_id)
     if request.scheduler or request.focus_protector:
@@ -67,7 +67,7 @@ async def update_agents(context: Context, user_id: UUID, request: UpdateAgentsRe
         context.publish_change(user_id, topic)
 
 
-async def update_agent(
+async def _update_agent(
     context: Context, user_id: UUID, config_type: type[Config], update: AgentUpdate[Config] | None
 ) -> None:
     if update is None:
@@ -75,10 +75,10 @@ async def update_agent(
     if config_type.requires_scheduling:
         await require_scheduling(context, user_id)
     enables_auto_send = isinstance(update.config, DraftingConfig) and update.config.auto_send
-    if enables_auto_send and not await is_auto_send_allowed(context, user_id):
+    if enables_auto_send and not await _is_auto_send_allowed(context, user_id):
         raise AutoSendForbiddenError("The team's autoSendAllowed policy is false")
 
-    setting = await load_setting(context, user_id, config_type.key)
+    setting = await _load_setting(context, user_id, config_type.key)
     if update.enabled is not None:
         setting.enabled = update.enabled
     if update.config is not None:
@@ -86,12 +86,12 @@ async def update_agent(
     context.session.add(setting)
 
 
-async def load_setting(context: Context, user_id: UUID, key: AgentKey) -> AgentSetting:
+async def _load_setting(context: Context, user_id: UUID, key: AgentKey) -> AgentSetting:
     """Return the stored setting, or an unsaved one with the defaults."""
     setting = await context.session.scalar(SETTING_QUERY, {"user_id": user_id, "key": key})
     return setting or AgentSetting(user_id=user_id, agent_key=key, enabled=True, config={})
 
 
-async def is_auto_send_allowed(context: Context, user_id: UUID) -> bool:
+async def _is_auto_send_allowed(context: Context, user_id: UUID) -> bool:
     policies = await get_policies(context, await get_user(context, user_id))
     return policies.auto_send_allowed

@@ -14,7 +14,7 @@ from dayfold.analysis.message_task import (
 )
 from dayfold.analysis.preferences import AnalysisPreferences
 from dayfold.context import Context
-from dayfold.mail.addresses import Participant
+from dayfold.mail.addresses import format_participant
 from dayfold.mail.models import Message, MessageCategory
 from dayfold.memory.counterparts import find_counterpart
 from dayfold.memory.models import CommitmentDirection, MemoryItem, MemoryKind
@@ -40,7 +40,7 @@ def build_bulk_input(messages: Sequence[Message], priorities: str) -> BulkRankin
             BulkMessage(
                 index=index,
                 category=message.category,
-                sender=_format_participant(message.sender),
+                sender=format_participant(message.sender),
                 subject=message.subject[:MAX_SUBJECT_LENGTH],
                 text=collapse_whitespace(message.text)[:MAX_BULK_TEXT_LENGTH],
             )
@@ -83,7 +83,7 @@ async def build_analysis_input(
         user=", ".join(filter(None, [user.name, *sorted(own_addresses)])),
         time_zone=user.timezone,
         priorities=preferences.priorities,
-        contact=_format_participant(contact) if contact else None,
+        contact=format_participant(contact) if contact else None,
         known_facts=[fact.content for fact in facts],
         known_commitments=[
             KnownCommitment(
@@ -97,8 +97,8 @@ async def build_analysis_input(
         later_messages=await list_later_messages(context, preferences, message),
         message=AnalyzedMessage(
             **_build_excerpt(message, user, MAX_TEXT_LENGTH).model_dump(),
-            to=[_format_participant(recipient) for recipient in message.to[:MAX_LIST_LENGTH]],
-            cc=[_format_participant(recipient) for recipient in message.cc[:MAX_LIST_LENGTH]],
+            to=[format_participant(recipient) for recipient in message.to[:MAX_LIST_LENGTH]],
+            cc=[format_participant(recipient) for recipient in message.cc[:MAX_LIST_LENGTH]],
         ),
     )
 
@@ -163,14 +163,10 @@ def _build_excerpt(message: Message, user: User, max_text_length: int) -> Messag
         entry.filename for entry in message.attachments if entry.filename and not entry.is_inline
     ]
     return MessageExcerpt(
-        sender=_format_participant(message.sender),
+        sender=format_participant(message.sender),
         is_from_user=message.is_outgoing,
         date=message.received_at.astimezone(user.zone).strftime(MESSAGE_DATE_FORMAT),
         subject=message.subject[:MAX_SUBJECT_LENGTH],
         text=message.text[:max_text_length],
         attachments=filenames[:MAX_LIST_LENGTH],
     )
-
-
-def _format_participant(participant: Participant) -> str:
-    return f"{participant.name} <{participant.address}>".strip()

@@ -6,7 +6,7 @@ from datetime import UTC, datetime, time
 
 from dayfold.calendars.models import Attendee, CalendarEvent, EventKind
 from dayfold.integrations.calendar import DateRange, ProviderEvent, TimeRange
-from dayfold.text import collapse_whitespace, remove_unstorable_characters
+from dayfold.text import normalize_line
 
 MAX_TEXT_LENGTH = 1_000
 FOCUS_TITLE_PATTERN = re.compile(r"focus\b", re.IGNORECASE)
@@ -27,7 +27,7 @@ def copy_provider_event(
     target.attendees = _list_attendees(source, own_addresses)
     target.is_organizer = source.is_organizer
     target.is_busy = source.is_busy
-    target.join_url = _get_safe_join_url(source)
+    target.join_url = source.join_url
     target.kind = _classify_event(target, is_focus_time=source.is_focus_time)
 
 
@@ -40,7 +40,7 @@ def _get_stored_period(period: TimeRange | DateRange) -> TimeRange:
 
 
 def _list_attendees(source: ProviderEvent, own_addresses: Collection[str]) -> list[Attendee]:
-    # Google names a secondary calendar as the organiser of its events.
+    # Google names a secondary calendar as the organizer of its events.
     if source.is_organizer and not source.attendees:
         return []
     organizers = [source.organizer] if source.organizer else []
@@ -60,13 +60,6 @@ def _list_attendees(source: ProviderEvent, own_addresses: Collection[str]) -> li
     return [] if all(attendee.is_self for attendee in attendees) else attendees
 
 
-def _get_safe_join_url(source: ProviderEvent) -> str | None:
-    # Anyone can send an invitation, and the app opens this URL.
-    if source.join_url and source.join_url.startswith("https://"):
-        return remove_unstorable_characters(source.join_url)
-    return None
-
-
 def _classify_event(event: CalendarEvent, *, is_focus_time: bool) -> EventKind:
     if event.attendees:
         return EventKind.MEETING
@@ -79,4 +72,4 @@ def _classify_event(event: CalendarEvent, *, is_focus_time: bool) -> EventKind:
 
 
 def _clean_text(text: str) -> str:
-    return collapse_whitespace(remove_unstorable_characters(text))[:MAX_TEXT_LENGTH]
+    return normalize_line(text)[:MAX_TEXT_LENGTH]

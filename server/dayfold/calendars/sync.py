@@ -28,7 +28,7 @@ EventKey = tuple[str, str]
 EventTimes = set[tuple[EventKey, datetime, datetime]]
 
 
-async def enqueue_calendar_syncs(context: Context) -> None:
+async def poll_calendars(context: Context) -> None:
     account_ids = await context.session.scalars(
         select(MailAccount.id).where(
             MailAccount.status == AccountStatus.CONNECTED,

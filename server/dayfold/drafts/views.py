@@ -38,7 +38,7 @@ async def load_auto_send_threshold(context: Context, user_id: UUID) -> int | Non
     return agent.config.auto_send_threshold if agent.enabled and agent.config.auto_send else None
 
 
-async def build_draft_responses(
+async def _build_draft_responses(
     context: Context, user: User, drafts: Sequence[Draft]
 ) -> list[DraftResponse]:
     has_confidence = any(draft.confidence is not None for draft in drafts)
@@ -54,7 +54,7 @@ async def build_draft_responses(
 
 
 async def get_draft_response(context: Context, user: User, draft: Draft) -> DraftResponse:
-    [response] = await build_draft_responses(context, user, [draft])
+    [response] = await _build_draft_responses(context, user, [draft])
     return response
 
 
@@ -64,7 +64,7 @@ async def load_active_drafts(
     """Return the active draft of each thread that has one, by thread ID."""
     parameters = {"user_id": user.id, "thread_ids": list(thread_ids)}
     drafts = await context.session.scalars(ACTIVE_DRAFTS_QUERY, parameters)
-    responses = await build_draft_responses(context, user, drafts.all())
+    responses = await _build_draft_responses(context, user, drafts.all())
     return {response.thread_id: response for response in responses if response.thread_id}
 
 
@@ -80,4 +80,4 @@ async def list_saved_drafts(context: Context, user: User) -> list[DraftResponse]
         .order_by(Draft.updated_at.desc(), Draft.sequence_number.desc())
         .limit(MAX_SAVED_DRAFT_COUNT)
     )
-    return await build_draft_responses(context, user, drafts.all())
+    return await _build_draft_responses(context, user, drafts.all())

@@ -9,10 +9,9 @@ from dayfold.dependencies import RequestContext
 from dayfold.inbox import details, home, lists, review, summary
 from dayfold.inbox.rows import InboxScope, load_scope
 from dayfold.inbox.schemas import InboxSummary, ReviewCard, ThreadResponse, ThreadRow
-from dayfold.mail.addresses import MAX_ADDRESS_LENGTH
+from dayfold.mail.addresses import MAX_ADDRESS_LENGTH, normalize_address
 from dayfold.mail.cursors import CursorParameter
 from dayfold.schemas import Page
-from dayfold.text import remove_unstorable_characters
 
 MAX_PAGE_SIZE = 200
 
@@ -78,5 +77,5 @@ async def list_person_threads(
     scope: RequestScope,
     context: RequestContext,
 ) -> Page[ThreadRow]:
-    address = remove_unstorable_characters(address).strip().lower()
-    return Page(items=await lists.list_person_threads(context, scope, address), next_cursor=None)
+    rows = await lists.list_person_threads(context, scope, normalize_address(address))
+    return Page(items=rows, next_cursor=None)

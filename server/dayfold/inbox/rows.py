@@ -68,7 +68,9 @@ class InboxScope:
 async def load_scope(context: Context, user: User) -> InboxScope:
     accounts = await list_accounts(context, user.id)
     paused_ids = await get_pause_reasons(context, user, accounts)
-    connected_ids = {each.id for each in accounts if each.status is AccountStatus.CONNECTED}
+    connected_ids = {
+        account.id for account in accounts if account.status is AccountStatus.CONNECTED
+    }
     return InboxScope(
         user=user,
         accounts={account.id: account for account in accounts},

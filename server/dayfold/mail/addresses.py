@@ -5,16 +5,17 @@ from email.utils import getaddresses
 
 from dayfold.mail.decoding import decode_header_value
 from dayfold.schemas import ApiModel
+from dayfold.text import remove_unstorable_characters
 
 MAX_ADDRESS_LENGTH = 320
 MAX_NAME_LENGTH = 200
 
 # One list entry: quoted strings, comments and encoded words may contain a separator.
-_ENTRY_PATTERN = re.compile(
+ENTRY_PATTERN = re.compile(
     r"""(?:"(?:[^"\\]|\\.){0,500}"|\((?:[^()\\]|\\.){0,500}\)|=\?[^?\s]+\?.\?[^?\s]*\?=|[^,;\n])+"""
 )
-_GROUP_NAME_PATTERN = re.compile(r'^[^"<@:]*:')
-_ANGLE_ADDRESS_PATTERN = re.compile(r"<\s*(?:mailto:)?([^<>()\s@]+@[^<>()\s@]+)\s*>\s*$")
+GROUP_NAME_PATTERN = re.compile(r'^[^"<@:]*:')
+ANGLE_ADDRESS_PATTERN = re.compile(r"<\s*(?:mailto:)?([^<>()\s@]+@[^<>()\s@]+)\s*>\s*$")
 
 
 class Participant(ApiModel):
@@ -26,6 +27,14 @@ class Participant(ApiModel):
     @property
     def display_name(self) -> str:
         return self.name or self.address
+
+
+def format_participant(participant: Participant) -> str:
+    return f"{participant.name} <{participant.address}>".strip()
+
+
+def normalize_address(address: str) -> str:
+    return remove_unstorable_characters(address).strip().lower()
 
 
 def choose_correspondent(
@@ -40,7 +49,7 @@ def parse_address_list(text: str) -> list[Participant]:
     Addresses are not validated, so that a caller can name an invalid one.
     """
     participants: dict[str, Participant] = {}
-    for entry in _ENTRY_PATTERN.findall(text):
+    for entry in ENTRY_PATTERN.findall(text):
         participant = parse_participant(entry.strip())
         if participant.address:
             participants.setdefault(participant.address, participant)
@@ -48,10 +57,10 @@ def parse_address_list(text: str) -> list[Participant]:
 
 
 def parse_participant(entry: str) -> Participant:
-    if match := _ANGLE_ADDRESS_PATTERN.search(entry):
+    if match := ANGLE_ADDRESS_PATTERN.search(entry):
         name, address = re.sub(r"\\(.)", r"\1", entry[: match.start()]), match[1]
     else:
-        mailbox = _GROUP_NAME_PATTERN.sub("", entry).strip()[:MAX_ADDRESS_LENGTH]
+        mailbox = GROUP_NAME_PATTERN.sub("", entry).strip()[:MAX_ADDRESS_LENGTH]
         name, address = getaddresses([mailbox])[0] if "(" in mailbox else ("", mailbox)
     return Participant(
         name=decode_header_value(name).strip("\"' ")[:MAX_NAME_LENGTH],

@@ -81,8 +81,8 @@ class Thread(Record):
         ),
     )
 
-    user_id: Mapped[UUID] = define_foreign_key("users.id", ondelete="CASCADE")
-    account_id: Mapped[UUID] = define_foreign_key("mail_accounts.id", ondelete="CASCADE")
+    user_id: Mapped[UUID] = define_foreign_key("users.id")
+    account_id: Mapped[UUID] = define_foreign_key("mail_accounts.id")
     provider_thread_id: Mapped[str]
     subject: Mapped[str] = mapped_column(default="")
     snoozed_until: Mapped[datetime | None]
@@ -126,9 +126,9 @@ class Message(Record):
         Index(None, "user_id", "search_vector", postgresql_using="gin"),
     )
 
-    user_id: Mapped[UUID] = define_foreign_key("users.id", ondelete="CASCADE")
-    account_id: Mapped[UUID] = define_foreign_key("mail_accounts.id", ondelete="CASCADE")
-    thread_id: Mapped[UUID] = define_foreign_key("threads.id", ondelete="CASCADE")
+    user_id: Mapped[UUID] = define_foreign_key("users.id")
+    account_id: Mapped[UUID] = define_foreign_key("mail_accounts.id")
+    thread_id: Mapped[UUID] = define_foreign_key("threads.id")
     provider_message_id: Mapped[str]
     received_at: Mapped[datetime]
     is_outgoing: Mapped[bool] = mapped_column(default=False)
@@ -152,7 +152,7 @@ class Message(Record):
     # The visible text without quoted history, which is in `quoted_text`.
     text: Mapped[str] = mapped_column(default="")
     quoted_text: Mapped[str] = mapped_column(default="")
-    # Sanitised, and only for designed mail. Load it with `undefer(Message.html)`.
+    # Sanitized, and only for designed mail. Load it with `undefer(Message.html)`.
     html: Mapped[str | None] = mapped_column(deferred=True, deferred_raiseload=True)
     has_remote_images: Mapped[bool] = mapped_column(default=False)
     attachments: Mapped[list[Attachment]] = mapped_column(
@@ -203,9 +203,9 @@ class Contact(Record):
         Index(None, "user_id", "search_vector", postgresql_using="gin"),
     )
 
-    user_id: Mapped[UUID] = define_foreign_key("users.id", ondelete="CASCADE")
-    account_id: Mapped[UUID] = define_foreign_key("mail_accounts.id", ondelete="CASCADE")
-    latest_message_id: Mapped[UUID] = define_foreign_key("messages.id", ondelete="CASCADE")
+    user_id: Mapped[UUID] = define_foreign_key("users.id")
+    account_id: Mapped[UUID] = define_foreign_key("mail_accounts.id")
+    latest_message_id: Mapped[UUID] = define_foreign_key("messages.id")
     latest_message_at: Mapped[datetime]
     address: Mapped[str]
     name: Mapped[str]

@@ -45,7 +45,7 @@ class MemoryItem(Record):
         ),
     )
 
-    user_id: Mapped[UUID] = define_foreign_key("users.id", ondelete="CASCADE")
+    user_id: Mapped[UUID] = define_foreign_key("users.id")
     kind: Mapped[MemoryKind]
     content: Mapped[str]
     # The sender of an incoming source message, or the first recipient of an outgoing one.
@@ -55,8 +55,8 @@ class MemoryItem(Record):
     due_at: Mapped[datetime | None]
     completed_at: Mapped[datetime | None]
 
-    thread_id: Mapped[UUID] = define_foreign_key("threads.id", ondelete="CASCADE")
-    source_message_id: Mapped[UUID] = define_foreign_key("messages.id", ondelete="CASCADE")
+    thread_id: Mapped[UUID] = define_foreign_key("threads.id")
+    source_message_id: Mapped[UUID] = define_foreign_key("messages.id")
     source_subject: Mapped[str]
     source_at: Mapped[datetime]
 

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Path, status
 from dayfold.auth.dependencies import CurrentUser
 from dayfold.changes import Topic
 from dayfold.dependencies import RequestContext
-from dayfold.mail.addresses import MAX_ADDRESS_LENGTH
+from dayfold.mail.addresses import MAX_ADDRESS_LENGTH, normalize_address
 from dayfold.memory import service, views
 from dayfold.memory.schemas import (
     CommitmentSummaryResponse,
@@ -14,7 +14,6 @@ from dayfold.memory.schemas import (
     PersonResponse,
     UpdateMemoryItemRequest,
 )
-from dayfold.text import remove_unstorable_characters
 
 router = APIRouter(tags=[Topic.MEMORY])
 
@@ -26,8 +25,7 @@ async def get_person(
     user: CurrentUser,
     context: RequestContext,
 ) -> PersonResponse:
-    normalized_address = remove_unstorable_characters(address).strip().lower()
-    return await views.get_person(context, user, normalized_address)
+    return await views.get_person(context, user, normalize_address(address))
 
 
 @router.get("/commitments")

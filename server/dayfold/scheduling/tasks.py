@@ -1,7 +1,7 @@
 from functools import partial
 
 from dayfold.calendars.jobs import POLL_CALENDAR, SYNC_CALENDAR
-from dayfold.calendars.sync import enqueue_calendar_syncs
+from dayfold.calendars.sync import poll_calendars
 from dayfold.outbox.handlers import OutboxHandler
 from dayfold.outbox.models import OutboxKind
 from dayfold.scheduling.calendar_writes import abandon_proposal, apply_proposal
@@ -21,7 +21,7 @@ TASKS: list[Task | PeriodicTask] = [
     Task(SYNC_CALENDAR, partial(refresh_calendar, is_poll=False)),
     Task(POLL_CALENDAR, partial(refresh_calendar, is_poll=True)),
     Task(REFRESH_PROPOSALS, refresh_proposals),
-    PeriodicTask("poll_calendars", enqueue_calendar_syncs, interval_seconds=60),
+    PeriodicTask("poll_calendars", poll_calendars, interval_seconds=60),
     PeriodicTask("enqueue_proposal_refreshes", enqueue_proposal_refreshes, interval_seconds=600),
     PeriodicTask("expire_proposals", expire_proposals, interval_seconds=30),
     PeriodicTask("delete_old_proposals", delete_old_proposals, interval_seconds=3600),

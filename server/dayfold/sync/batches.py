@@ -16,7 +16,7 @@ from dayfold.sync.downloads import (
     list_due_downloads,
     record_batch_outcome,
 )
-from dayfold.sync.lease import Lease, lock_leased_account
+from dayfold.sync.leases import Lease, lock_leased_account
 from dayfold.sync.models import PendingDownload
 from dayfold.sync.states import apply_states
 from dayfold.sync.storage import store_messages

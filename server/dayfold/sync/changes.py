@@ -12,7 +12,7 @@ from dayfold.integrations.provider_errors import SyncCursorExpiredError
 from dayfold.mail.import_period import get_import_start
 from dayfold.mail.models import Message, MessageState
 from dayfold.sync.downloads import find_stored_ids, queue_downloads
-from dayfold.sync.lease import Lease, lock_leased_account
+from dayfold.sync.leases import Lease, lock_leased_account
 from dayfold.sync.states import apply_states
 
 # After a cursor expires, each archived or sent message costs one request to check.

@@ -2,10 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 
-from dayfold.accounts.access import list_writable_accounts
-from dayfold.accounts.models import AccountStatus, MailAccount
+from dayfold.accounts.access import list_connected_account_ids, list_writable_accounts
+from dayfold.accounts.models import MailAccount
 from dayfold.calendars.jobs import SYNC_CALENDAR
 from dayfold.context import Context
 from dayfold.mail.jobs import SYNC_MAILBOX
@@ -31,8 +31,5 @@ async def start_sync(context: Context, account_id: UUID) -> None:
 
 
 async def poll_mailboxes(context: Context) -> None:
-    account_ids = await context.session.scalars(
-        select(MailAccount.id).where(MailAccount.status == AccountStatus.CONNECTED)
-    )
-    for account_id in account_ids:
+    for account_id in await list_connected_account_ids(context):
         context.enqueue_job(SYNC_MAILBOX, account_id, is_low_priority=True)

@@ -21,7 +21,7 @@ from dayfold.integrations.quota import Workload
 from dayfold.mail.jobs import SYNC_MAILBOX
 from dayfold.sync.batches import has_backlog, sync_backlog_batch, sync_new_mail
 from dayfold.sync.jobs import SYNC_BACKLOG
-from dayfold.sync.lease import Lease, LeaseLostError, acquire_lease, release_lease
+from dayfold.sync.leases import Lease, LeaseLostError, acquire_lease, release_lease
 
 DEFAULT_RETRY_DELAY_SECONDS = 15
 

@@ -1,8 +1,10 @@
+from functools import partial
+
 import pytest
 
 from dayfold.accounts.connections import open_mailbox
 from dayfold.integrations.providers import Provider
-from dayfold.teams.models import Team, TeamPolicies
+from tests.teams.team_setup import assign_team_policies
 
 
 @pytest.fixture
@@ -57,11 +59,4 @@ def call_provider(runtime):
 
 @pytest.fixture
 def disallow_gmail(context, user):
-    async def join_outlook_only_team():
-        team = Team(name="Northwind", policies=TeamPolicies(providers=[Provider.OUTLOOK]))
-        context.session.add(team)
-        await context.session.flush()
-        user.team_id = team.id
-        await context.commit()
-
-    return join_outlook_only_team
+    return partial(assign_team_policies, context, user, providers=[Provider.OUTLOOK])

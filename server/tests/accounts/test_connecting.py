@@ -8,15 +8,9 @@ from dayfold.encryption import decrypt_text
 from dayfold.integrations.providers import Provider
 from dayfold.jobs import JobRequest
 from dev.emulators.faults import Failure
-
-for_each_provider = pytest.mark.parametrize("provider", list(Provider))
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
+from tests.support.api import get_error
 
 
-@for_each_provider
 async def test_redeemed_code_connects_the_mailbox(client, obtain_code, provider):
     code = await obtain_code(provider)
 
@@ -37,7 +31,6 @@ async def test_redeemed_code_connects_the_mailbox(client, obtain_code, provider)
     }
 
 
-@for_each_provider
 async def test_authorization_url_uses_pkce(begin_authorization, provider):
     response = await begin_authorization(provider)
 
@@ -90,7 +83,6 @@ async def test_code_works_once(client, obtain_code):
     assert get_error(response) == (422, "authorization_expired")
 
 
-@for_each_provider
 @pytest.mark.parametrize(
     ("decision", "error_code"),
     [
@@ -107,7 +99,6 @@ async def test_each_refusal_has_its_own_error(client, obtain_code, provider, dec
     assert get_error(response) == (422, error_code)
 
 
-@for_each_provider
 async def test_account_without_a_mailbox_is_refused(client, obtain_code, emulators, provider):
     emulators.create_mailbox(provider, "mia@example.com").has_mail_service = False
     code = await obtain_code(provider)
@@ -126,7 +117,6 @@ async def test_provider_outage_is_reported_as_temporary(client, obtain_code, emu
     assert get_error(response) == (503, "provider_unavailable")
 
 
-@for_each_provider
 @pytest.mark.parametrize(("name", "expected_name"), [("", "Ana Silva"), ("Mia", "Mia")])
 async def test_provider_name_fills_only_an_empty_user_name(
     client, user, connect_mailbox, provider, name, expected_name
@@ -149,7 +139,6 @@ async def test_only_gmail_aliases_can_send(connect_mailbox, emulators, provider,
     assert connection.account.aliases == aliases
 
 
-@for_each_provider
 async def test_own_addresses_include_aliases(connect_mailbox, emulators, context, user, provider):
     emulators.create_mailbox(provider, "work@example.com").aliases.append("Sales@Example.com")
     await connect_mailbox(provider, "work@example.com")

@@ -9,16 +9,12 @@ from dayfold.accounts.models import AccountStatus
 from dayfold.billing.models import Subscription
 from dayfold.integrations.providers import Provider
 from dev.user_flows import purchase_tier
-
-
-@pytest.fixture
-async def gmail(connect_mailbox):
-    return await connect_mailbox(Provider.GMAIL, "mia@example.com")
+from tests.support.api import get_error
 
 
 @pytest.fixture
 async def outlook(client, connect_mailbox, gmail):
-    """A second account, on a monthly Starter subscription."""
+    """A second account, on a Starter subscription."""
     await purchase_tier(client, "starter")
     return await connect_mailbox(Provider.OUTLOOK, "mia@example.org")
 
@@ -33,7 +29,7 @@ async def downgraded_outlook(outlook, context):
 async def test_free_tier_refuses_a_second_account_before_consent(gmail, begin_authorization):
     response = await begin_authorization(Provider.OUTLOOK)
 
-    assert (response.status_code, response.json()["code"]) == (403, "tier_limit_accounts")
+    assert get_error(response) == (403, "tier_limit_accounts")
 
 
 async def test_concurrent_redemptions_cannot_exceed_the_limit(client, obtain_code):
@@ -104,7 +100,7 @@ async def test_policy_refuses_a_disallowed_provider(disallow_gmail, begin_author
 
     response = await begin_authorization(Provider.GMAIL)
 
-    assert (response.status_code, response.json()["code"]) == (403, "policy_provider")
+    assert get_error(response) == (403, "policy_provider")
 
 
 async def test_policy_set_during_consent_applies(client, obtain_code, disallow_gmail):

@@ -11,11 +11,6 @@ from dayfold.integrations.providers import Provider
 from dev.emulators.faults import Failure
 
 
-@pytest.fixture(params=list(Provider))
-def provider(request):
-    return request.param
-
-
 @pytest.fixture
 async def connection(connect_mailbox, emulators, provider):
     connected_mailbox = await connect_mailbox(provider, "mia@example.com")

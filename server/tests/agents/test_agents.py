@@ -1,16 +1,8 @@
 import pytest
 
-from dayfold.teams.models import Team, TeamPolicies
+from tests.teams.team_setup import assign_team_policies
 
 AUTO_SEND_UPDATE = {"drafting": {"config": {"autoSend": True}}}
-
-
-async def join_team_without_auto_send(context, user):
-    team = Team(name="Northwind", policies=TeamPolicies(auto_send_allowed=False))
-    context.session.add(team)
-    await context.session.flush()
-    user.team_id = team.id
-    await context.commit()
 
 
 async def get_agent(client, key):
@@ -28,7 +20,7 @@ async def test_user_without_a_team_can_enable_auto_send(client):
 
 
 async def test_team_policy_refuses_enabling_auto_send(context, user, client):
-    await join_team_without_auto_send(context, user)
+    await assign_team_policies(context, user, auto_send_allowed=False)
 
     response = await client.patch("/agents", json=AUTO_SEND_UPDATE)
 
@@ -38,7 +30,7 @@ async def test_team_policy_refuses_enabling_auto_send(context, user, client):
 async def test_team_policy_overrides_auto_send_enabled_earlier(context, user, client):
     await client.patch("/agents", json=AUTO_SEND_UPDATE)
 
-    await join_team_without_auto_send(context, user)
+    await assign_team_policies(context, user, auto_send_allowed=False)
 
     assert (await get_agent(client, "drafting"))["config"]["autoSend"] is False
 

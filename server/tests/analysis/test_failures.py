@@ -4,7 +4,8 @@ import pytest
 
 from dayfold.analysis import analyzer
 from dev.emulators.faults import Failure
-from tests.support.conversations import BULK_HEADERS, Conversation, get_saved_minutes, list_rankings
+from tests.support.api import get_saved_minutes
+from tests.support.conversations import BULK_HEADERS, Conversation, list_rankings
 from tests.support.home import URGENT_QUESTION, list_items
 
 NOT_RANKED = ("not_ranked", "normal")
@@ -20,14 +21,19 @@ def run_sweep_after(clock, jobs):
 
 
 @pytest.mark.parametrize("kind", ["server_error", "timeout", "truncated", "invalid_answer"])
-async def test_failed_call_leaves_the_message_unranked_and_uncredited(
-    gmail, client, emulators, kind
-):
+async def test_failed_call_leaves_the_message_unranked(gmail, client, emulators, kind):
     emulators.add_failure(Failure(operation="ai", kind=kind))
 
     await Conversation(gmail).receive_message("This is urgent.")
 
     assert await list_rankings(client) == [NOT_RANKED]
+
+
+async def test_failed_call_earns_no_time(gmail, client, emulators):
+    emulators.add_failure(Failure(operation="ai", kind="server_error"))
+
+    await Conversation(gmail).receive_message("This is urgent.")
+
     assert await get_saved_minutes(client, "triage") == 0
 
 

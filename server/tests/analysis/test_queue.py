@@ -2,18 +2,13 @@ import asyncio
 from datetime import timedelta
 
 from dayfold.analysis.jobs import ANALYZE_NEW_MAIL
-from dayfold.billing.models import Tier
+from dayfold.integrations.app_stores.protocol import Tier
 from dayfold.triage.jobs import ANALYZE_BACKLOG
 from dev.user_flows import purchase_tier
-from tests.support.conversations import (
-    BULK_HEADERS,
-    Conversation,
-    get_saved_minutes,
-    list_ai_inputs,
-    list_home_rows,
-    list_rankings,
-)
-from tests.support.scheduling import update_agent
+from tests.support.ai_requests import list_ai_inputs
+from tests.support.api import get_saved_minutes, update_agent
+from tests.support.conversations import BULK_HEADERS, Conversation, list_rankings
+from tests.support.home import list_items
 
 ANALYSIS_JOBS = [ANALYZE_NEW_MAIL, ANALYZE_BACKLOG]
 
@@ -26,11 +21,11 @@ def add_backlog(gmail, clock, message_count, **fields):
 
 
 async def list_ranked_subjects(client):
-    rows = await list_home_rows(client)
+    rows = await list_items(client)
     return [row["subject"] for row in rows if row["rankingStatus"] == "ranked"]
 
 
-async def test_the_first_page_does_not_wait_for_the_import_queue(gmail, client, jobs, clock):
+async def test_first_page_does_not_wait_for_the_import_queue(gmail, client, jobs, clock):
     add_backlog(gmail, clock, 17)
 
     await jobs.run_due(excluding=[ANALYZE_BACKLOG])
@@ -38,7 +33,7 @@ async def test_the_first_page_does_not_wait_for_the_import_queue(gmail, client, 
     assert await list_ranked_subjects(client) == [str(age_hours) for age_hours in range(1, 16)]
 
 
-async def test_a_backlog_job_takes_only_the_newest_ten_messages(gmail, client, jobs, clock):
+async def test_backlog_job_takes_only_the_newest_ten_messages(gmail, client, jobs, clock):
     add_backlog(gmail, clock, 27)
     await jobs.run_due(excluding=ANALYSIS_JOBS)
 
@@ -47,7 +42,7 @@ async def test_a_backlog_job_takes_only_the_newest_ten_messages(gmail, client, j
     assert await list_ranked_subjects(client) == [str(age_hours) for age_hours in range(16, 26)]
 
 
-async def test_the_calls_of_a_job_are_concurrent(gmail, client, jobs, clock, runtime, monkeypatch):
+async def test_calls_of_a_job_are_concurrent(gmail, client, jobs, clock, runtime, monkeypatch):
     add_backlog(gmail, clock, 10)
     complete = runtime.integrations.ai.complete
     barrier = asyncio.Barrier(10)
@@ -97,7 +92,7 @@ async def test_concurrent_workers_analyze_and_credit_each_message_once(
     assert (emulators.ai.call_count, await get_saved_minutes(client, "triage")) == (6, 3)
 
 
-async def test_the_sweep_recovers_a_lost_job(gmail, client, jobs, clock):
+async def test_sweep_recovers_a_lost_job(gmail, client, jobs, clock):
     add_backlog(gmail, clock, 1)
     await jobs.run_due(excluding=ANALYSIS_JOBS)
     jobs.clear()
@@ -117,7 +112,7 @@ async def test_only_the_latest_message_of_an_imported_thread_is_answered(
 
     await jobs.run_due()
 
-    [row] = await list_home_rows(client)
+    [row] = await list_items(client)
     assert (row["proposal"], row["draft"]["sourceMessageId"]) == (None, row["latestMessageId"])
     assert len(list_ai_inputs(emulators, "draft")) == 1
 

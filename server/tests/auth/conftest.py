@@ -2,9 +2,9 @@ import pytest
 
 
 @pytest.fixture
-def fetch_profile(anonymous_client):
-    async def fetch(session):
+def get_profile(anonymous_client):
+    async def get_session_profile(session):
         headers = {"Authorization": f"Bearer {session['token']}"}
         return (await anonymous_client.get("/me", headers=headers)).json()
 
-    return fetch
+    return get_session_profile

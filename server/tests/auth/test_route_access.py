@@ -9,9 +9,9 @@ from fastapi.routing import iter_route_contexts
 
 from dayfold.mail.models import Attachment
 from dayfold.routers import ROUTERS
-from tests.auth.social_sign_in import RETURN_URL
-from tests.privacy.generated_rows import insert_row_in_every_table
-from tests.teams.team_setup import add_member, create_team, fetch_user_id
+from tests.support.generated_rows import insert_row_in_every_table
+from tests.support.social_sign_in import RETURN_URL
+from tests.teams.team_setup import add_member, create_team, get_user_id
 
 ROUTES = sorted(
     f"{method} {route.path_format}"
@@ -80,7 +80,7 @@ async def path_parameters(client, user, context, sign_in, clock):
         "index": 0,
         "invitation_id": row_ids["team_invitations"],
         "item_id": row_ids["memory_items"],
-        "member_id": await fetch_user_id(member),
+        "member_id": await get_user_id(member),
         "message_id": row_ids["messages"],
         "proposal_id": row_ids["proposals"],
         "rule_id": row_ids["sender_rules"],

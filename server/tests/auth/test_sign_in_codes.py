@@ -6,27 +6,28 @@ from sqlalchemy import select
 
 from dayfold.auth.models import SignInCode
 from dev.emulators.faults import Failure
+from tests.support.api import get_error
 
 EMAIL = "noor@example.com"
 
 
 @pytest.fixture
 def request_code(anonymous_client, emulators):
-    async def request(email=EMAIL):
+    async def post_code_request(email=EMAIL):
         response = await anonymous_client.post("/auth/code", json={"email": email})
         response.raise_for_status()
         return emulators.get_sign_in_code(email)
 
-    return request
+    return post_code_request
 
 
 @pytest.fixture
 def verify_code(anonymous_client):
-    async def verify(code, email=EMAIL, **fields):
+    async def post_verification(code, email=EMAIL, **fields):
         body = {"email": email, "code": code, **fields}
         return await anonymous_client.post("/auth/verify", json=body)
 
-    return verify
+    return post_verification
 
 
 def build_incorrect_code(code):
@@ -34,23 +35,23 @@ def build_incorrect_code(code):
 
 
 async def test_emailed_code_creates_a_user_in_the_device_time_zone(
-    request_code, verify_code, fetch_profile
+    request_code, verify_code, get_profile
 ):
     code = await request_code()
 
     session = (await verify_code(code, timezone="Europe/Berlin")).json()
 
-    profile = await fetch_profile(session)
+    profile = await get_profile(session)
     assert session["isNewUser"] is True
     assert (profile["email"], profile["timezone"]) == ("noor@example.com", "Europe/Berlin")
 
 
-async def test_unknown_device_time_zone_falls_back_to_utc(request_code, verify_code, fetch_profile):
+async def test_unknown_device_time_zone_falls_back_to_utc(request_code, verify_code, get_profile):
     code = await request_code()
 
     response = await verify_code(code, timezone="Etc/Unknown")
 
-    assert (await fetch_profile(response.json()))["timezone"] == "UTC"
+    assert (await get_profile(response.json()))["timezone"] == "UTC"
 
 
 async def test_address_is_trimmed_and_case_insensitive(request_code, verify_code, user):
@@ -184,4 +185,4 @@ async def test_smtp_failure_is_reported(anonymous_client, emulators):
 
     response = await anonymous_client.post("/auth/code", json={"email": EMAIL})
 
-    assert (response.status_code, response.json()["code"]) == (503, "mail_unavailable")
+    assert get_error(response) == (503, "mail_unavailable")

@@ -3,7 +3,7 @@ from functools import partial
 import pytest
 
 from dev.emulators.faults import Failure
-from tests.auth.social_sign_in import RETURN_URL, authorize, sign_in_with_provider
+from tests.support.social_sign_in import RETURN_URL, authorize, sign_in_with_provider
 
 EMAIL = "mia@example.com"
 TRUSTED_CLAIMS = {"email_verified": True, "hd": "example.com", "xms_edov": True}
@@ -47,10 +47,10 @@ async def test_unlisted_return_url_is_refused(anonymous_client):
 
 
 @pytest.mark.parametrize("provider", ["apple", "google", "microsoft"])
-async def test_first_sign_in_creates_a_named_user(sign_in_with, fetch_profile, provider):
+async def test_first_sign_in_creates_a_named_user(sign_in_with, get_profile, provider):
     response = await sign_in_with(provider, EMAIL)
 
-    profile = await fetch_profile(response.json()["session"])
+    profile = await get_profile(response.json()["session"])
     assert (profile["email"], profile["name"]) == ("mia@example.com", "Mia")
 
 

@@ -3,7 +3,7 @@ import pytest
 
 from dayfold.integrations.app_stores.apple import AppleReceiptVerifier
 from dayfold.integrations.app_stores.google import GoogleReceiptVerifier
-from tests.billing.store_stubs import (
+from tests.support.store_stubs import (
     APPLE_ROOT,
     APPLE_SETTINGS,
     GOOGLE_SETTINGS,
@@ -36,17 +36,17 @@ def play_store(runtime, clock, user):
 
 @pytest.fixture
 def submit_receipt(client):
-    async def submit(store, receipt, client=client):
+    async def post_receipt(store, receipt, client=client):
         body = {"store": store, "receipt": receipt}
         return await client.post("/subscription/receipts", json=body)
 
-    return submit
+    return post_receipt
 
 
 @pytest.fixture
-def fetch_tier_and_status(client):
-    async def fetch(client=client):
+def get_tier_and_status(client):
+    async def get_subscription_state(client=client):
         subscription = (await client.get("/subscription")).json()
         return subscription["tier"], subscription["status"]
 
-    return fetch
+    return get_subscription_state

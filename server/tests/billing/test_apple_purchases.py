@@ -1,8 +1,9 @@
 import jwt
 import pytest
 
-from tests.billing.signing_keys import LEAF_OID, Signer, create_apple_chain
-from tests.billing.store_stubs import (
+from tests.support.api import get_error
+from tests.support.signing_keys import LEAF_OID, Signer, create_apple_chain
+from tests.support.store_stubs import (
     APPLE_INTERMEDIATE,
     APPLE_LEAF,
     APPLE_ROOT,
@@ -69,7 +70,7 @@ async def test_status_is_read_from_the_environment_of_the_receipt(
 )
 async def test_current_store_state_overrides_the_receipt(
     submit_receipt,
-    fetch_tier_and_status,
+    get_tier_and_status,
     apple_store,
     status,
     transaction_fields,
@@ -83,7 +84,7 @@ async def test_current_store_state_overrides_the_receipt(
 
     await submit_receipt("apple", receipt)
 
-    assert await fetch_tier_and_status() == expected
+    assert await get_tier_and_status() == expected
 
 
 @pytest.mark.parametrize(
@@ -137,26 +138,26 @@ async def test_store_outage_is_reported_as_retryable(submit_receipt, apple_store
 
     response = await submit_receipt("apple", apple_store.sign_transaction())
 
-    assert (response.status_code, response.json()["code"]) == (503, "store_unavailable")
+    assert get_error(response) == (503, "store_unavailable")
 
 
 async def test_refund_notification_ends_access(
-    submit_receipt, fetch_tier_and_status, apple_store, anonymous_client
+    submit_receipt, get_tier_and_status, apple_store, anonymous_client
 ):
     await submit_receipt("apple", apple_store.sign_transaction())
     apple_store.status = 5
 
     await anonymous_client.post(NOTIFICATION_PATH, json=apple_store.build_notification())
 
-    assert await fetch_tier_and_status() == ("none", "expired")
+    assert await get_tier_and_status() == ("none", "expired")
 
 
 async def test_notification_grants_a_purchase_that_the_app_did_not_submit(
-    fetch_tier_and_status, apple_store, anonymous_client
+    get_tier_and_status, apple_store, anonymous_client
 ):
     await anonymous_client.post(NOTIFICATION_PATH, json=apple_store.build_notification())
 
-    assert await fetch_tier_and_status() == ("worklife", "active")
+    assert await get_tier_and_status() == ("worklife", "active")
 
 
 async def test_forged_notification_is_refused(apple_store, anonymous_client):

@@ -1,7 +1,7 @@
 import pytest
 from cryptography.hazmat.primitives.asymmetric import rsa
 
-from tests.billing.store_stubs import build_line_item, build_play_notification
+from tests.support.store_stubs import build_line_item, build_play_notification
 
 NOTIFICATION_PATH = "/subscription/notifications/google"
 
@@ -19,13 +19,13 @@ NOTIFICATION_PATH = "/subscription/notifications/google"
     ],
 )
 async def test_subscription_state_decides_tier_and_status(
-    submit_receipt, fetch_tier_and_status, play_store, state, expected
+    submit_receipt, get_tier_and_status, play_store, state, expected
 ):
     play_store.add_purchase("token-1", state)
 
     await submit_receipt("google", "token-1")
 
-    assert await fetch_tier_and_status() == expected
+    assert await get_tier_and_status() == expected
 
 
 async def test_free_trial_phase_is_a_trial(submit_receipt, play_store):
@@ -92,7 +92,7 @@ async def test_deferred_downgrade_keeps_the_paid_tier(submit_receipt, play_store
 
 
 async def test_notification_applies_a_cancellation(
-    submit_receipt, fetch_tier_and_status, play_store, anonymous_client
+    submit_receipt, get_tier_and_status, play_store, anonymous_client
 ):
     play_store.add_purchase("token-1")
     await submit_receipt("google", "token-1")
@@ -100,7 +100,7 @@ async def test_notification_applies_a_cancellation(
 
     await anonymous_client.post(NOTIFICATION_PATH, **build_play_notification("token-1"))
 
-    assert await fetch_tier_and_status() == ("starter", "cancelled")
+    assert await get_tier_and_status() == ("starter", "cancelled")
 
 
 @pytest.mark.parametrize(

@@ -7,7 +7,7 @@ import pytest
 
 from dayfold.integrations.app_stores.settings import AppStoreSettings
 from dayfold.runtime import build_integrations
-from tests.billing.store_stubs import APPLE_SETTINGS, GOOGLE_SETTINGS, AppleStoreStub
+from tests.support.store_stubs import APPLE_SETTINGS, GOOGLE_SETTINGS, AppleStoreStub
 
 
 @pytest.fixture

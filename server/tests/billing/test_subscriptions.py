@@ -1,6 +1,6 @@
 import pytest
 
-from tests.billing.store_stubs import convert_to_milliseconds
+from tests.support.store_stubs import convert_to_milliseconds
 
 REFRESH_TASK_NAME = "enqueue_subscription_refreshes"
 
@@ -60,10 +60,10 @@ async def test_highest_tier_of_several_purchases_applies(receipt, submit_receipt
     assert response.json()["tier"] == "worklife"
 
 
-async def test_access_ends_at_expiry_without_a_notification(receipt, fetch_tier_and_status, clock):
+async def test_access_ends_at_expiry_without_a_notification(receipt, get_tier_and_status, clock):
     clock.advance(days=31)
 
-    assert await fetch_tier_and_status() == ("none", "expired")
+    assert await get_tier_and_status() == ("none", "expired")
 
 
 async def test_refresh_follows_a_renewal(receipt, apple_store, client, clock, jobs):
@@ -76,25 +76,23 @@ async def test_refresh_follows_a_renewal(receipt, apple_store, client, clock, jo
 
 
 async def test_refresh_finds_a_refund_within_a_day(
-    receipt, fetch_tier_and_status, apple_store, clock, jobs
+    receipt, get_tier_and_status, apple_store, clock, jobs
 ):
     apple_store.status = 5
     clock.advance(days=1)
 
     await jobs.run_periodic(REFRESH_TASK_NAME)
 
-    assert await fetch_tier_and_status() == ("none", "expired")
+    assert await get_tier_and_status() == ("none", "expired")
 
 
-async def test_failed_refresh_keeps_access(
-    receipt, fetch_tier_and_status, apple_store, clock, jobs
-):
+async def test_failed_refresh_keeps_access(receipt, get_tier_and_status, apple_store, clock, jobs):
     apple_store.response_status_code = 503
     clock.advance(days=1)
 
     await jobs.run_periodic(REFRESH_TASK_NAME)
 
-    assert await fetch_tier_and_status() == ("worklife", "active")
+    assert await get_tier_and_status() == ("worklife", "active")
 
 
 async def test_refreshes_of_an_unknown_purchase_stop_at_its_expiry(

@@ -1,5 +1,6 @@
 from dev.emulators.ai.prepared import PreparedAnswer
-from tests.support.conversations import Conversation, get_json
+from tests.support.api import get_json
+from tests.support.conversations import Conversation
 from tests.support.scheduling import add_event
 from tests.support.slot_queries import TUESDAY
 

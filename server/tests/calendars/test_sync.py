@@ -20,7 +20,10 @@ async def test_meeting_is_stored_with_its_attendees_and_link(client, any_account
     await any_account.sync()
 
     [event] = (await get_day(client))["events"]
-    roles = {each["address"]: (each["isOrganizer"], each["isSelf"]) for each in event["attendees"]}
+    roles = {
+        attendee["address"]: (attendee["isOrganizer"], attendee["isSelf"])
+        for attendee in event["attendees"]
+    }
     assert event["joinUrl"] == link
     assert roles == {
         "kim@example.org": (True, False),

@@ -2,7 +2,8 @@ import pytest
 
 from dayfold.integrations.ai.client import AiClient
 from dayfold.integrations.providers import Provider
-from tests.drafts.support import QUESTION, get_thread_draft, subscribe
+from dev.user_flows import purchase_tier
+from tests.drafts.support import QUESTION, get_thread_draft
 from tests.support.messages import build_message
 
 
@@ -19,7 +20,7 @@ def tier():
 @pytest.fixture
 async def account(client, connect_mailbox, jobs, provider, tier):
     if tier != "none":
-        await subscribe(client, tier)
+        await purchase_tier(client, tier)
     connected_account = await connect_mailbox(provider, "mia@example.com")
     await jobs.run_due()
     return connected_account

@@ -1,5 +1,3 @@
-import json
-
 import pytest
 
 from dayfold.integrations.providers import Provider
@@ -9,25 +7,6 @@ from tests.support.messages import build_message, parse_message
 QUESTION = "Could you review the contract?"
 
 for_each_provider = pytest.mark.parametrize("provider", list(Provider))
-
-
-class WorkerKilled(BaseException):
-    """Ends a job without running its error handling, as SIGKILL does."""
-
-
-async def subscribe(client, tier):
-    account_token = (await client.get("/subscription")).json()["accountToken"]
-    receipt = {"store": "fake", "receipt": f"fake:{tier}:month:{account_token}"}
-    (await client.post("/subscription/receipts", json=receipt)).raise_for_status()
-
-
-async def update_agent(client, key, **update):
-    (await client.patch("/agents", json={key: update})).raise_for_status()
-
-
-async def add_private_sender(client, pattern):
-    rule = {"pattern": pattern, "kind": "private"}
-    (await client.post("/sender-rules", json=rule)).raise_for_status()
 
 
 async def get_thread_draft(client, thread_id):
@@ -68,11 +47,6 @@ async def get_used_draft_count(client):
     return (await client.get("/drafts/usage")).json()["usedCount"]
 
 
-async def get_draft_minutes(client):
-    breakdown = (await client.get("/insights")).json()["weeks"][-1]["breakdown"]
-    return sum(total["minutes"] for total in breakdown if total["actionType"] == "draft")
-
-
 async def count_home_rows(client):
     return len((await client.get("/messages")).json()["items"])
 
@@ -93,10 +67,6 @@ def build_thread_message(text, sender="Lee Park <lee@example.org>", **fields):
         in_reply_to="<question@example.org>",
         **fields,
     )
-
-
-def list_ai_inputs(emulators, task_name="draft"):
-    return [json.loads(request.user_content) for request in emulators.ai.list_requests(task_name)]
 
 
 def list_deliveries(account):

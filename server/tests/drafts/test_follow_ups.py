@@ -1,7 +1,8 @@
 import pytest
 
 from dev.emulators.mailbox import Folder
-from tests.drafts.support import get_thread_draft, update_agent
+from tests.drafts.support import get_thread_draft
+from tests.support.api import update_agent
 from tests.support.messages import build_message
 
 
@@ -50,7 +51,7 @@ async def test_discarded_follow_up_is_not_prepared_again(client, jobs, thread_id
 
 async def test_follow_up_that_is_no_longer_due_is_withdrawn(client, jobs, thread_id):
     await jobs.run_periodic("request_follow_up_drafts")
-    await update_agent(client, "followUp", config={"daysBeforeFollowUp": 10})
+    await update_agent(client, "followUp", daysBeforeFollowUp=10)
 
     await jobs.run_periodic("request_follow_up_drafts")
 

@@ -9,16 +9,16 @@ from dev.emulators.faults import Failure
 from dev.emulators.mailbox import Folder
 from tests.drafts.support import (
     QUESTION,
-    WorkerKilled,
     build_thread_message,
     for_each_provider,
     generate_reply,
     get_thread_draft,
     get_used_draft_count,
-    list_ai_inputs,
     save_draft,
-    update_agent,
 )
+from tests.support.ai_requests import list_ai_inputs
+from tests.support.api import update_agent
+from tests.support.job_queue import WorkerKilled
 from tests.support.messages import build_message
 
 
@@ -83,7 +83,7 @@ async def test_disabling_drafting_stops_queued_and_later_drafts(
 
     rows = (await client.get("/messages")).json()["items"]
     assert [(row["draft"], row["priorityScore"] is None) for row in rows] == [(None, False)] * 2
-    assert (list_ai_inputs(emulators), await get_used_draft_count(client)) == ([], 0)
+    assert (list_ai_inputs(emulators, "draft"), await get_used_draft_count(client)) == ([], 0)
 
 
 async def test_disabling_drafting_during_the_ai_call_drops_the_answer(
@@ -109,7 +109,7 @@ async def test_repeated_job_makes_one_ai_call(emulators, jobs, queued_draft):
 
     await asyncio.gather(*(jobs.run_job(GENERATE_DRAFT, draft_id) for _ in range(3)))
 
-    assert len(list_ai_inputs(emulators)) == 1
+    assert len(list_ai_inputs(emulators, "draft")) == 1
 
 
 async def test_draft_whose_worker_was_killed_is_written_and_counted_once(
@@ -169,7 +169,7 @@ async def test_repeated_syncs_keep_one_edited_draft(account, client, draft, emul
 
     thread = (await client.get(f"/threads/{draft['threadId']}")).json()
     assert [draft["body"] for draft in (await client.get("/drafts")).json()] == ["Tuesday suits me"]
-    assert (len(thread["messages"]), len(list_ai_inputs(emulators))) == (1, 1)
+    assert (len(thread["messages"]), len(list_ai_inputs(emulators, "draft"))) == (1, 1)
 
 
 @pytest.mark.parametrize("text", ["Could you send the annex too?", "The annex is on page 4."])

@@ -5,12 +5,13 @@ from tests.drafts.support import (
     approve_draft,
     generate_reply,
     get_thread_draft,
-    list_ai_inputs,
     list_delivered_texts,
     regenerate_draft,
     reload_draft,
     save_draft,
 )
+from tests.support.ai_requests import list_ai_inputs
+from tests.support.api import get_error
 from tests.support.messages import build_message
 
 
@@ -19,7 +20,7 @@ async def test_double_tap_on_draft_a_reply_makes_one_ai_call(account, client, em
 
     await asyncio.gather(*(generate_reply(client, message.thread_id) for _ in range(2)))
 
-    assert len(list_ai_inputs(emulators)) == 1
+    assert len(list_ai_inputs(emulators, "draft")) == 1
 
 
 async def test_asking_for_a_draft_returns_the_edited_one(client, draft):
@@ -41,7 +42,7 @@ async def test_instruction_revises_the_current_text(client, draft, emulators):
 
     await regenerate_draft(client, draft, instruction=" More formal ")
 
-    actual = list_ai_inputs(emulators)[-1]
+    actual = list_ai_inputs(emulators, "draft")[-1]
     assert (actual["current_text"], actual["user_instruction"]) == (
         "Tuesday suits me",
         "More formal",
@@ -54,7 +55,7 @@ async def test_failed_regeneration_keeps_the_text(client, draft, emulators):
 
     response = await regenerate_draft(client, draft)
 
-    assert (response.status_code, response.json()["code"]) == (503, "draft_unavailable")
+    assert get_error(response) == (503, "draft_unavailable")
     assert (await reload_draft(client, draft))["body"] == "Tuesday suits me"
 
 

@@ -7,12 +7,12 @@ from tests.drafts.support import (
     approve_draft,
     count_home_rows,
     for_each_provider,
-    get_draft_minutes,
     list_delivered_texts,
     list_deliveries,
     reload_draft,
     save_draft,
 )
+from tests.support.api import get_error, get_saved_minutes
 
 
 @for_each_provider
@@ -73,7 +73,7 @@ async def test_replays_after_a_dropped_response_deliver_and_credit_once(
 
     assert len(list_deliveries(account)) == 1
     assert (await reload_draft(client, draft))["status"] == "sent"
-    assert await get_draft_minutes(client) == 4
+    assert await get_saved_minutes(client, "draft") == 4
 
 
 @for_each_provider
@@ -153,7 +153,7 @@ class TestFailedSend:
         assert actual == ("failed", "provider_rejected", "First try")
 
     async def test_earns_no_time(self, client, failed_draft):
-        assert await get_draft_minutes(client) == 0
+        assert await get_saved_minutes(client, "draft") == 0
 
     @for_each_provider
     async def test_retry_delivers_only_the_new_text(self, account, client, failed_draft, jobs):
@@ -198,7 +198,7 @@ class TestUnknownSend:
 
         response = await approve_draft(client, unknown_draft, body="Done!")
 
-        assert (response.status_code, response.json()["code"]) == (409, "send_outcome_unknown")
+        assert get_error(response) == (409, "send_outcome_unknown")
 
     async def test_accepts_send_anyway(self, client, unknown_draft):
         response = await approve_draft(client, unknown_draft, sendAnyway=True)

@@ -9,12 +9,12 @@ from dev.emulators.faults import Failure
 from dev.emulators.mailbox import Folder
 from tests.drafts.support import (
     QUESTION,
-    add_private_sender,
     add_sent_messages,
     for_each_provider,
-    list_ai_inputs,
     regenerate_draft,
 )
+from tests.support.ai_requests import list_ai_inputs
+from tests.support.api import create_sender_rule
 from tests.support.messages import build_message
 
 SAMPLE = "Hey Lee,\n\nThat works, we’re all set.\n\nCheers,\nMia"
@@ -128,7 +128,7 @@ async def test_forward_is_not_a_sample(account, client, subject):
 
 async def test_mail_to_a_private_address_is_not_sent_to_the_ai(account, client, emulators):
     await add_sent_messages(account, ["CANARY-7"], to="doctor@clinic.example")
-    await add_private_sender(client, "clinic.example")
+    await create_sender_rule(client, "clinic.example", "private")
 
     await add_sent_messages(account, [SAMPLE] * 5)
 

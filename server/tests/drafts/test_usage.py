@@ -11,6 +11,7 @@ from tests.drafts.support import (
     get_thread_draft,
     get_used_draft_count,
 )
+from tests.support.api import get_error
 from tests.support.messages import build_message
 
 
@@ -41,7 +42,7 @@ async def test_21st_draft_of_a_month_is_refused(account, client, use_drafts):
 
     response = await generate_reply(client, await receive_notice(account))
 
-    assert (response.status_code, response.json()["code"]) == (403, "tier_limit_drafts")
+    assert get_error(response) == (403, "tier_limit_drafts")
 
 
 async def test_concurrent_requests_cannot_exceed_the_limit(account, client, use_drafts):

@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.conversations import AUTO_REPLY_HEADERS, Conversation, get_json
-from tests.support.scheduling import update_agent
+from tests.support.api import get_json, update_agent
+from tests.support.conversations import AUTO_REPLY_HEADERS, Conversation
 
 
 @pytest.fixture

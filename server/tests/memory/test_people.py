@@ -1,4 +1,5 @@
-from tests.support.conversations import KIM, Conversation, create_sender_rule, get_json
+from tests.support.api import create_sender_rule, get_json
+from tests.support.conversations import KIM, Conversation
 
 INTRODUCTION = "I'm the head of procurement at Acme."
 
@@ -11,14 +12,19 @@ def list_contents(items):
     return [item["content"] for item in items]
 
 
-async def test_person_has_a_name_facts_and_a_priority_rule(gmail, client):
+async def test_person_has_the_name_and_facts_from_their_mail(gmail, client):
     await Conversation(gmail).receive_message(INTRODUCTION)
-    rule = await create_sender_rule(client, "lee@example.org", "high")
 
     person = await get_json(client, "/people/Lee@Example.org")
 
-    assert (person["name"], person["priorityRule"]) == ("Lee Park", rule)
+    assert person["name"] == "Lee Park"
     assert list_contents(person["facts"]) == ["Head of procurement at Acme"]
+
+
+async def test_person_has_their_priority_rule(client):
+    rule = await create_sender_rule(client, "lee@example.org", "high")
+
+    assert (await get_json(client, "/people/lee@example.org"))["priorityRule"] == rule
 
 
 async def test_reworded_fact_is_not_duplicated(gmail, client):

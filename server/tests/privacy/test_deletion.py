@@ -1,9 +1,9 @@
 from dayfold.integrations.providers import Provider
 from dayfold.users.service import create_user
 from dev.emulators.faults import Failure
-from tests.auth.social_sign_in import sign_in_with_provider
-from tests.privacy.generated_rows import insert_row_in_every_table, read_all_rows
-from tests.teams.team_setup import add_member, create_team, fetch_membership
+from tests.support.generated_rows import insert_row_in_every_table, read_all_rows
+from tests.support.social_sign_in import sign_in_with_provider
+from tests.teams.team_setup import add_member, create_team, get_membership
 
 ERASURE_SWEEP_NAME = "enqueue_pending_erasures"
 
@@ -70,7 +70,7 @@ async def test_deleted_member_leaves_the_team_at_once(client, sign_in):
 
     await client.delete("/account")
 
-    assert (await fetch_membership(owner))["team"]["memberCount"] == 1
+    assert (await get_membership(owner))["team"]["memberCount"] == 1
 
 
 async def test_erasure_revokes_the_gmail_grant(client, connect_mailbox, emulators, jobs):

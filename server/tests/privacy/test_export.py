@@ -1,7 +1,7 @@
 import pytest
 
 from dayfold.users.service import create_user
-from tests.privacy.generated_rows import insert_row_in_every_table
+from tests.support.generated_rows import insert_row_in_every_table
 from tests.teams.team_setup import create_team
 
 FERNET_TOKEN_PREFIX = "gAAAAA"

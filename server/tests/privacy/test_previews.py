@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.privacy.generated_rows import insert_row_in_every_table
+from tests.support.generated_rows import insert_row_in_every_table
 from tests.teams.team_setup import add_member, create_team, invite_user
 
 

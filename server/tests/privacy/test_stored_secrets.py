@@ -3,7 +3,7 @@ from pydantic import SecretStr
 
 from dayfold.privacy.stored_secrets import reencrypt_secrets
 from dayfold.users.service import create_user
-from tests.privacy.generated_rows import insert_row_in_every_table, read_all_rows
+from tests.support.generated_rows import insert_row_in_every_table, read_all_rows
 
 
 async def test_new_key_alone_decrypts_every_secret_after_rotation(context, settings, monkeypatch):

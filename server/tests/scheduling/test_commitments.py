@@ -3,6 +3,7 @@ from sqlalchemy import select
 
 from dayfold.memory.models import MemoryItem, MemoryKind
 from dev.emulators.mailbox import Folder
+from tests.support.api import get_error
 from tests.support.messages import build_message
 from tests.support.scheduling import add_event, get_day, list_starts
 from tests.support.slot_queries import THURSDAY, TUESDAY, WEDNESDAY, build_instant
@@ -63,4 +64,4 @@ async def test_promise_by_somebody_else_cannot_be_scheduled(client, context, gma
 
     response = await client.post(await get_block_time_path(context))
 
-    assert (response.status_code, response.json()["code"]) == (409, "commitment_not_schedulable")
+    assert get_error(response) == (409, "commitment_not_schedulable")

@@ -1,7 +1,8 @@
 import asyncio
 
 from dayfold.calendars.jobs import SYNC_CALENDAR
-from tests.support.scheduling import KIM, LEE, add_event, get_day, list_starts, update_agent
+from tests.support.api import update_agent
+from tests.support.scheduling import KIM, LEE, add_event, get_day, list_starts
 
 
 def add_conflict(work_account, personal_account, **meeting_fields):

@@ -2,6 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
+from tests.support.api import get_error
 from tests.support.scheduling import get_day
 
 
@@ -50,4 +51,4 @@ async def test_day_says_whether_it_is_within_the_sync_window(client, date, expec
 async def test_invalid_date_is_refused(client, date):
     response = await client.get("/day", params={"date": date})
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_request")
+    assert get_error(response) == (422, "invalid_request")

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.api import update_agent
 from tests.support.messages import build_message
 from tests.support.scheduling import (
     accept_proposal,
@@ -7,7 +8,6 @@ from tests.support.scheduling import (
     get_day,
     list_starts,
     list_week_proposals,
-    update_agent,
 )
 from tests.support.slot_queries import FRIDAY, SATURDAY, TUESDAY, build_instant
 

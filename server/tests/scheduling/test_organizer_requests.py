@@ -1,6 +1,7 @@
 import pytest
 
 from dev.emulators.calendar import Attendee
+from tests.support.api import get_error
 from tests.support.scheduling import KIM, add_event, get_day
 
 
@@ -44,4 +45,4 @@ async def test_event_with_another_organizer_cannot_be_moved(client, colleague_ev
     response = await client.post("/proposals", json=request)
 
     assert colleague_event["rescheduleMode"] == "ask_organizer"
-    assert (response.status_code, response.json()["code"]) == (409, "event_not_movable")
+    assert get_error(response) == (409, "event_not_movable")

@@ -1,7 +1,8 @@
 from dayfold.integrations.app_stores.protocol import Tier
 from dayfold.integrations.providers import Provider
 from dev.user_flows import purchase_tier
-from tests.support.scheduling import LEE, add_event, get_day, update_agent
+from tests.support.api import update_agent
+from tests.support.scheduling import LEE, add_event, get_day
 
 
 async def list_proposal_types(client):

@@ -1,7 +1,8 @@
 import pytest
 
 from tests.drafts.support import approve_draft, list_delivered_texts, reload_draft, save_draft
-from tests.scheduling.support import (
+from tests.support.api import get_error
+from tests.support.meeting_requests import (
     MOVE_REQUEST,
     accept_with_reply,
     add_design_review,
@@ -25,7 +26,7 @@ async def cross_account_thread(gmail, outlook):
 async def test_reply_of_a_pending_move_cannot_be_approved_alone(client, thread):
     response = await approve_draft(client, thread["draft"])
 
-    assert (response.status_code, response.json()["code"]) == (409, "proposal_not_applied")
+    assert get_error(response) == (409, "proposal_not_applied")
 
 
 async def test_reply_of_an_unfinished_move_cannot_be_approved_alone(client, thread):

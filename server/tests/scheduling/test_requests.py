@@ -3,23 +3,17 @@ import pytest
 from dayfold.integrations.app_stores.protocol import Tier
 from dev.emulators.faults import Failure
 from dev.user_flows import purchase_tier
-from tests.scheduling.support import (
+from tests.support.api import update_agent
+from tests.support.meeting_requests import (
     MOVE_REQUEST,
     accept_with_reply,
     add_design_review,
     build_approval,
-    load_thread,
+    get_thread,
     receive_thread,
 )
 from tests.support.messages import parse_message
-from tests.support.scheduling import (
-    KIM,
-    LEE,
-    add_event,
-    get_day,
-    list_provider_events,
-    update_agent,
-)
+from tests.support.scheduling import KIM, LEE, add_event, get_day, list_provider_events
 from tests.support.slot_queries import TUESDAY
 
 OPEN_REQUEST = "Can we meet for an hour to discuss the renewal?"
@@ -143,7 +137,7 @@ async def test_taken_slot_replaces_the_reply_instead_of_sending_it(
     await accept_with_reply(client, move_thread)
     await jobs.run_for(minutes=1)
 
-    thread = await load_thread(client, move_thread["proposal"]["threadId"])
+    thread = await get_thread(client, move_thread["proposal"]["threadId"])
     assert gmail.mailbox.deliveries == []
     assert "Wednesday 13 January, 10:15–11:15" in thread["draft"]["body"]
 
@@ -161,7 +155,7 @@ async def test_undo_stops_both_the_move_and_the_reply(client, gmail, jobs, move_
 async def test_declining_a_move_withdraws_its_reply(client, move_thread):
     await client.post(f"/proposals/{move_thread['proposal']['id']}/decline")
 
-    thread = await load_thread(client, move_thread["proposal"]["threadId"])
+    thread = await get_thread(client, move_thread["proposal"]["threadId"])
     assert (thread["proposal"], thread["draft"]) == (None, None)
 
 
@@ -171,7 +165,7 @@ async def test_restoring_a_declined_move_drafts_its_reply_again(client, jobs, mo
     await client.post(f"/proposals/{move_thread['proposal']['id']}/restore")
     await jobs.run_due()
 
-    thread = await load_thread(client, move_thread["proposal"]["threadId"])
+    thread = await get_thread(client, move_thread["proposal"]["threadId"])
     assert (thread["proposal"]["status"], thread["draft"]["status"]) == ("pending", "proposed")
 
 

@@ -6,6 +6,7 @@ from dayfold.integrations.app_stores.protocol import Tier
 from dev.emulators.calendar import Event
 from dev.emulators.faults import Failure
 from dev.user_flows import purchase_tier
+from tests.support.api import get_error, update_agent
 from tests.support.scheduling import (
     LEE,
     accept_proposal,
@@ -14,7 +15,6 @@ from tests.support.scheduling import (
     find_times,
     get_day,
     list_starts,
-    update_agent,
 )
 from tests.support.slot_queries import WEDNESDAY, build_instant
 
@@ -142,7 +142,7 @@ async def test_new_search_withdraws_the_previous_alternatives(client, gmail):
 
     response = await accept_proposal(client, earlier_proposal)
 
-    assert (response.status_code, response.json()["code"]) == (409, "proposal_expired")
+    assert get_error(response) == (409, "proposal_expired")
 
 
 async def test_scheduler_duration_is_the_default_meeting_length(client, gmail):
@@ -185,16 +185,16 @@ async def test_invalid_search_is_refused_with_its_cause(
 ):
     response = await client.post("/proposals", json=request_body)
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_error(response) == (422, expected_code)
 
 
 async def test_search_without_an_account_asks_for_a_calendar(client, worklife_subscription):
     response = await client.post("/proposals", json={"type": "book"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "calendar_required")
+    assert get_error(response) == (409, "calendar_required")
 
 
 async def test_search_needs_the_work_life_balance_tier(client):
     response = await client.post("/proposals", json={"type": "book"})
 
-    assert (response.status_code, response.json()["code"]) == (403, "tier_limit_scheduling")
+    assert get_error(response) == (403, "tier_limit_scheduling")

@@ -3,7 +3,7 @@ import pytest
 from dayfold.integrations.app_stores.protocol import Tier
 from dayfold.integrations.providers import Provider
 from dev.user_flows import purchase_tier
-from tests.support.scheduling import update_agent
+from tests.support.api import update_agent
 
 
 @pytest.fixture

@@ -1,9 +1,10 @@
 """Shorthands for exchanging mail with a correspondent and reading what the assistant made of it."""
 
-import json
 from uuid import uuid4
 
 from dev.emulators.mailbox import Folder
+from tests.support.api import get_json
+from tests.support.home import list_items
 from tests.support.messages import build_message
 
 LEE = "Lee Park <lee@example.org>"
@@ -65,36 +66,10 @@ class Conversation:
         )
 
 
-async def get_json(client, path):
-    return (await client.get(path)).raise_for_status().json()
-
-
-async def list_home_rows(client):
-    return (await get_json(client, "/messages"))["items"]
-
-
 async def list_rankings(client):
-    rows = await list_home_rows(client)
+    rows = await list_items(client)
     return [(row["rankingStatus"], row["priority"]) for row in rows]
 
 
 async def list_commitments(client, address="lee@example.org"):
     return (await get_json(client, f"/people/{address}"))["commitments"]
-
-
-async def get_saved_minutes(client, action_type):
-    breakdown = (await get_json(client, "/insights"))["weeks"][-1]["breakdown"]
-    return sum(total["minutes"] for total in breakdown if total["actionType"] == action_type)
-
-
-async def create_sender_rule(client, pattern, kind):
-    response = await client.post("/sender-rules", json={"pattern": pattern, "kind": kind})
-    return response.raise_for_status().json()
-
-
-def list_ai_inputs(emulators, task_name):
-    return [json.loads(request.user_content) for request in emulators.ai.list_requests(task_name)]
-
-
-def join_ai_requests(emulators):
-    return "\n".join(request.user_content for request in emulators.ai.requests)

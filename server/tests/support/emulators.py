@@ -116,3 +116,9 @@ def connect_mailbox(client, context, emulators, emulator_http_client):
 @pytest.fixture
 async def gmail(connect_mailbox, user):
     return await connect_mailbox(Provider.GMAIL, user.email)
+
+
+@pytest.fixture(params=list(Provider))
+def provider(request):
+    """Runs a test once for each provider."""
+    return request.param

@@ -63,3 +63,7 @@ class ManualJobQueue:
                 del self._scheduled[index]
                 return request
         return None
+
+
+class WorkerKilled(BaseException):
+    """Ends a job without running its error handling, as SIGKILL does."""

@@ -18,7 +18,9 @@ def add_event(connected_mailbox, start, end, day=WEDNESDAY, title="Planning", **
 
 
 def list_provider_events(connected_mailbox):
-    events = sorted(connected_mailbox.mailbox.calendar.events.values(), key=lambda e: e.start)
+    events = sorted(
+        connected_mailbox.mailbox.calendar.events.values(), key=lambda event: event.start
+    )
     return [f"{event.title} {event.start:%a %H:%M}-{event.end:%H:%M}" for event in events]
 
 
@@ -52,12 +54,6 @@ async def accept_proposal(client, proposal, idempotency_key=None, **body):
     headers = {"Idempotency-Key": idempotency_key} if idempotency_key else {}
     path = f"/proposals/{proposal['id']}/accept"
     return await client.post(path, json=body or None, headers=headers)
-
-
-async def update_agent(client, key, enabled=True, **config):
-    current_config = (await client.get("/agents")).json()[key]["config"]
-    update = {"enabled": enabled, "config": current_config | config}
-    (await client.patch("/agents", json={key: update})).raise_for_status()
 
 
 async def list_scheduling_minutes(context):

@@ -3,13 +3,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import func, select
 
-from dayfold.integrations.providers import Provider
 from tests.support.messages import build_message
-
-
-@pytest.fixture(params=list(Provider))
-def provider(request):
-    return request.param
 
 
 @pytest.fixture
@@ -19,7 +13,7 @@ def mailbox(emulators, provider):
 
 
 @pytest.fixture
-async def synced(connect_mailbox, mailbox):
+async def synced_mailbox(connect_mailbox, mailbox):
     """`mailbox`, connected and past its empty first import."""
     connected = await connect_mailbox(mailbox.provider, mailbox.address)
     await connected.sync()
@@ -30,14 +24,14 @@ async def synced(connect_mailbox, mailbox):
 def add_newsletters(mailbox, clock):
     """Return a function that adds "Issue 1" to "Issue <count>", a minute apart."""
 
-    def add(count):
+    def add_numbered_messages(count):
         for number in range(1, count + 1):
             raw = build_message(subject=f"Issue {number}", headers={"Precedence": "bulk"})
             mailbox.add_message(
                 raw, received_at=clock.get_now() - timedelta(minutes=count - number)
             )
 
-    return add
+    return add_numbered_messages
 
 
 @pytest.fixture

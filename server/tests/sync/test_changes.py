@@ -9,37 +9,37 @@ from tests.support.home import URGENT_QUESTION, list_items, list_subjects
 from tests.support.messages import build_message
 
 
-async def test_poll_stores_new_mail(synced, jobs, client):
-    synced.mailbox.add_message(build_message(subject="Demo"))
+async def test_poll_stores_new_mail(synced_mailbox, jobs, client):
+    synced_mailbox.mailbox.add_message(build_message(subject="Demo"))
 
     await jobs.run_periodic("poll_mailboxes")
 
     assert await list_subjects(client) == ["Demo"]
 
 
-async def test_message_archived_elsewhere_leaves_home(synced, client):
-    message = await synced.receive_message(build_message())
+async def test_message_archived_elsewhere_leaves_home(synced_mailbox, client):
+    message = await synced_mailbox.receive_message(build_message())
 
-    synced.mailbox.move_message(message.provider_message_id, Folder.ARCHIVE)
-    await synced.sync()
+    synced_mailbox.mailbox.move_message(message.provider_message_id, Folder.ARCHIVE)
+    await synced_mailbox.sync()
 
     assert await list_subjects(client) == []
 
 
-async def test_message_read_elsewhere_is_read(synced, client):
-    message = await synced.receive_message(build_message())
+async def test_message_read_elsewhere_is_read(synced_mailbox, client):
+    message = await synced_mailbox.receive_message(build_message())
 
-    synced.mailbox.mark_read(message.provider_message_id)
-    await synced.sync()
+    synced_mailbox.mailbox.mark_read(message.provider_message_id)
+    await synced_mailbox.sync()
 
     assert [row["isRead"] for row in await list_items(client)] == [True]
 
 
-async def test_message_deleted_elsewhere_is_deleted_with_its_thread(synced, count_rows):
-    message = await synced.receive_message(build_message())
+async def test_message_deleted_elsewhere_is_deleted_with_its_thread(synced_mailbox, count_rows):
+    message = await synced_mailbox.receive_message(build_message())
 
-    synced.mailbox.move_message(message.provider_message_id, Folder.TRASH)
-    await synced.sync()
+    synced_mailbox.mailbox.move_message(message.provider_message_id, Folder.TRASH)
+    await synced_mailbox.sync()
 
     assert (await count_rows(Message), await count_rows(Thread)) == (0, 0)
 
@@ -48,9 +48,9 @@ async def test_message_deleted_elsewhere_is_deleted_with_its_thread(synced, coun
     ("recipient", "expected"), [("lee@example.org", []), ("kim@example.org", ["Demo"])]
 )
 async def test_mail_sent_elsewhere_answers_a_thread_only_if_it_goes_to_the_sender(
-    synced, client, recipient, expected
+    synced_mailbox, client, recipient, expected
 ):
-    message = await synced.receive_message(build_message(subject="Demo"))
+    message = await synced_mailbox.receive_message(build_message(subject="Demo"))
     reply = build_message(
         sender="mia@example.com",
         to=recipient,
@@ -58,36 +58,38 @@ async def test_mail_sent_elsewhere_answers_a_thread_only_if_it_goes_to_the_sende
         in_reply_to=message.internet_message_id,
     )
 
-    await synced.receive_message(reply, folder=Folder.SENT)
+    await synced_mailbox.receive_message(reply, folder=Folder.SENT)
 
     assert await list_subjects(client) == expected
 
 
 async def test_message_moved_to_the_archive_and_back_is_listed_drafted_and_credited_once(
-    synced, client, count_rows
+    synced_mailbox, client, count_rows
 ):
-    message = await synced.receive_message(build_message(text=URGENT_QUESTION))
+    message = await synced_mailbox.receive_message(build_message(text=URGENT_QUESTION))
 
     for folder in (Folder.ARCHIVE, Folder.INBOX):
-        synced.mailbox.move_message(message.provider_message_id, folder)
-        await synced.sync()
+        synced_mailbox.mailbox.move_message(message.provider_message_id, folder)
+        await synced_mailbox.sync()
 
     assert [row["id"] for row in await list_items(client)] == [str(message.id)]
     assert (await count_rows(Draft), await count_rows(TimeSavedEntry)) == (1, 1)
 
 
-async def test_provider_draft_is_not_stored(synced, count_rows):
-    synced.mailbox.add_draft(build_message(), thread_id=None)
+async def test_provider_draft_is_not_stored(synced_mailbox, count_rows):
+    synced_mailbox.mailbox.add_draft(build_message(), thread_id=None)
 
-    await synced.sync()
+    await synced_mailbox.sync()
 
     assert await count_rows(Message) == 0
 
 
-async def test_sync_does_not_undo_an_archive_that_is_still_in_the_outbox(synced, client, jobs):
-    message = await synced.receive_message(build_message())
+async def test_sync_does_not_undo_an_archive_that_is_still_in_the_outbox(
+    synced_mailbox, client, jobs
+):
+    message = await synced_mailbox.receive_message(build_message())
     await client.post("/messages/archive", json={"messageIds": [str(message.id)]})
-    synced.mailbox.expire_cursors()
+    synced_mailbox.mailbox.expire_cursors()
 
     await client.post("/sync")
     await jobs.run_due(excluding=[PROCESS_MESSAGE_UPDATE])
@@ -96,35 +98,35 @@ async def test_sync_does_not_undo_an_archive_that_is_still_in_the_outbox(synced,
 
 
 async def test_expired_cursor_stores_and_credits_only_the_new_messages(
-    synced, add_newsletters, count_rows
+    synced_mailbox, add_newsletters, count_rows
 ):
     add_newsletters(20)
-    await synced.sync()
+    await synced_mailbox.sync()
     add_newsletters(3)
 
-    synced.mailbox.expire_cursors()
-    await synced.sync()
+    synced_mailbox.mailbox.expire_cursors()
+    await synced_mailbox.sync()
 
     assert (await count_rows(Message), await count_rows(TimeSavedEntry)) == (23, 23)
 
 
-async def test_expired_cursor_is_replaced(synced):
-    expired_cursor = synced.account.sync_cursor
-    synced.mailbox.expire_cursors()
+async def test_expired_cursor_is_replaced(synced_mailbox):
+    expired_cursor = synced_mailbox.account.sync_cursor
+    synced_mailbox.mailbox.expire_cursors()
 
-    await synced.sync()
+    await synced_mailbox.sync()
 
-    assert synced.account.sync_cursor not in (None, expired_cursor)
+    assert synced_mailbox.account.sync_cursor not in (None, expired_cursor)
 
 
-async def test_expired_cursor_reconciles_deletions_and_archives(synced, client, count_rows):
-    deleted = await synced.receive_message(build_message(subject="Deleted"))
-    archived = await synced.receive_message(build_message(subject="Archived"))
-    await synced.receive_message(build_message(subject="Kept"))
-    synced.mailbox.delete_message(deleted.provider_message_id)
-    synced.mailbox.move_message(archived.provider_message_id, Folder.ARCHIVE)
+async def test_expired_cursor_reconciles_deletions_and_archives(synced_mailbox, client, count_rows):
+    deleted = await synced_mailbox.receive_message(build_message(subject="Deleted"))
+    archived = await synced_mailbox.receive_message(build_message(subject="Archived"))
+    await synced_mailbox.receive_message(build_message(subject="Kept"))
+    synced_mailbox.mailbox.delete_message(deleted.provider_message_id)
+    synced_mailbox.mailbox.move_message(archived.provider_message_id, Folder.ARCHIVE)
 
-    synced.mailbox.expire_cursors()
-    await synced.sync()
+    synced_mailbox.mailbox.expire_cursors()
+    await synced_mailbox.sync()
 
     assert (await list_subjects(client), await count_rows(Message)) == (["Kept"], 2)

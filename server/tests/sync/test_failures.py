@@ -9,7 +9,7 @@ from dayfold.integrations.providers import Provider
 from dayfold.mail.jobs import SYNC_MAILBOX
 from dayfold.mail.models import Message
 from dayfold.sync import batches
-from dayfold.sync.lease import acquire_lease
+from dayfold.sync.leases import acquire_lease
 from dev.emulators.faults import Failure, Faults
 from dev.user_flows import purchase_tier
 from tests.support.home import list_items, list_subjects
@@ -18,19 +18,19 @@ from tests.support.messages import build_message
 RATE_LIMIT = {"operation": "mail.get", "kind": "rate_limit", "count": 1, "retry_after_seconds": 30}
 
 
-async def test_no_mail_is_requested_before_retry_after(synced, emulators, jobs, count_rows):
+async def test_no_mail_is_requested_before_retry_after(synced_mailbox, emulators, jobs, count_rows):
     emulators.add_failure(Failure(**RATE_LIMIT))
-    await synced.receive_message(build_message())
+    await synced_mailbox.receive_message(build_message())
 
     await jobs.run_for(seconds=29)
-    await synced.sync()
+    await synced_mailbox.sync()
 
     assert await count_rows(Message) == 0
 
 
-async def test_sync_resumes_at_retry_after(synced, emulators, jobs, count_rows):
+async def test_sync_resumes_at_retry_after(synced_mailbox, emulators, jobs, count_rows):
     emulators.add_failure(Failure(**RATE_LIMIT))
-    await synced.receive_message(build_message())
+    await synced_mailbox.receive_message(build_message())
 
     await jobs.run_for(seconds=30)
 
@@ -38,64 +38,75 @@ async def test_sync_resumes_at_retry_after(synced, emulators, jobs, count_rows):
 
 
 async def test_message_that_the_provider_fails_to_return_is_fetched_later(
-    synced, emulators, jobs, client
+    synced_mailbox, emulators, jobs, client
 ):
     emulators.add_failure(Failure(operation="mail.get", kind="server_error", count=1))
-    await synced.receive_message(build_message(subject="Demo"))
+    await synced_mailbox.receive_message(build_message(subject="Demo"))
 
     await jobs.run_for(seconds=15)
 
     assert await list_subjects(client) == ["Demo"]
 
 
-async def test_over_limit_message_does_not_stop_the_sync(synced, client):
+async def test_over_limit_message_does_not_stop_the_sync(synced_mailbox, client):
     parts = b"Content-Type: multipart/mixed; boundary=b\n\n" + b"--b\n\nHello\n" * 600
-    synced.mailbox.add_message(b"Subject: Complex\n" + parts)
+    synced_mailbox.mailbox.add_message(b"Subject: Complex\n" + parts)
 
-    await synced.receive_message(build_message(subject="Simple"))
+    await synced_mailbox.receive_message(build_message(subject="Simple"))
 
     assert sorted(await list_subjects(client)) == ["Complex", "Simple"]
 
 
-async def test_revoked_token_expires_the_account_and_makes_its_rows_read_only(synced, client):
-    await synced.receive_message(build_message())
+async def test_revoked_token_expires_the_account(synced_mailbox):
+    synced_mailbox.mailbox.revoke_tokens()
 
-    synced.mailbox.revoke_tokens()
-    await synced.sync()
+    await synced_mailbox.sync()
 
-    assert synced.account.status == "expired"
+    assert synced_mailbox.account.status == "expired"
+
+
+async def test_rows_of_an_expired_account_are_read_only(synced_mailbox, client):
+    await synced_mailbox.receive_message(build_message())
+    synced_mailbox.mailbox.revoke_tokens()
+
+    await synced_mailbox.sync()
+
     assert [row["isReadOnly"] for row in await list_items(client)] == [True]
 
 
-async def test_token_endpoint_outage_is_retried_without_expiry(synced, emulators, jobs, client):
-    synced.mailbox.expire_access_tokens()
+async def test_token_endpoint_outage_is_retried_without_expiry(
+    synced_mailbox, emulators, jobs, client
+):
+    synced_mailbox.mailbox.expire_access_tokens()
     emulators.add_failure(Failure(operation="token", kind="server_error", count=1))
-    await synced.receive_message(build_message(subject="Demo"))
+    await synced_mailbox.receive_message(build_message(subject="Demo"))
 
     await jobs.run_for(seconds=15)
 
     assert await list_subjects(client) == ["Demo"]
 
 
-async def test_concurrent_jobs_store_a_message_once(synced, jobs, count_rows):
-    synced.mailbox.add_message(build_message())
+async def test_concurrent_jobs_store_a_message_once(synced_mailbox, jobs, count_rows):
+    synced_mailbox.mailbox.add_message(build_message())
 
-    await asyncio.gather(*(jobs.run_job(SYNC_MAILBOX, synced.account.id) for _ in range(3)))
+    await asyncio.gather(*(jobs.run_job(SYNC_MAILBOX, synced_mailbox.account.id) for _ in range(3)))
 
     assert await count_rows(Message) == 1
 
 
-async def test_request_during_a_run_causes_another_run(synced, jobs, emulators):
+async def test_request_during_a_run_causes_another_run(synced_mailbox, jobs, emulators):
     emulators.set_faults(Faults(provider_latency_ms=50))
 
-    await asyncio.gather(*(jobs.run_job(SYNC_MAILBOX, synced.account.id) for _ in range(2)))
+    await asyncio.gather(*(jobs.run_job(SYNC_MAILBOX, synced_mailbox.account.id) for _ in range(2)))
 
     assert [request.job for request in jobs.requests] == [SYNC_MAILBOX]
 
 
-async def test_poll_takes_over_the_lease_of_a_killed_worker(synced, context, clock, jobs, client):
-    acquire_lease(context, synced.account)
-    await synced.receive_message(build_message(subject="Demo"))
+async def test_poll_takes_over_the_lease_of_a_killed_worker(
+    synced_mailbox, context, clock, jobs, client
+):
+    acquire_lease(context, synced_mailbox.account)
+    await synced_mailbox.receive_message(build_message(subject="Demo"))
 
     clock.advance(seconds=120)
     await jobs.run_periodic("poll_mailboxes")
@@ -103,13 +114,13 @@ async def test_poll_takes_over_the_lease_of_a_killed_worker(synced, context, clo
     assert await list_subjects(client) == ["Demo"]
 
 
-async def test_unexpected_error_does_not_block_the_next_sync(synced, client, monkeypatch):
+async def test_unexpected_error_does_not_block_the_next_sync(synced_mailbox, client, monkeypatch):
     with monkeypatch.context() as patch:
         patch.setattr(batches, "store_messages", AsyncMock(side_effect=ConnectionError))
         with pytest.raises(ConnectionError):
-            await synced.receive_message(build_message(subject="Demo"))
+            await synced_mailbox.receive_message(build_message(subject="Demo"))
 
-    await synced.sync()
+    await synced_mailbox.sync()
 
     assert await list_subjects(client) == ["Demo"]
 

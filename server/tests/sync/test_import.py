@@ -57,19 +57,23 @@ async def test_import_skips_inbox_mail_older_than_30_days(mailbox, connect_mailb
     assert await list_subjects(client) == ["29 days"]
 
 
-async def test_mail_older_than_the_retention_period_is_not_stored(synced, count_rows, clock):
-    synced.mailbox.add_message(build_message(), received_at=clock.get_now() - timedelta(days=366))
+async def test_mail_older_than_the_retention_period_is_not_stored(
+    synced_mailbox, count_rows, clock
+):
+    synced_mailbox.mailbox.add_message(
+        build_message(), received_at=clock.get_now() - timedelta(days=366)
+    )
 
-    await synced.sync()
+    await synced_mailbox.sync()
 
     assert await count_rows(Message) == 0
 
 
-async def test_new_mail_does_not_wait_for_a_backlog(synced, add_newsletters, jobs, client):
+async def test_new_mail_does_not_wait_for_a_backlog(synced_mailbox, add_newsletters, jobs, client):
     add_newsletters(30)
     await client.post("/sync")
     await jobs.run_due(excluding=[SYNC_BACKLOG])
-    synced.mailbox.add_message(build_message(subject="Just arrived"))
+    synced_mailbox.mailbox.add_message(build_message(subject="Just arrived"))
 
     await client.post("/sync")
     await jobs.run_due(excluding=[SYNC_BACKLOG])

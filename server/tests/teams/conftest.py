@@ -1,6 +1,6 @@
 import pytest
 
-from tests.teams.team_setup import add_member, create_team, fetch_user_id
+from tests.teams.team_setup import add_member, create_team, get_user_id
 
 
 @pytest.fixture
@@ -25,5 +25,5 @@ async def member(owner, sign_in):
 async def admin(owner, sign_in):
     admin_client = await sign_in("kim@example.com")
     await add_member(owner, admin_client)
-    await owner.patch(f"/team/members/{await fetch_user_id(admin_client)}", json={"role": "admin"})
+    await owner.patch(f"/team/members/{await get_user_id(admin_client)}", json={"role": "admin"})
     return admin_client

@@ -1,13 +1,14 @@
-"""Builds teams through the API."""
+"""Builds teams and their memberships."""
 
+from dayfold.teams.models import Team, TeamPolicies
 from dev.user_flows import purchase_tier
 
 
-async def fetch_user_id(client):
+async def get_user_id(client):
     return (await client.get("/me")).json()["id"]
 
 
-async def fetch_membership(client):
+async def get_membership(client):
     return (await client.get("/team")).json()
 
 
@@ -21,7 +22,7 @@ async def invite_user(admin, invitee):
     """Return the invitation as `invitee` sees it."""
     email = (await invitee.get("/me")).json()["email"]
     (await admin.post("/team/invitations", json={"email": email})).raise_for_status()
-    return (await fetch_membership(invitee))["receivedInvitations"][0]
+    return (await get_membership(invitee))["receivedInvitations"][0]
 
 
 async def accept_invitation(invitee, invitation):
@@ -31,3 +32,12 @@ async def accept_invitation(invitee, invitation):
 
 async def add_member(admin, invitee):
     (await accept_invitation(invitee, await invite_user(admin, invitee))).raise_for_status()
+
+
+async def assign_team_policies(context, user, **policies):
+    """Put `user` in a team without the subscription that creating one needs."""
+    team = Team(name="Northwind", policies=TeamPolicies(**policies))
+    context.session.add(team)
+    await context.session.flush()
+    user.team_id = team.id
+    await context.commit()

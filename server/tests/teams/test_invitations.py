@@ -1,6 +1,6 @@
 import pytest
 
-from tests.teams.team_setup import accept_invitation, create_team, fetch_membership, invite_user
+from tests.teams.team_setup import accept_invitation, create_team, get_membership, invite_user
 
 
 async def test_invitation_is_mailed_to_the_normalized_address(owner, emulators):
@@ -26,13 +26,13 @@ async def test_invitee_sees_the_policies_without_being_bound_by_them(owner, invi
     invitation = await invite_user(owner, invitee)
 
     assert invitation["policies"]["retentionDays"] == 90
-    assert (await fetch_membership(invitee))["policies"]["retentionDays"] == 365
+    assert (await get_membership(invitee))["policies"]["retentionDays"] == 365
 
 
 async def test_accepting_replaces_the_invitation_with_a_membership(owner, invitee):
     await accept_invitation(invitee, await invite_user(owner, invitee))
 
-    membership = await fetch_membership(invitee)
+    membership = await get_membership(invitee)
     assert (membership["team"]["role"], membership["receivedInvitations"]) == ("member", [])
 
 
@@ -58,7 +58,7 @@ async def test_declining_removes_the_invitation(owner, invitee):
 
     await invitee.post(f"/invitations/{invitation['id']}/decline")
 
-    team = (await fetch_membership(owner))["team"]
+    team = (await get_membership(owner))["team"]
     assert (team["memberCount"], team["invitations"]) == (1, [])
 
 
@@ -89,7 +89,7 @@ async def test_inviting_again_renews_the_invitation(owner, invitee, clock):
 
     await invite_user(owner, invitee)
 
-    invitations = (await fetch_membership(owner))["team"]["invitations"]
+    invitations = (await get_membership(owner))["team"]["invitations"]
     assert [invitation["expiresAt"] for invitation in invitations] == ["2027-01-27T08:00:00Z"]
 
 

@@ -3,13 +3,14 @@ import asyncio
 import pytest
 
 from dev.user_flows import purchase_tier
-from tests.teams.team_setup import fetch_membership, fetch_user_id
+from tests.support.api import get_error
+from tests.teams.team_setup import get_membership, get_user_id
 
 UNKNOWN_ID = "00000000-0000-0000-0000-000000000000"
 
 
-async def fetch_roles(client):
-    members = (await fetch_membership(client))["team"]["members"]
+async def list_roles(client):
+    members = (await get_membership(client))["team"]["members"]
     return [(member["email"], member["role"]) for member in members]
 
 
@@ -18,7 +19,7 @@ async def test_creating_a_team_needs_work_life_balance(client):
 
     response = await client.post("/team", json={"name": "Northwind"})
 
-    assert (response.status_code, response.json()["code"]) == (403, "tier_limit_teams")
+    assert get_error(response) == (403, "tier_limit_teams")
 
 
 async def test_concurrent_requests_create_one_team(client):
@@ -38,11 +39,11 @@ async def test_blank_name_is_refused(owner):
 async def test_rename_collapses_whitespace(owner):
     await owner.patch("/team", json={"name": " Northwind\r\n Sales "})
 
-    assert (await fetch_membership(owner))["team"]["name"] == "Northwind Sales"
+    assert (await get_membership(owner))["team"]["name"] == "Northwind Sales"
 
 
 async def test_admin_sees_the_members_by_role(admin, member):
-    assert await fetch_roles(admin) == [
+    assert await list_roles(admin) == [
         ("mia@example.com", "owner"),
         ("kim@example.com", "admin"),
         ("jonas@example.com", "member"),
@@ -52,7 +53,7 @@ async def test_admin_sees_the_members_by_role(admin, member):
 async def test_member_sees_only_the_member_count(owner, member):
     await owner.post("/team/invitations", json={"email": "lee@example.org"})
 
-    team = (await fetch_membership(member))["team"]
+    team = (await get_membership(member))["team"]
 
     assert (team["memberCount"], team["members"], team["invitations"]) == (2, [], [])
 
@@ -83,7 +84,7 @@ async def test_member_cannot_administer_the_team(member, method, path, body):
     ],
 )
 async def test_admin_cannot_act_as_the_owner(owner, admin, method, path, body):
-    url = path.format(owner_id=await fetch_user_id(owner), admin_id=await fetch_user_id(admin))
+    url = path.format(owner_id=await get_user_id(owner), admin_id=await get_user_id(admin))
 
     response = await admin.request(method, url, json=body)
 
@@ -91,7 +92,7 @@ async def test_admin_cannot_act_as_the_owner(owner, admin, method, path, body):
 
 
 async def test_removed_member_becomes_an_individual(admin, member):
-    await admin.delete(f"/team/members/{await fetch_user_id(member)}")
+    await admin.delete(f"/team/members/{await get_user_id(member)}")
 
     profile = (await member.get("/me")).json()
     assert (profile["teamId"], profile["role"]) == (None, "individual")
@@ -100,7 +101,7 @@ async def test_removed_member_becomes_an_individual(admin, member):
 async def test_member_can_leave(owner, member):
     await member.post("/team/leave")
 
-    assert await fetch_roles(owner) == [("mia@example.com", "owner")]
+    assert await list_roles(owner) == [("mia@example.com", "owner")]
 
 
 @pytest.mark.parametrize(
@@ -119,22 +120,22 @@ async def test_team_is_never_left_without_an_owner(owner, user, method, path, bo
 
 
 async def test_transfer_makes_the_previous_owner_an_admin(owner, member):
-    await owner.post(f"/team/members/{await fetch_user_id(member)}/ownership")
+    await owner.post(f"/team/members/{await get_user_id(member)}/ownership")
 
-    assert await fetch_roles(owner) == [
+    assert await list_roles(owner) == [
         ("jonas@example.com", "owner"),
         ("mia@example.com", "admin"),
     ]
 
 
 async def test_concurrent_transfers_leave_one_owner(owner, admin, member):
-    member_ids = [await fetch_user_id(admin), await fetch_user_id(member)]
+    member_ids = [await get_user_id(admin), await get_user_id(member)]
 
     await asyncio.gather(
         *(owner.post(f"/team/members/{member_id}/ownership") for member_id in member_ids)
     )
 
-    assert [role for _, role in await fetch_roles(owner)].count("owner") == 1
+    assert [role for _, role in await list_roles(owner)].count("owner") == 1
 
 
 async def test_dissolving_makes_every_member_an_individual(owner, member):

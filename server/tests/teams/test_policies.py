@@ -5,7 +5,7 @@ from sqlalchemy import update
 
 from dayfold.billing.models import Subscription
 from dayfold.changes import get_change_channel
-from tests.teams.team_setup import fetch_membership, fetch_user_id
+from tests.teams.team_setup import get_membership, get_user_id
 
 DEFAULT_POLICIES = {
     "autoSendAllowed": True,
@@ -15,7 +15,7 @@ DEFAULT_POLICIES = {
 
 
 async def test_user_without_a_team_has_the_default_policies(client):
-    membership = await fetch_membership(client)
+    membership = await get_membership(client)
 
     assert membership == {"team": None, "policies": DEFAULT_POLICIES, "receivedInvitations": []}
 
@@ -24,7 +24,7 @@ async def test_update_changes_only_the_given_policies(owner, member):
     await owner.patch("/team/policies", json={"autoSendAllowed": False})
     await owner.patch("/team/policies", json={"providers": ["outlook"]})
 
-    assert (await fetch_membership(member))["policies"] == {
+    assert (await get_membership(member))["policies"] == {
         "autoSendAllowed": False,
         "providers": ["outlook"],
         "retentionDays": 365,
@@ -51,7 +51,7 @@ async def test_policies_stay_in_force_after_the_owners_subscription_lapses(owner
     await context.commit()
 
     assert (await owner.get("/subscription")).json()["tier"] == "none"
-    assert (await fetch_membership(member))["policies"]["retentionDays"] == 90
+    assert (await get_membership(member))["policies"]["retentionDays"] == 90
 
 
 async def test_leaving_restores_the_default_policies(owner, member):
@@ -59,11 +59,11 @@ async def test_leaving_restores_the_default_policies(owner, member):
 
     await member.post("/team/leave")
 
-    assert (await fetch_membership(member))["policies"] == DEFAULT_POLICIES
+    assert (await get_membership(member))["policies"] == DEFAULT_POLICIES
 
 
 async def test_policy_change_is_published_to_members(owner, member, redis, settings):
-    channel = get_change_channel(settings.redis_key_prefix, await fetch_user_id(member))
+    channel = get_change_channel(settings.redis_key_prefix, await get_user_id(member))
     async with redis.pubsub() as subscriber:
         await subscriber.subscribe(channel)
         await subscriber.get_message(timeout=5)

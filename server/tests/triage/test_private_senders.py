@@ -4,13 +4,9 @@ import pytest
 
 from dayfold.analysis.jobs import ANALYZE_NEW_MAIL
 from dev.emulators.ai.prepared import PreparedAnswer
-from tests.support.conversations import (
-    LEE,
-    Conversation,
-    create_sender_rule,
-    join_ai_requests,
-    list_rankings,
-)
+from tests.support.ai_requests import join_ai_requests
+from tests.support.api import create_sender_rule
+from tests.support.conversations import LEE, Conversation, list_rankings
 
 DOCTOR = "Ada Quill <ada@clinic.example>"
 SECRET = "biopsy"

@@ -50,7 +50,7 @@ class Person(WireModel):
     display_name: str = ""
     is_self: bool = Field(default=False, alias="self")
     is_resource: bool = Field(default=False, alias="resource")
-    # An organiser has no response status.
+    # An organizer has no response status.
     response_status: str = "accepted"
 
     def convert_to_attendee(self) -> EventAttendee:

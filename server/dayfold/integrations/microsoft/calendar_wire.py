@@ -67,7 +67,7 @@ class ResponseStatus(GraphModel):
 class Person(GraphModel):
     email_address: EmailAddress = Field(default_factory=EmailAddress)
     attendee_type: str = Field(default="required", alias="type")
-    # An organiser has no status.
+    # An organizer has no status.
     status: ResponseStatus = ResponseStatus(response="organizer")
 
     def convert_to_attendee(self) -> EventAttendee:

@@ -5,14 +5,8 @@ from dayfold.accounts.quota import RedisQuotaCounter
 from dayfold.integrations.google.gateway import GoogleGateway
 from dayfold.integrations.mailbox import MailAddress, OutgoingMessage
 from dayfold.integrations.provider_errors import TransientProviderError
-from dayfold.integrations.providers import Provider
 from dayfold.integrations.quota import Workload
 from tests.support.messages import build_message
-
-
-@pytest.fixture
-async def gmail(connect_mailbox):
-    return await connect_mailbox(Provider.GMAIL, "mia@example.com")
 
 
 @pytest.fixture

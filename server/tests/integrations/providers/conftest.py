@@ -5,12 +5,6 @@ from datetime import timedelta
 import pytest
 
 from dayfold.accounts.connections import open_calendar, open_mailbox
-from dayfold.integrations.providers import Provider
-
-
-@pytest.fixture(params=list(Provider))
-def provider(request):
-    return request.param
 
 
 @pytest.fixture

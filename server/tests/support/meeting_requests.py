@@ -7,10 +7,10 @@ MOVE_REQUEST = "Can we move the design review? Any time tomorrow morning works f
 
 async def receive_thread(account, text, subject="Renewal", **headers):
     message = await account.receive_message(build_message(subject=subject, text=text, **headers))
-    return await load_thread(account.client, message.thread_id)
+    return await get_thread(account.client, message.thread_id)
 
 
-async def load_thread(client, thread_id):
+async def get_thread(client, thread_id):
     return (await client.get(f"/threads/{thread_id}")).json()
 
 

@@ -10,7 +10,8 @@ from cryptography.hazmat.primitives.asymmetric import rsa
 from jwt.algorithms import RSAAlgorithm
 
 from dayfold.integrations.app_stores.settings import AppleStoreSettings, GoogleStoreSettings
-from tests.billing.signing_keys import create_apple_chain, encode_private_key, generate_ec_key
+from dev.emulators.oauth.keys import encode_private_key
+from tests.support.signing_keys import create_apple_chain, generate_ec_key
 
 APPLE_ROOT, APPLE_INTERMEDIATE, APPLE_LEAF = create_apple_chain()
 APPLE_SETTINGS = AppleStoreSettings(
