@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 import { Provider } from 'react-redux';
 import { ThemeProvider } from 'styled-components/native';
 import { Sheet, Text } from '../../src/components/ui';
@@ -51,4 +52,21 @@ it('asks before closing with unsaved changes', async () => {
 
   expect(screen.getByText('Discard your changes?')).toBeVisible();
   expect(onClose).not.toHaveBeenCalled();
+});
+
+it('closes when the user discards the changes', async () => {
+  const { onClose, user } = await renderSheet({ hasUnsavedChanges: true });
+  await user.press(screen.getByRole('button', { name: 'Close' }));
+
+  await user.press(screen.getByRole('button', { name: 'Discard' }));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('presents its confirmation as a second modal only on Android', async () => {
+  const { user } = await renderSheet({ hasUnsavedChanges: true });
+
+  await user.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'android' ? 2 : 1);
 });

@@ -28,6 +28,7 @@ export default function FindTimeScreen({ defaults, onBook, onClose }: Props) {
     <Sheet
       title={t('day.findTime.title')}
       hasUnsavedChanges={form.hasUnsavedChanges}
+      sharesParentModal
       footer={
         <BookButton
           type={form.type}

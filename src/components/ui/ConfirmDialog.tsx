@@ -5,10 +5,10 @@ import { getColor, radius, spacing } from '../../theme';
 import Banner from './Banner';
 import Button from './Button';
 import { Card, Column } from './layout';
-import Overlay from './Overlay';
+import Overlay, { type OverlayOptions } from './Overlay';
 import Text from './Text';
 
-interface Props {
+interface Props extends OverlayOptions {
   title: string;
   message: string;
   confirmLabel: string;
@@ -30,13 +30,18 @@ export default function ConfirmDialog({
   isDestructive,
   isBusy,
   error,
+  sharesParentModal,
   onConfirm,
   onCancel,
 }: Props) {
   const { t } = useTranslation();
 
   return (
-    <Overlay aria-label={title} onRequestClose={() => onCancel()}>
+    <Overlay
+      aria-label={title}
+      sharesParentModal={sharesParentModal}
+      onRequestClose={() => onCancel()}
+    >
       <Backdrop>
         <Dialog $gap="xl" onAccessibilityEscape={onCancel}>
           <ScrollView alwaysBounceVertical={false}>

@@ -1,12 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import ConfirmDialog from './ConfirmDialog';
+import type { OverlayOptions } from './Overlay';
 
-interface Props {
+interface Props extends OverlayOptions {
   onDiscard: () => void;
   onKeepEditing: () => void;
 }
 
-export default function DiscardChangesDialog({ onDiscard, onKeepEditing }: Props) {
+export default function DiscardChangesDialog({
+  sharesParentModal,
+  onDiscard,
+  onKeepEditing,
+}: Props) {
   const { t } = useTranslation();
 
   return (
@@ -16,6 +21,7 @@ export default function DiscardChangesDialog({ onDiscard, onKeepEditing }: Props
       confirmLabel={t('common.discard')}
       cancelLabel={t('common.discardChanges.keepEditing')}
       isDestructive
+      sharesParentModal={sharesParentModal}
       onConfirm={onDiscard}
       onCancel={onKeepEditing}
     />

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -12,11 +12,11 @@ import { getColor, radius, spacing } from '../../theme';
 import DiscardChangesDialog from './DiscardChangesDialog';
 import IconButton from './IconButton';
 import { Column, Row } from './layout';
-import Overlay from './Overlay';
+import Overlay, { type OverlayOptions } from './Overlay';
 import Text from './Text';
 import { SheetToastHost } from './ToastHost';
 
-interface Props {
+interface Props extends OverlayOptions {
   title: string;
   onClose: () => void;
   /** Pinned below the scrolling content and above the keyboard. */
@@ -35,6 +35,7 @@ export default function Sheet({
   footer,
   hasUnsavedChanges,
   isPadded = true,
+  sharesParentModal,
   children,
 }: Props) {
   const { t } = useTranslation();
@@ -43,6 +44,7 @@ export default function Sheet({
   const { dragGesture, panelStyle, backdropStyle, slideOut } = useSheetMotion(handleDismiss);
 
   function handleDismiss(): void {
+    Keyboard.dismiss();
     if (hasUnsavedChanges) {
       setIsConfirmingDiscard(true);
     } else {
@@ -51,7 +53,11 @@ export default function Sheet({
   }
 
   return (
-    <Overlay aria-label={title} onRequestClose={handleDismiss}>
+    <Overlay
+      aria-label={title}
+      sharesParentModal={sharesParentModal}
+      onRequestClose={handleDismiss}
+    >
       {/* An Android modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView>
         <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
@@ -100,6 +106,7 @@ export default function Sheet({
         <SheetToastHost />
         {isConfirmingDiscard && (
           <DiscardChangesDialog
+            sharesParentModal
             onDiscard={onClose}
             onKeepEditing={() => setIsConfirmingDiscard(false)}
           />
