@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 async function openCodeEntry() {
@@ -43,6 +44,16 @@ it('clears an incorrect code and says so', async () => {
 
   expect(screen.getByText('That code isn’t right. Check it and try again.')).toBeVisible();
   expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('');
+});
+
+it('announces an incorrect code to screen readers', async () => {
+  await openCodeEntry();
+
+  await enterCode('000000');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'That code isn’t right. Check it and try again.',
+  );
 });
 
 it('retries the same code after a network error', async () => {

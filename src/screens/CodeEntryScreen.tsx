@@ -11,6 +11,7 @@ import {
   Text,
   TextButton,
 } from '../components/ui';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { CODE_LENGTH, useCodeEntry } from '../hooks/useCodeEntry';
 import { spacing } from '../theme';
 
@@ -26,6 +27,7 @@ export default function CodeEntryScreen({ email, lifetimeMinutes, linkToken, onB
   const { t } = useTranslation();
   const entry = useCodeEntry(email, linkToken);
   const retryAction = { label: t('common.retry'), onPress: entry.resubmitCode };
+  useAnnouncement(entry.isVerifying ? t('onboarding.code.verifying') : undefined);
 
   return (
     <Screen header={<StackHeader onBack={onBack} />}>
@@ -41,7 +43,7 @@ export default function CodeEntryScreen({ email, lifetimeMinutes, linkToken, onB
           onChange={entry.changeCode}
         />
         <Row $gap="sm" $justify="space-between" $wrap>
-          <Text aria-live="polite" variant="detail" color="labelSecondary">
+          <Text variant="detail" color="labelSecondary">
             {entry.isVerifying
               ? t('onboarding.code.verifying')
               : t('onboarding.code.lifetime', { minutes: lifetimeMinutes })}

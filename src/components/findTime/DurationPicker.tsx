@@ -26,7 +26,7 @@ export default function DurationPicker({ type, value, onChange }: Props) {
   return (
     <ScrollView
       role="radiogroup"
-      aria-label={t('day.findTime.length')}
+      accessibilityLabel={t('day.findTime.length')}
       horizontal
       alwaysBounceHorizontal={false}
       contentContainerStyle={styles.options}

@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Tone } from '../../theme';
 import { Button, Card, Column, IconTile, Text, type Action, type IconComponent } from '../ui';
 
@@ -10,10 +11,12 @@ interface Props {
 }
 
 export default function SearchNotice({ icon, tone, title, message, action }: Props) {
+  useAnnouncement(title);
+
   return (
     <Card $color="inset" $gap="md" $align="center">
       <IconTile icon={icon} tone={tone} size={44} isRound />
-      <Column accessible role="alert" aria-live="polite" $gap="xs">
+      <Column accessible role="alert" $gap="xs">
         <Text variant="cardTitle" align="center">
           {title}
         </Text>

@@ -76,7 +76,7 @@ export default function SearchResults({ text, onOpenThread, onOpenPerson }: Prop
   const footer = (
     <Footer $gap="md">
       {query.isFetchingNextPage && (
-        <ActivityIndicator aria-label={t('common.loading')} color={colors.labelTertiary} />
+        <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.labelTertiary} />
       )}
       {query.isFetchNextPageError && (
         <Banner

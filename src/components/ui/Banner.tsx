@@ -1,5 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import styled from 'styled-components/native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getColor, getTint, radius, type Tone } from '../../theme';
 import type { Action } from './action';
 import Icon, { type IconComponent } from './Icon';
@@ -15,10 +16,12 @@ interface Props {
 }
 
 export default function Banner({ message, tone = 'warning', icon = TriangleAlert, action }: Props) {
+  useAnnouncement(tone === 'error' ? message : undefined);
+
   return (
     <Container $gap="sm" $justify="flex-end" $wrap $tone={tone}>
       <Icon icon={icon} size={16} color={tone} />
-      <Message role="alert" aria-live="polite" variant="detail" weight="medium" color={tone}>
+      <Message role="alert" variant="detail" weight="medium" color={tone}>
         {message}
       </Message>
       {action && <TextButton {...action} color={tone} />}

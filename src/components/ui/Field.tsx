@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { FIELD_HEIGHT, getColor, radius, spacing, type ColorName } from '../../theme';
 import { Column, Row } from './layout';
 import Text from './Text';
@@ -15,6 +16,7 @@ interface Props {
 /** The label, outline and message around any input. */
 export default function Field({ label, hint, error, isFocused, children }: Props) {
   const validBorderColor = isFocused ? 'primary' : 'separator';
+  useAnnouncement(error);
 
   return (
     <Column $gap="xs">
@@ -27,7 +29,7 @@ export default function Field({ label, hint, error, isFocused, children }: Props
         {children}
       </Outline>
       {error ? (
-        <Caption role="alert" aria-live="polite" variant="detail" color="error">
+        <Caption role="alert" variant="detail" color="error">
           {error}
         </Caption>
       ) : null}
