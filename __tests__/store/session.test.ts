@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { buildThread } from '../../dev/api-server/features/mail/builders';
 import { HttpError } from '../../dev/api-server/route';
 import { api } from '../../src/api/generated';
 import { selectCurrentUser } from '../../src/store/currentUser';
+import { cacheThreads } from '../../src/store/offlineThreads';
 import { selectSessionStatus } from '../../src/store/sessionSlice';
 import { endSession, startSession } from '../../src/store/sessionThunks';
 import { createTestStore } from '../support/store';
@@ -56,4 +58,19 @@ it('erases the persisted cache at sign-out', async () => {
   await store.dispatch(endSession('signedOut'));
 
   expect(await AsyncStorage.getItem('persist:cache')).not.toContain('Alex Morgan');
+});
+
+it('caches no thread from a download that finishes after sign-out', async () => {
+  const { store, server } = await createTestStore();
+  const items = Array.from({ length: 6 }, (_value, index) => buildThread({ threadId: `${index}` }));
+  server.overrideRoute('GET /threads/offline', async () => {
+    await store.dispatch(endSession('signedOut'));
+    return { items, nextCursor: null };
+  });
+
+  store.dispatch(cacheThreads(items));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(server.getRequests('GET /threads/offline')).toHaveLength(1);
+  expect(store.getState().api.queries).toEqual({});
 });

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { tokenStorage } from '../../../src/services/native/tokenStorage';
 
 jest.mock('react-native-keychain', () => {
@@ -23,6 +24,14 @@ it('returns null once the token is cleared', async () => {
   await tokenStorage.setToken('session-token');
 
   await tokenStorage.clearToken();
+
+  expect(await tokenStorage.getToken()).toBeNull();
+});
+
+it('ignores the token of an earlier installation', async () => {
+  await tokenStorage.setToken('session-token');
+
+  await AsyncStorage.clear();
 
   expect(await tokenStorage.getToken()).toBeNull();
 });
