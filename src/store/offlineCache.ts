@@ -5,7 +5,7 @@ import { api } from '../api/generated';
 
 const MAX_ENTRIES_PER_ENDPOINT = 60;
 // Android cannot read a stored value of more than 2 MB.
-const MAX_CHARACTER_COUNT = 1_500_000;
+const MAX_BYTE_COUNT = 1_800_000;
 
 interface CacheEntry {
   endpointName?: string;
@@ -15,7 +15,7 @@ interface CacheEntry {
 
 type CacheEntries = Record<string, CacheEntry | undefined>;
 
-const characterCounts = new WeakMap<CacheEntry, number>();
+const byteCounts = new WeakMap<CacheEntry, number>();
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown, unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
@@ -27,10 +27,25 @@ function keepFirstPage(data: unknown): unknown {
     : data;
 }
 
-function getCharacterCount(entry: CacheEntry): number {
-  const count = characterCounts.get(entry) ?? JSON.stringify(keepFirstPage(entry.data)).length;
-  characterCounts.set(entry, count);
-  return count;
+function buildStoredEntry(entry: CacheEntry) {
+  return {
+    ...entry,
+    data: keepFirstPage(entry.data),
+    status: QueryStatus.fulfilled,
+    error: undefined,
+  };
+}
+
+/** redux-persist encodes a value as JSON twice, and SQLite stores the result as UTF-8. */
+function measureStoredEntry(key: string, entry: CacheEntry): number {
+  const json = JSON.stringify({ [key]: buildStoredEntry(entry) });
+  return new TextEncoder().encode(JSON.stringify(json)).length;
+}
+
+function getByteCount(key: string, entry: CacheEntry): number {
+  const byteCount = byteCounts.get(entry) ?? measureStoredEntry(key, entry);
+  byteCounts.set(entry, byteCount);
+  return byteCount;
 }
 
 /** Orders each endpoint's newest entry first, so that many threads never displace the profile. */
@@ -50,11 +65,11 @@ function rankEntries(entries: CacheEntries) {
 /** The bounded set of query results that stays available offline, by cache key. */
 export function getRetainedEntries(entries: CacheEntries): Map<string, CacheEntry> {
   const retainedEntries = new Map<string, CacheEntry>();
-  let remainingCharacterCount = MAX_CHARACTER_COUNT;
+  let remainingByteCount = MAX_BYTE_COUNT;
   for (const { key, entry, rank } of rankEntries(entries)) {
-    if (rank < MAX_ENTRIES_PER_ENDPOINT && getCharacterCount(entry) <= remainingCharacterCount) {
+    if (rank < MAX_ENTRIES_PER_ENDPOINT && getByteCount(key, entry) <= remainingByteCount) {
       retainedEntries.set(key, entry);
-      remainingCharacterCount -= getCharacterCount(entry);
+      remainingByteCount -= getByteCount(key, entry);
     }
   }
   return retainedEntries;
@@ -62,15 +77,7 @@ export function getRetainedEntries(entries: CacheEntries): Map<string, CacheEntr
 
 export const offlineCacheTransform = createTransform((entries: CacheEntries) =>
   Object.fromEntries(
-    [...getRetainedEntries(entries)].map(([key, entry]) => [
-      key,
-      {
-        ...entry,
-        data: keepFirstPage(entry.data),
-        status: QueryStatus.fulfilled,
-        error: undefined,
-      },
-    ]),
+    [...getRetainedEntries(entries)].map(([key, entry]) => [key, buildStoredEntry(entry)]),
   ),
 );
 
