@@ -96,7 +96,7 @@ it('adds the other participants with the reply-all switch', async () => {
   const replyOptions = { reply: { to: [PRIYA], cc: [] }, replyAll: { to: [PRIYA], cc } };
   const { user, server } = await renderDraft({ replyOptions });
   await user.press(getButton(/^To Priya/));
-  fireEvent(screen.getByRole('switch', { name: 'Reply to all' }), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Reply to all'), 'valueChange', true);
 
   await user.press(getButton('Send'));
 

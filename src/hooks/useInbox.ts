@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useGetInboxSummaryQuery, useRequestSyncMutation } from '../api/generated';
 import { useListInboxPagesInfiniteQuery } from '../api/inbox';
 import { useAppSelector } from '../store/hooks';
@@ -17,9 +17,13 @@ export type Inbox = ReturnType<typeof useInbox>;
 
 export function useInbox() {
   const { showError } = useToast();
-  const [filter, setFilter] = useState<AccountFilter>({ selectedAt: 0 });
+  const [selectedFilter, setFilter] = useState<AccountFilter>({ selectedAt: 0 });
+  // The pill responds at once, and the rows follow.
+  const filter = useDeferredValue(selectedFilter);
   const accounts = useAccounts();
-  const accountId = accounts.find(({ id }) => id === filter.accountId)?.id;
+  const findAccountId = (candidate: AccountFilter) =>
+    accounts.find(({ id }) => id === candidate.accountId)?.id;
+  const accountId = findAccountId(filter);
 
   const unfilteredQuery = useListInboxPagesInfiniteQuery({});
   const query = useListInboxPagesInfiniteQuery({ accountId });
@@ -39,13 +43,14 @@ export function useInbox() {
 
   return {
     accountId,
+    selectedAccountId: findAccountId(selectedFilter),
     threads,
     hasMoreThreads: source.hasNextPage,
     isImporting: accounts.some(account => account.isWritable && account.importProgress !== null),
     query,
     summaryQuery,
     selectAccount(id: string | undefined): void {
-      if (id !== accountId) {
+      if (id !== selectedFilter.accountId) {
         setFilter({ accountId: id, selectedAt: Date.now() });
       }
     },

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ThreadResponse } from '../api/generated';
 import ReplyPanel from '../components/drafts/ReplyPanel';
@@ -35,6 +36,9 @@ export default function ThreadScreen({
   const proposal = view?.thread.proposal;
   const proposalView = useProposalViews(proposal ? [proposal] : [], query).at(0);
 
+  // A light first frame lets the push transition start before the messages are rendered.
+  const isFirstFrame = useDeferredValue(false, true);
+
   const actions = view && (
     <ThreadActions
       thread={view.thread}
@@ -44,10 +48,15 @@ export default function ThreadScreen({
     />
   );
 
+  const header = <StackHeader actions={actions} onBack={onBack} />;
+
+  if (isFirstFrame) {
+    return <Screen isScrollable={false} header={header} />;
+  }
   return (
     <Screen
       isScrollable={false}
-      header={<StackHeader actions={actions} onBack={onBack} />}
+      header={header}
       footer={view && <ReplyPanel view={view} isInitiallyEditing={isEditing} onSent={onSent} />}
     >
       <ScrollView

@@ -15,7 +15,7 @@ interface Props {
 }
 
 export default function InboxToolbar({ inbox, onOpenReview }: Props) {
-  const { accountId, threads, summaryQuery, selectAccount } = inbox;
+  const { selectedAccountId: accountId, threads, summaryQuery, selectAccount } = inbox;
   const { t } = useTranslation();
   const accounts = useAccounts();
   const reviewCount = summaryQuery.data?.reviewCount ?? 0;

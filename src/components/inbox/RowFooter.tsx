@@ -1,15 +1,14 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import styled from 'styled-components/native';
 import type { ThreadRow } from '../../api/generated';
 import { spacing } from '../../theme';
 import type { ReplyState } from '../../utils/replyState';
 import { listButtonCommands, type RowCommand } from '../../utils/rowCommands';
 import { Button, Chip, Row } from '../ui';
-import { TEXT_INSET } from './rowMetrics';
+import { FOOTER_OVERLAP, TEXT_INSET } from './rowMetrics';
 import RowStatus from './RowStatus';
 
 const MIN_STATUS_WIDTH = 120;
@@ -56,25 +55,21 @@ export default function RowFooter({ thread, reply, onCommand }: Props) {
   const flexBasis = reply.unsentReason ? '100%' : MIN_STATUS_WIDTH * fontScale;
 
   return (
-    <Container $gap="sm" $justify="flex-end" $wrap>
-      <Pressable
-        accessible={false}
-        accessibilityRole="none"
-        tabIndex={-1}
-        style={[styles.status, { flexBasis }]}
-        onPress={() => onCommand('open')}
-      >
+    <Container $gap="sm" $justify="flex-end" $wrap style={styles.container}>
+      <View style={[styles.status, { flexBasis }]}>
         <RowStatus thread={thread} reply={reply} />
-      </Pressable>
+      </View>
       <RowButtons thread={thread} reply={reply} onCommand={onCommand} />
     </Container>
   );
 }
 
 const Container = styled(Row)`
-  padding: 6px ${spacing.lg}px ${spacing.md}px ${TEXT_INSET}px;
+  margin-top: -${FOOTER_OVERLAP}px;
+  padding: ${spacing.sm}px ${spacing.lg}px ${spacing.md}px ${TEXT_INSET}px;
 `;
 
 const styles = StyleSheet.create({
-  status: { flexGrow: 1, flexShrink: 1 },
+  container: { pointerEvents: 'box-none' },
+  status: { flexGrow: 1, flexShrink: 1, pointerEvents: 'none' },
 });

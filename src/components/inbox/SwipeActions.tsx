@@ -1,6 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Archive from 'lucide-react-native/icons/archive';
-import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Swipeable, {
@@ -23,8 +23,8 @@ interface Props {
   /** The row closes when its cell is recycled for another thread. */
   threadId: string;
   isEnabled: boolean;
-  onArchive: () => void;
-  onSnooze: () => void;
+  isCollapsing: boolean;
+  onSwipe: (action: keyof typeof PANELS) => void;
   children: ReactNode;
 }
 
@@ -56,26 +56,29 @@ const MemoizedPanel = memo(ActionPanel);
 export default function SwipeActions({
   threadId,
   isEnabled,
-  onArchive,
-  onSnooze,
+  isCollapsing,
+  onSwipe,
   children,
 }: Props) {
   const swipeable = useRef<SwipeableMethods>(null);
 
   useEffect(() => {
-    if (isEnabled) {
+    if (!isCollapsing) {
       swipeable.current?.reset();
     }
-  }, [isEnabled, threadId]);
+  }, [isCollapsing, threadId]);
 
-  function handleSwipe(direction: SwipeDirection) {
-    if (direction === SwipeDirection.LEFT) {
-      onArchive();
-    } else {
-      swipeable.current?.close();
-      onSnooze();
-    }
-  }
+  const handleSwipe = useCallback(
+    (direction: SwipeDirection) => {
+      if (direction === SwipeDirection.LEFT) {
+        onSwipe('archive');
+      } else {
+        swipeable.current?.close();
+        onSwipe('snooze');
+      }
+    },
+    [onSwipe],
+  );
 
   return (
     <Swipeable
