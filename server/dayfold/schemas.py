@@ -1,10 +1,11 @@
 """Base classes and field types of API requests and responses."""
 
-from datetime import time
+from datetime import MAXYEAR, MINYEAR, datetime, time
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import (
     AfterValidator,
+    AwareDatetime,
     BaseModel,
     ConfigDict,
     EmailStr,
@@ -18,6 +19,12 @@ from dayfold.text import remove_unstorable_characters
 Item = TypeVar("Item")
 
 
+def validate_year(value: datetime) -> datetime:
+    if not MINYEAR < value.year < MAXYEAR:
+        raise ValueError(f"year must be between {MINYEAR + 1} and {MAXYEAR - 1}, got {value.year}")
+    return value
+
+
 def truncate_to_minute(value: time) -> time:
     return time(value.hour, value.minute)
 
@@ -26,6 +33,8 @@ def format_clock_time(value: time) -> str:
     return value.strftime("%H:%M")
 
 
+# PostgreSQL stores times that Python cannot load again, such as year 1 at a positive UTC offset.
+Timestamp = Annotated[AwareDatetime, AfterValidator(validate_year)]
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 # A local time of day, serialized as HH:mm.
 ClockTime = Annotated[
@@ -53,7 +62,10 @@ class RequestModel(ApiModel):
     @model_validator(mode="before")
     @classmethod
     def clean_strings(cls, data: Any) -> Any:
-        return clean_json_strings(data)
+        try:
+            return clean_json_strings(data)
+        except RecursionError:
+            raise ValueError("the JSON value is nested too deeply") from None
 
 
 class Page(ApiModel, Generic[Item]):

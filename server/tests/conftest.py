@@ -1,10 +1,13 @@
+import asyncio
 import logging
 import os
+import socket
 from uuid import uuid4
 
 import httpx2
 import pytest
 import structlog
+import uvicorn
 from cryptography.fernet import Fernet
 
 from dayfold.application import define_api
@@ -82,6 +85,17 @@ def shared_app():
 def app(shared_app, runtime):
     shared_app.state.runtime = runtime
     return shared_app
+
+
+@pytest.fixture
+async def api_address(app):
+    """The host and port of `app`, served on a free loopback port."""
+    listener = socket.create_server(("127.0.0.1", 0))
+    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
+    server_task = asyncio.create_task(server.serve([listener]))
+    yield f"127.0.0.1:{listener.getsockname()[1]}"
+    server.should_exit = True
+    await server_task
 
 
 def create_api_client(app, headers=None):

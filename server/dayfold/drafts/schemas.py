@@ -3,13 +3,13 @@ from enum import StrEnum
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, StringConstraints, model_validator
+from pydantic import Field, StringConstraints, model_validator
 
 from dayfold.drafts.envelope import ReplyOptions
 from dayfold.drafts.models import DraftKind, DraftStatus, DraftTone, HoldReason, SendFailureReason
 from dayfold.mail.addresses import Participant
 from dayfold.mail.models import Attachment
-from dayfold.schemas import ApiModel, RequestModel
+from dayfold.schemas import ApiModel, RequestModel, Timestamp
 
 MAX_BODY_LENGTH = 50_000
 MAX_SUBJECT_LENGTH = 998
@@ -119,7 +119,7 @@ class SaveDraftRequest(RequestModel):
 
 class ApproveDraftRequest(SaveDraftRequest):
     last_seen_message_id: UUID | None = None
-    approved_at: AwareDatetime | None = Field(
+    approved_at: Timestamp | None = Field(
         default=None, description="When the user tapped, for an action that was queued."
     )
     send_anyway: bool = False

@@ -5,9 +5,10 @@ from typing import Annotated, Self
 from uuid import UUID
 
 from fastapi import Query
-from pydantic import AwareDatetime, BaseModel
+from pydantic import BaseModel
 
 from dayfold.mail.errors import InvalidCursorError
+from dayfold.schemas import Timestamp
 
 CursorParameter = Annotated[str | None, Query(max_length=500)]
 
@@ -15,7 +16,7 @@ CursorParameter = Annotated[str | None, Query(max_length=500)]
 class Cursor(BaseModel):
     """The sort key of the last row of a page."""
 
-    time: AwareDatetime
+    time: Timestamp
     id: UUID
 
     def encode(self) -> str:

@@ -2,11 +2,11 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from dayfold.mail.addresses import Participant
 from dayfold.mail.models import Attachment, MessageCategory, MessageNotice, MessageState
-from dayfold.schemas import ApiModel, RequestModel
+from dayfold.schemas import ApiModel, RequestModel, Timestamp
 
 MAX_MESSAGE_ID_COUNT = 5_000
 
@@ -22,7 +22,7 @@ class ReadStateRequest(MessageIdsRequest):
 
 
 class ArchiveLowPriorityRequest(RequestModel):
-    received_until: AwareDatetime = Field(
+    received_until: Timestamp = Field(
         description="The summary's `latestLowPriorityAt`; threads with later mail stay"
     )
     account_id: UUID | None = None
@@ -34,7 +34,7 @@ class ArchiveLowPriorityResponse(ApiModel):
 
 
 class SnoozeRequest(RequestModel):
-    until: AwareDatetime
+    until: Timestamp
     last_seen_message_id: UUID | None = Field(
         default=None, description="If a later message has arrived, the thread is not snoozed"
     )

@@ -32,7 +32,7 @@ async def stream_changes(websocket: WebSocket, runtime: AppRuntime) -> None:
     with suppress(WebSocketDisconnect):
         try:
             async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
-                frame = AuthenticationFrame.model_validate_json(await websocket.receive_text())
+                frame = AuthenticationFrame.model_validate_json(await receive_text(websocket))
             await serve_connection(websocket, runtime, frame.token)
         except UnauthorizedError:
             await websocket.close(UNAUTHORIZED_CLOSE_CODE)
@@ -65,9 +65,17 @@ async def forward_changes(websocket: WebSocket, runtime: Runtime, user_id: UUID)
             await websocket.send_text(message["data"])
 
 
+async def receive_text(websocket: WebSocket) -> str:
+    """Return an empty string for a binary frame, on which Starlette's method raises KeyError."""
+    try:
+        return await websocket.receive_text()
+    except KeyError:
+        return ""
+
+
 async def raise_on_disconnect(websocket: WebSocket) -> None:
     while True:
-        await websocket.receive_text()
+        await receive_text(websocket)
 
 
 async def raise_on_session_end(runtime: Runtime, token: str) -> None:

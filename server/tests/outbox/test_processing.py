@@ -1,6 +1,7 @@
 import asyncio
 
 import pytest
+from sqlalchemy import select
 
 from dayfold.integrations.provider_errors import (
     ProviderAuthorizationError,
@@ -8,6 +9,7 @@ from dayfold.integrations.provider_errors import (
     TransientProviderError,
 )
 from dayfold.outbox.handlers import RetryLaterError
+from dayfold.outbox.models import OutboxEntry
 from dayfold.outbox.processing import recover_entries
 
 
@@ -137,3 +139,15 @@ async def test_repeated_sweeps_replace_a_lost_job_once(outbox, context, clock, j
     await context.commit()
 
     assert [request.job.name for request in jobs.requests] == ["process_outbox_entry"]
+
+
+async def test_recovery_skips_an_entry_that_a_request_has_locked(outbox, clock, context, jobs):
+    await outbox.add_entry()
+    jobs.clear()
+    clock.advance(minutes=1)
+    await context.session.execute(select(OutboxEntry).with_for_update())
+
+    async with context.runtime.open_context() as sweep_context:
+        await recover_entries(sweep_context)
+
+    assert jobs.requests == []

@@ -1,23 +1,16 @@
 import asyncio
 import json
-import socket
 
 import pytest
-import uvicorn
 from websockets.asyncio.client import connect
 
 from dayfold.changes import get_change_channel
 
 
 @pytest.fixture
-async def websocket(app):
-    listener = socket.create_server(("127.0.0.1", 0))
-    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
-    serving = asyncio.create_task(server.serve([listener]))
-    async with connect(f"ws://127.0.0.1:{listener.getsockname()[1]}/events") as connection:
+async def websocket(api_address):
+    async with connect(f"ws://{api_address}/events") as connection:
         yield connection
-    server.should_exit = True
-    await serving
 
 
 @pytest.fixture
@@ -57,3 +50,11 @@ async def test_invalid_token_closes_the_connection_with_4401(websocket):
     await websocket.wait_closed()
 
     assert websocket.close_code == 4401
+
+
+async def test_binary_frame_closes_the_connection_normally(websocket):
+    await websocket.send(b"\x00")
+
+    await websocket.wait_closed()
+
+    assert websocket.close_code == 1000
