@@ -4,7 +4,7 @@ test.beforeEach(async ({ page }) => {
   await openApp(page, await createUser({ tier: 'none' }), '/accounts');
 });
 
-test('acceptance 9: a second account on the free tier opens the Paywall', async ({ page }) => {
+test('a second account on the free tier opens the Paywall', async ({ page }) => {
   await page.getByRole('button', { name: 'Connect Outlook' }).click();
 
   await expect(page.getByRole('heading', { name: 'Bring every inbox along' })).toBeVisible();

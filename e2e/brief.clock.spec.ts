@@ -15,10 +15,7 @@ function tapDueNotifications(page: Page): Promise<string[]> {
   });
 }
 
-test('acceptance check 7: at the brief hour a notification opens the three sections', async ({
-  page,
-  setClock,
-}) => {
+test('at the brief hour a notification opens the three sections', async ({ page, setClock }) => {
   await setClock('2027-01-12T06:50:00Z');
   const user = await createUser();
   await user.api.patch('/me', { briefHour: 7 });
@@ -42,10 +39,7 @@ test('acceptance check 7: at the brief hour a notification opens the three secti
   await expect(page.getByRole('region', { name: 'Next' })).toContainText('Q1 planning');
 });
 
-test('acceptance check 8: a commitment that was due yesterday is listed under Waiting', async ({
-  page,
-  setClock,
-}) => {
+test('a commitment that was due yesterday is listed under Waiting', async ({ page, setClock }) => {
   await setClock(TUESDAY_MORNING);
   const user = await createUser();
   await user.receiveMessages({

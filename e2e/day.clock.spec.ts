@@ -21,10 +21,7 @@ function getSlots(page: Page) {
   return page.getByRole('radiogroup', { name: 'Best times' }).getByRole('radio');
 }
 
-test('acceptance check 5: a focus block avoids a meeting and stays in working hours', async ({
-  page,
-  setClock,
-}) => {
+test('a focus block avoids a meeting and stays in working hours', async ({ page, setClock }) => {
   await setClock(TUESDAY_MORNING);
   const user = await createSchedulingUser();
   await user.mailbox.addEvent({
@@ -47,7 +44,7 @@ test('acceptance check 5: a focus block avoids a meeting and stays in working ho
   ]);
 });
 
-test('acceptance check 6: no slot is proposed on a bank holiday', async ({ page, setClock }) => {
+test('no slot is proposed on a bank holiday', async ({ page, setClock }) => {
   await setClock(DAY_BEFORE_GOOD_FRIDAY);
   await openApp(page, await createSchedulingUser(), '/day');
 

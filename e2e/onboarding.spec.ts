@@ -12,9 +12,7 @@ import {
 } from './support';
 
 for (const providerName of ['Gmail', 'Outlook']) {
-  test(`acceptance 1: a new user connects ${providerName} and sees ranked mail`, async ({
-    page,
-  }) => {
+  test(`a new user connects ${providerName} and sees ranked mail`, async ({ page }) => {
     const email = createEmailAddress();
     await control.post('/mailboxes', { address: email, provider: providerName.toLowerCase() });
     await getMailbox(email).addMessage({

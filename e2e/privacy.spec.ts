@@ -21,9 +21,7 @@ test('the export holds the user’s mail', async ({ page, context }) => {
   expect(records.messages).toMatchObject([{ subject: 'Budget review' }]);
 });
 
-test('acceptance 12: signing in after deleting the account shows empty onboarding', async ({
-  page,
-}) => {
+test('signing in after deleting the account shows empty onboarding', async ({ page }) => {
   await page.getByRole('button', { name: 'Delete account' }).click();
   await page.getByRole('button', { name: 'Delete everything' }).click();
   await page.getByText('Your account is deleted').waitFor();

@@ -24,7 +24,7 @@ test('an invited user joins a new team', async ({ page }) => {
   await expect(page.getByText('2 members')).toBeVisible();
 });
 
-test('acceptance 10: an admin’s policy disables a member’s auto-send switch', async ({ page }) => {
+test('an admin’s policy disables a member’s auto-send switch', async ({ page }) => {
   const [owner, member] = await Promise.all([createUser(), createUser()]);
   await createTeam(owner, member);
   await openApp(page, owner, '/team');

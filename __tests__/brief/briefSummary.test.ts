@@ -21,7 +21,7 @@ it('formats the times for a 12-hour clock', () => {
   expect(formatSummary({ summary: 'Free after 13:00.' }, false)).toBe('Free after *1:00 PM*.');
 });
 
-it('words a summary from the counts when the AI has written none', () => {
+it('builds a summary from the counts when the AI has written none', () => {
   expect(formatSummary({ summary: null })).toBe(
     '1 email matters today. You’re free from *11:00 to 13:00*.',
   );

@@ -13,12 +13,19 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date(TEST_NOW) });
 });
 
-it('shows an accepted proposal as being booked, with haptic feedback', async () => {
-  const { user, services } = await renderApp({ url });
+it('shows an accepted proposal as being booked', async () => {
+  const { user } = await renderApp({ url });
 
   await user.press(screen.getByLabelText('Accept'));
 
   expect(screen.getByLabelText('Focus time, 11:15–12:45 · Booking…')).toBeVisible();
+});
+
+it('plays haptic feedback on Accept', async () => {
+  const { user, services } = await renderApp({ url });
+
+  await user.press(screen.getByLabelText('Accept'));
+
   expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
 });
 

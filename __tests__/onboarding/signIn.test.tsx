@@ -68,9 +68,14 @@ it('retries the same code after a network error', async () => {
   expect(await services.tokenStorage.getToken()).toBe('session-token');
 });
 
-it('offers a new code only after the countdown', async () => {
-  const { user, server } = await openCodeEntry();
+it('starts with a countdown to resending', async () => {
+  await openCodeEntry();
+
   expect(screen.getByText('Resend in 0:30')).toBeVisible();
+});
+
+it('sends a new code after the countdown', async () => {
+  const { user, server } = await openCodeEntry();
 
   await advanceTime(30_000);
   await user.press(screen.getByRole('button', { name: 'Send a new code' }));

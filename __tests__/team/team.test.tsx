@@ -31,17 +31,30 @@ it('lets a member leave', async () => {
   expect(await screen.findByText('Use Dayfold as a team')).toBeVisible();
 });
 
-it('shortens retention only after a confirmation that says what will go', async () => {
-  const { user, server } = await renderApp({ url, team: buildTeam() });
-  await user.press(screen.getByText('Keep data for'));
-  await user.press(screen.getByText('90 days'));
-  await screen.findByText(/For you, that is 42 emails, 1 draft\./);
-  expect(server.records.team?.policies.retentionDays).toBe(365);
+describe('shortening retention', () => {
+  async function selectShorterRetention() {
+    const app = await renderApp({ url, team: buildTeam() });
+    await app.user.press(screen.getByText('Keep data for'));
+    await app.user.press(screen.getByText('90 days'));
+    await advanceTime();
+    return app;
+  }
 
-  await user.press(screen.getByText('Delete older data'));
-  await advanceTime();
+  it('first says what it would delete', async () => {
+    const { server } = await selectShorterRetention();
 
-  expect(server.records.team?.policies.retentionDays).toBe(90);
+    expect(screen.getByText(/For you, that is 42 emails, 1 draft\./)).toBeOnTheScreen();
+    expect(server.records.team?.policies.retentionDays).toBe(365);
+  });
+
+  it('is saved after confirmation', async () => {
+    const { user, server } = await selectShorterRetention();
+
+    await user.press(screen.getByText('Delete older data'));
+    await advanceTime();
+
+    expect(server.records.team?.policies.retentionDays).toBe(90);
+  });
 });
 
 it('disallows a provider after a confirmation', async () => {

@@ -7,6 +7,7 @@ import { createCustomerRecords, customerRoutes, type CustomerRecords } from './f
 import { createDayRecords, dayRoutes, type DayRecords } from './features/day';
 import { createMailRecords, mailRoutes, type MailRecords } from './features/mail';
 import { createReviewRecords, reviewRoutes, type ReviewRecords } from './features/review';
+import { searchRoutes } from './features/search';
 import type { Route } from './route';
 
 export type Records = AssistantRecords & CustomerRecords & DayRecords & MailRecords & ReviewRecords;
@@ -27,4 +28,5 @@ export const ROUTES: Route[] = [
   ...dayRoutes,
   ...mailRoutes,
   ...reviewRoutes,
+  ...searchRoutes,
 ];

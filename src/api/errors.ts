@@ -35,7 +35,7 @@ function isTranslatedCode(code: string): code is keyof typeof errors {
   return Object.hasOwn(errors, code);
 }
 
-/** Words any thrown value for the user, without exposing exception text. */
+/** Translates any thrown value into a message for the user, without exposing exception text. */
 export function getErrorMessage(error: unknown): string {
   const code = isApiError(error) && isTranslatedCode(error.code) ? error.code : 'internal_error';
   return i18n.t(`errors.${code}`);

@@ -13,10 +13,10 @@ import { useDateFormat } from './useDateFormat';
 const LATEST_MORNING_END = '13:00';
 const EARLIEST_AFTERNOON_START = '12:00';
 
-/** Words each agent's status line. A line whose figures have not loaded reads "Settings". */
+/** Builds each agent's status line. A line whose figures have not loaded reads "Settings". */
 export function useAgentStatus() {
   const { t } = useTranslation();
-  const { formatClockTime } = useDateFormat();
+  const { formatClockRange } = useDateFormat();
   const { data: insights } = useGetInsightsQuery();
   const { data: style } = useGetStyleProfileQuery();
   const { data: commitments } = useGetCommitmentSummaryQuery();
@@ -60,7 +60,7 @@ export function useAgentStatus() {
     if (focusEnd <= LATEST_MORNING_END) {
       return t('agents.focusProtector.mornings');
     }
-    return `${formatClockTime(focusStart)}–${formatClockTime(focusEnd)}`;
+    return formatClockRange(focusStart, focusEnd);
   }
 
   function getStatus(agents: AgentsResponse, agentKey: AgentKey): string {

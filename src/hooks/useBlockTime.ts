@@ -5,7 +5,7 @@ import { useToast } from './useToast';
 
 /** Requests a focus proposal for a commitment and opens the date that shows it. */
 export function useBlockTime(onOpenDay: (date: string, proposalId: string) => void) {
-  const [requestBlock, { isLoading, originalArgs }] = useBlockTimeMutation();
+  const [requestBlock, { isLoading }] = useBlockTimeMutation();
   const { getLocalDate } = useDateFormat();
   const { getNoSlotMessage } = useProposalText();
   const { showToast, showError } = useToast();
@@ -22,5 +22,5 @@ export function useBlockTime(onOpenDay: (date: string, proposalId: string) => vo
     }
   }
 
-  return { blockTime, blockingCommitmentId: isLoading ? originalArgs?.commitmentId : undefined };
+  return { blockTime, isLoading };
 }

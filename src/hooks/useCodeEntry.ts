@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage, isApiError } from '../api/errors';
@@ -10,7 +11,6 @@ import { useToast } from './useToast';
 
 export const CODE_LENGTH = 6;
 const RESEND_DELAY_SECONDS = 30;
-const SECOND_MS = 1_000;
 
 export function useCodeEntry(email: string, linkToken?: string) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function useCodeEntry(email: string, linkToken?: string) {
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [sentAtMs, setSentAtMs] = useState(Date.now);
-  const elapsedMs = Math.max(0, useNow(SECOND_MS).getTime() - sentAtMs);
+  const elapsedMs = Math.max(0, useNow(millisecondsInSecond).getTime() - sentAtMs);
 
   async function submitCode(completeCode: string): Promise<void> {
     setErrorMessage(null);
@@ -69,7 +69,10 @@ export function useCodeEntry(email: string, linkToken?: string) {
     errorMessage,
     isVerifying,
     isResending,
-    secondsUntilResend: Math.max(0, RESEND_DELAY_SECONDS - Math.round(elapsedMs / SECOND_MS)),
+    secondsUntilResend: Math.max(
+      0,
+      RESEND_DELAY_SECONDS - Math.round(elapsedMs / millisecondsInSecond),
+    ),
     changeCode,
     resubmitCode: () => submitCode(code),
     resendCode,

@@ -1,9 +1,8 @@
+import { daysInWeek } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import type { MemoryItemResponse } from '../api/generated';
 import { getFirstName } from '../utils/participant';
 import { useDateFormat } from './useDateFormat';
-
-const DAYS_PER_WEEK = 7;
 
 export function isOverdue({ dueAt, status }: MemoryItemResponse): boolean {
   return status === 'open' && dueAt !== null && Date.parse(dueAt) < Date.now();
@@ -19,7 +18,7 @@ export function useCommitmentText() {
     if (dayCount <= 1) {
       return formatRelativeDay(value).toLowerCase();
     }
-    return dayCount < DAYS_PER_WEEK ? formatPattern(value, 'EEEE') : formatDayMonth(value);
+    return dayCount < daysInWeek ? formatPattern(value, 'EEEE') : formatDayMonth(value);
   }
 
   /** "due Friday", "was due yesterday" or "no due date" */

@@ -1,9 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-const MINUTE_MS = 60_000;
-
-export function useNow(intervalMs = MINUTE_MS): Date {
+export function useNow(intervalMs = millisecondsInMinute): Date {
   const [now, setNow] = useState(() => new Date());
 
   useEffect(() => {

@@ -6,7 +6,7 @@ import { useToast } from './useToast';
 export function useNudge(onDraftReady: (threadId: string) => void) {
   const navigation = useNavigation();
   const { showError } = useToast();
-  const [generateReply, { isLoading, originalArgs }] = useGenerateReplyMutation();
+  const [generateReply, { isLoading }] = useGenerateReplyMutation();
 
   async function requestNudge(threadId: string): Promise<void> {
     const { error } = await generateReply({
@@ -21,5 +21,5 @@ export function useNudge(onDraftReady: (threadId: string) => void) {
     }
   }
 
-  return { requestNudge, pendingThreadId: isLoading ? originalArgs?.threadId : undefined };
+  return { requestNudge, isLoading };
 }

@@ -51,7 +51,7 @@ export function useParticipantInput(
       addParticipants(recipients, [entries, appendedText].filter(Boolean).join(', '));
     }
     if (invalidEntries.length > 0) {
-      setError(t('day.participants.invalid', { count: invalidEntries.length, entries }));
+      setError(t('common.participants.invalid', { count: invalidEntries.length, entries }));
       return null;
     }
     return mergeParticipants(latest.current.participants, recipients);
@@ -71,7 +71,7 @@ export function useParticipantInput(
       return applyParsedList(value, result.data);
     }
     const isOffline = isUnansweredError(result.error);
-    setError(isOffline ? t('day.participants.offline') : getErrorMessage(result.error));
+    setError(isOffline ? t('common.participants.offline') : getErrorMessage(result.error));
     return null;
   }
 

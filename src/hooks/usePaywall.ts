@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useListProductsQuery } from '../api/customer';
+import { useListProductsQuery } from '../api/billing';
 import { useGetSubscriptionQuery } from '../api/generated';
 import type { BillingPeriod, PaidTier } from '../services/billing';
 import { findProduct, getYearlySavingPercent } from '../utils/pricing';

@@ -33,7 +33,7 @@ export function usePurchase(onSuccess: () => void) {
     onSuccess();
   }
 
-  /** The user has paid at this point, so only the server's refusal is worded as a failure. */
+  /** The user has paid at this point, so only the server's refusal is reported as a failure. */
   function reportVerificationError(error: unknown): void {
     const isRefusal = isApiError(error) && error.status !== null && error.status < 429;
     setNotice(

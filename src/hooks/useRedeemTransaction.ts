@@ -1,4 +1,4 @@
-import { useSubmitReceiptMutation } from '../api/customer';
+import { useSubmitReceiptMutation } from '../api/billing';
 import type { SubscriptionResponse } from '../api/generated';
 import type { StoreTransaction } from '../services/billing';
 import { useServices } from '../services/ServicesContext';

@@ -14,7 +14,7 @@ import { useDateFormat } from './useDateFormat';
 /** The value that each Settings row shows; undefined until it has loaded. */
 export function useSettingsSummary() {
   const { t } = useTranslation();
-  const { formatClockTime } = useDateFormat();
+  const { formatClockRange } = useDateFormat();
   const { workStart, workEnd, timezone, holidayRegion } = useCurrentUser();
   const accounts = useListAccountsQuery().data?.items ?? [];
   const { data: styleProfile } = useGetStyleProfileQuery();
@@ -37,7 +37,7 @@ export function useSettingsSummary() {
       ? String(accounts.length)
       : t('settings.accounts.needsAttention'),
     samples: styleProfile?.sampleCount.toString(),
-    workingHours: `${formatClockTime(workStart)}–${formatClockTime(workEnd)}`,
+    workingHours: formatClockRange(workStart, workEnd),
     timeZone: getTimeZoneCity(timezone),
     holidays: holidayRegion
       ? regions?.find(region => region.code === holidayRegion)?.name

@@ -1,5 +1,5 @@
-import { useUpdateMeMutation } from '../api/customer';
 import type { UpdateUserRequest } from '../api/generated';
+import { useUpdateMeMutation } from '../api/profile';
 import { useToast } from './useToast';
 
 /** Applies a change at once. If the request fails, the change rolls back with a toast. */

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useUpdateMeMutation } from '../api/customer';
+import { useUpdateMeMutation } from '../api/profile';
 import { i18n } from '../i18n';
 import { useCurrentUser } from '../store/currentUser';
 import { useToast } from './useToast';

@@ -7,11 +7,11 @@ import SessionEffects from '../components/app/SessionEffects';
 import { useAppDispatch } from '../store/hooks';
 import { linking } from './linking';
 import { assistantRoutes } from './routes/assistantRoutes';
-import { customerRoutes } from './routes/customerRoutes';
+import { composeRoutes } from './routes/composeRoutes';
 import { dayRoutes } from './routes/dayRoutes';
 import { mailRoutes } from './routes/mailRoutes';
 import { onboardingRoutes, signInRoutes } from './routes/onboardingRoutes';
-import { reviewRoutes } from './routes/reviewRoutes';
+import { settingsRoutes } from './routes/settingsRoutes';
 import { Stack } from './stack';
 import TabNavigator from './TabNavigator';
 import type { RootParamList } from './types';
@@ -50,11 +50,11 @@ export default function RootNavigator() {
             {mailRoutes}
             {dayRoutes}
             {assistantRoutes}
-            {reviewRoutes}
+            {composeRoutes}
           </>
         )}
         {/* Settings and the Paywall also serve a user who has no account yet. */}
-        {stage !== 'signedOut' && <Stack.Group navigationKey={stage}>{customerRoutes}</Stack.Group>}
+        {stage !== 'signedOut' && <Stack.Group navigationKey={stage}>{settingsRoutes}</Stack.Group>}
       </Stack.Navigator>
     </NavigationContainer>
   );

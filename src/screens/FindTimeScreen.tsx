@@ -48,7 +48,7 @@ export default function FindTimeScreen({ defaults, onBook, onClose }: Props) {
         label={t(`day.findTime.titleLabels.${form.type}`)}
         isLabelInline
         maxLength={MAX_TITLE_LENGTH}
-        returnKeyType="done"
+        enterKeyHint="done"
         value={form.title}
         onChangeText={form.setTitle}
       />

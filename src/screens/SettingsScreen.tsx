@@ -46,7 +46,7 @@ export default function SettingsScreen({ onOpen, onBack }: Props) {
   const { device } = useServices();
   const { teamId } = useCurrentUser();
   const summary = useSettingsSummary();
-  const [openDialog, setOpenDialog] = useState<'signOut' | 'deleteAccount' | null>(null);
+  const [overlay, setOverlay] = useState<'signOut' | 'deleteAccount' | null>(null);
 
   return (
     <Screen header={<StackHeader title={t('common.settings')} onBack={onBack} />}>
@@ -129,7 +129,7 @@ export default function SettingsScreen({ onOpen, onBack }: Props) {
             title={t('settings.deleteAccount.title')}
             titleColor="error"
             indicator={null}
-            onPress={() => setOpenDialog('deleteAccount')}
+            onPress={() => setOverlay('deleteAccount')}
           />
         </ListCard>
       </Section>
@@ -149,15 +149,12 @@ export default function SettingsScreen({ onOpen, onBack }: Props) {
           tone="neutral"
           title={t('settings.signOut.title')}
           indicator={null}
-          onPress={() => setOpenDialog('signOut')}
+          onPress={() => setOverlay('signOut')}
         />
       </ListCard>
-      {openDialog === 'signOut' && <SignOutDialog onClose={() => setOpenDialog(null)} />}
-      {openDialog === 'deleteAccount' && (
-        <DeleteAccountDialog
-          onOpenTeam={() => onOpen('Team')}
-          onClose={() => setOpenDialog(null)}
-        />
+      {overlay === 'signOut' && <SignOutDialog onClose={() => setOverlay(null)} />}
+      {overlay === 'deleteAccount' && (
+        <DeleteAccountDialog onOpenTeam={() => onOpen('Team')} onClose={() => setOverlay(null)} />
       )}
     </Screen>
   );

@@ -16,10 +16,9 @@ export interface HtmlMessageViewProps {
   onOpenLink: (url: string) => void;
 }
 
-/**
- * Open while mounted. `value` and the result are wall-clock values without a time zone:
- * `yyyy-MM-dd` in date mode and `HH:mm` in time mode.
- */
+export const PICKER_VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+
+/** Open while mounted. Its values have no time zone and follow `PICKER_VALUE_PATTERNS`. */
 export interface DateTimePickerProps {
   mode: 'date' | 'time';
   title: string;

@@ -46,7 +46,7 @@ export interface Device {
   uses24HourClock(): boolean;
 }
 
-export type ThemePreference = 'light' | 'dark' | 'system';
+type ThemePreference = 'light' | 'dark' | 'system';
 
 export interface Appearance {
   /** Applies the theme to system-drawn views such as the keyboard and the pickers. */

@@ -1,10 +1,11 @@
 import type { Tone } from '../theme';
+import { putGivenNameFirst } from './participant';
 
 const AVATAR_TONES: Tone[] = ['primary', 'info', 'secondary', 'warning', 'error'];
 
 /** Takes a display name ("Priya Nair", "Nair, Priya") or an email address. */
 export function getInitials(name: string): string {
-  const givenNameFirst = name.split('@')[0].split(',').reverse().join(' ');
+  const givenNameFirst = putGivenNameFirst(name.split('@')[0]);
   const words = givenNameFirst.match(/[\p{L}\p{N}][^\s._]*/gu) ?? ['?'];
   const outerWords = words.filter((_word, index) => index === 0 || index === words.length - 1);
   return outerWords.map(word => [...word][0].toUpperCase()).join('');

@@ -5,7 +5,7 @@ import type { DateFormat } from './dateFormat';
 const CLOCK_TIME = /\b(?:[01]\d|2[0-3]):[0-5]\d\b/g;
 const TIME_RANGE = new RegExp(`(${CLOCK_TIME.source}(?:(?: to | and |[–-])${CLOCK_TIME.source})?)`);
 
-export interface SummarySegment {
+interface SummarySegment {
   text: string;
   isEmphasized: boolean;
 }
@@ -31,7 +31,7 @@ function buildFallbackSummary(
 
 /**
  * Splits the summary around its times, which are emphasized and follow the device's clock. When
- * the AI's summary is missing or no longer matches the sections, the counts word it instead.
+ * the AI's summary is missing or no longer matches the sections, it is built from the counts.
  */
 export function getSummarySegments(brief: BriefResponse, dateFormat: DateFormat): SummarySegment[] {
   const summary =

@@ -1,5 +1,6 @@
 import { tz } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
@@ -8,7 +9,6 @@ import { parseISO } from 'date-fns/parseISO';
 import { i18n } from '../i18n';
 
 const MONTH_FIRST_LOCALE = /-(US|CA|PH)\b/;
-const DAYS_PER_WEEK = 7;
 const RELATIVE_DAY_KEYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
   [-1, 'yesterday'],
   [0, 'today'],
@@ -65,6 +65,10 @@ export function createDateFormat({ timeZone, locale, uses24HourClock }: DateForm
     return formatTime(`2000-01-01T${clockTime}`);
   }
 
+  function formatClockRange(start: string, end: string): string {
+    return `${formatClockTime(start)}–${formatClockTime(end)}`;
+  }
+
   /** "3 Nov", with the year unless it is the current one. */
   function formatDayMonth(value: DateInput): string {
     if (isSameYear(getZonedDate(value), getZonedDate(Date.now()))) {
@@ -86,7 +90,7 @@ export function createDateFormat({ timeZone, locale, uses24HourClock }: DateForm
   /** "11–17 January" or "28 December – 3 January" */
   function formatWeek(weekStart: DateInput): string {
     const start = getZonedDate(weekStart);
-    const end = addDays(start, DAYS_PER_WEEK - 1);
+    const end = addDays(start, daysInWeek - 1);
     const pattern = isMonthFirst ? 'MMMM d' : 'd MMMM';
     if (!isSameMonth(start, end)) {
       return `${format(start, pattern)} – ${format(end, pattern)}`;
@@ -113,7 +117,7 @@ export function createDateFormat({ timeZone, locale, uses24HourClock }: DateForm
     if (ageInDays === 0) {
       return formatTime(value);
     }
-    const isInPastWeek = ageInDays > 0 && ageInDays < DAYS_PER_WEEK;
+    const isInPastWeek = ageInDays > 0 && ageInDays < daysInWeek;
     return isInPastWeek ? formatPattern(value, 'EEE') : formatDayMonth(value);
   }
 
@@ -125,6 +129,7 @@ export function createDateFormat({ timeZone, locale, uses24HourClock }: DateForm
     formatTime,
     formatTimeRange,
     formatClockTime,
+    formatClockRange,
     formatDayMonth,
     formatShortDate,
     formatLongDate,

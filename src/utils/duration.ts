@@ -1,12 +1,11 @@
+import { minutesInHour } from 'date-fns/constants';
 import { i18n } from '../i18n';
-
-const MINUTES_PER_HOUR = 60;
 
 /** "30m", "2h" or "4h 06m" */
 export function formatDuration(totalMinutes: number): string {
   const roundedMinutes = Math.round(totalMinutes);
-  const hours = Math.floor(roundedMinutes / MINUTES_PER_HOUR);
-  const minutes = roundedMinutes % MINUTES_PER_HOUR;
+  const hours = Math.floor(roundedMinutes / minutesInHour);
+  const minutes = roundedMinutes % minutesInHour;
   if (hours === 0) {
     return i18n.t('common.duration.minutes', { minutes });
   }
@@ -21,5 +20,5 @@ export function formatDuration(totalMinutes: number): string {
 
 /** Rounds to one decimal place. */
 export function convertToHours(minutes: number): number {
-  return Math.round((minutes / MINUTES_PER_HOUR) * 10) / 10;
+  return Math.round((minutes / minutesInHour) * 10) / 10;
 }

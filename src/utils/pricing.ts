@@ -1,6 +1,5 @@
+import { monthsInYear } from 'date-fns/constants';
 import type { BillingPeriod, PaidTier, Product } from '../services/billing';
-
-const MONTHS_PER_YEAR = 12;
 
 export function findProduct(
   products: Product[],
@@ -17,6 +16,6 @@ export function getYearlySavingPercent(products: Product[], tier: PaidTier): num
   if (!monthly || !yearly) {
     return 0;
   }
-  const yearlyPercent = (100 * yearly.price) / (monthly.price * MONTHS_PER_YEAR);
+  const yearlyPercent = (100 * yearly.price) / (monthly.price * monthsInYear);
   return Math.max(0, Math.floor(100 - yearlyPercent));
 }

@@ -1,10 +1,10 @@
 import type { NoSlotResponse, ProposalResponse } from '../api/generated';
+import { NO_BREAK_SPACE } from '../constants/characters';
 import { i18n } from '../i18n';
 import type { DateFormat } from './dateFormat';
 import { getEventTitle } from './eventText';
 
 const MAX_WEEKDAY_OFFSET = 6;
-const NO_BREAK_SPACE = '\u00a0';
 
 export function createProposalText(dateFormat: DateFormat) {
   const { formatPattern, formatRelativeDay, formatTime, formatTimeRange, getDayOffset } =

@@ -24,7 +24,7 @@ export function getContentKey({ id, thread, proposal, reply }: PendingCard): str
   return JSON.stringify([
     id,
     thread?.latestMessageId,
-    reply && [reply.draftId, reply.body, [...reply.to, ...reply.cc].map(each => each.address)],
+    reply && [reply.draftId, reply.body, [...reply.to, ...reply.cc].map(({ address }) => address)],
     proposal && [proposal.id, proposal.newStart],
   ]);
 }

@@ -10,7 +10,7 @@ export function buildTextSchema({ minLength = 1, maxLength }: LengthLimits): z.Z
   return z
     .string()
     .trim()
-    .nonempty({ error: () => i18n.t('settings.form.required') })
-    .min(minLength, { error: () => i18n.t('settings.form.tooShort', { count: minLength }) })
-    .max(maxLength, { error: () => i18n.t('settings.form.tooLong', { count: maxLength }) });
+    .nonempty({ error: () => i18n.t('common.form.required') })
+    .min(minLength, { error: () => i18n.t('common.form.tooShort', { count: minLength }) })
+    .max(maxLength, { error: () => i18n.t('common.form.tooLong', { count: maxLength }) });
 }

@@ -1,4 +1,4 @@
-const MINUTES_PER_HOUR = 60;
+import { minutesInHour } from 'date-fns/constants';
 
 /** "America/New_York" becomes "New York". */
 export function getTimeZoneCity(timeZone: string): string {
@@ -11,7 +11,7 @@ export function formatUtcOffset(offsetMinutes: number): string {
     return 'GMT';
   }
   const sign = offsetMinutes > 0 ? '+' : '-';
-  const hours = Math.floor(Math.abs(offsetMinutes) / MINUTES_PER_HOUR);
-  const minutes = Math.abs(offsetMinutes) % MINUTES_PER_HOUR;
+  const hours = Math.floor(Math.abs(offsetMinutes) / minutesInHour);
+  const minutes = Math.abs(offsetMinutes) % minutesInHour;
   return minutes === 0 ? `GMT${sign}${hours}` : `GMT${sign}${hours}:${minutes}`;
 }

@@ -7,7 +7,7 @@ const SCROLL_LEAD_MINUTES = 30;
 const MAX_EMPTY_LEAD_MINUTES = 120;
 
 /** Minutes elapsed since the day began. After a clock change they differ from the wall clock. */
-export interface MinuteRange {
+interface MinuteRange {
   startMinute: number;
   endMinute: number;
 }

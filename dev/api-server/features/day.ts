@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type {
   AcceptProposalResponse,
   DayResponse,
@@ -14,7 +15,6 @@ import { defineRoute, findRecord, type Route, type RouteContext } from '../route
 import { PERSONAL_ACCOUNT_ID, WORK_ACCOUNT_ID } from './customer';
 import { ALEX, buildDraft, PRIYA } from './mail/builders';
 
-const DAY_MS = 86_400_000;
 const UNDO_DELAY_MS = 5_000;
 const JONAS = { name: 'Jonas Weber', address: 'jonas@northwind.example' };
 
@@ -29,7 +29,7 @@ export interface DayRecords {
 }
 
 function getDate(dayOffset = 0): string {
-  return new Date(Date.now() + dayOffset * DAY_MS).toISOString().slice(0, 10);
+  return new Date(Date.now() + dayOffset * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 function getInstant(clockTime: string, dayOffset = 0): string {
@@ -123,7 +123,7 @@ function getDay({ records, query }: RouteContext): DayResponse {
     date,
     timezone,
     start: `${date}T00:00:00Z`,
-    end: new Date(Date.parse(date) + DAY_MS).toISOString(),
+    end: new Date(Date.parse(date) + millisecondsInDay).toISOString(),
     workingHours: { start: `${date}T${workStart}:00Z`, end: `${date}T${workEnd}:00Z` },
     holiday: records.holidays[date] ?? null,
     isSynced: true,

@@ -21,7 +21,7 @@ export default function AccountActions({ account }: Props) {
   const { showToast } = useToast();
   const [renameAccount] = useRenameAccountMutation();
   const [disconnectAccount] = useDisconnectAccountMutation();
-  const [openModal, setOpenModal] = useState<'rename' | 'disconnect' | null>(null);
+  const [overlay, setOverlay] = useState<'rename' | 'disconnect' | null>(null);
   const { id: accountId, address, label } = account;
 
   async function handleDisconnect() {
@@ -43,18 +43,18 @@ export default function AccountActions({ account }: Props) {
             accessibilityLabel={`${t('settings.accounts.rename')} ${label}`}
             variant="neutral"
             size="small"
-            onPress={() => setOpenModal('rename')}
+            onPress={() => setOverlay('rename')}
           />
           <Button
             label={t('settings.accounts.disconnect')}
             accessibilityLabel={`${t('settings.accounts.disconnect')} ${label}`}
             variant="destructive"
             size="small"
-            onPress={() => setOpenModal('disconnect')}
+            onPress={() => setOverlay('disconnect')}
           />
         </Row>
       </Row>
-      {openModal === 'rename' && (
+      {overlay === 'rename' && (
         <TextFormSheet
           title={t('settings.accounts.renameTitle')}
           label={t('settings.accounts.label')}
@@ -64,17 +64,17 @@ export default function AccountActions({ account }: Props) {
           onSubmit={text =>
             renameAccount({ accountId, renameAccountRequest: { label: text } }).unwrap()
           }
-          onClose={() => setOpenModal(null)}
+          onClose={() => setOverlay(null)}
         />
       )}
-      {openModal === 'disconnect' && (
+      {overlay === 'disconnect' && (
         <AsyncConfirmDialog
           title={t('settings.accounts.disconnectTitle', { label })}
           message={t('settings.accounts.disconnectMessage', { address })}
           confirmLabel={t('settings.accounts.disconnect')}
           isDestructive
           onConfirm={handleDisconnect}
-          onClose={() => setOpenModal(null)}
+          onClose={() => setOverlay(null)}
         />
       )}
     </>

@@ -1,9 +1,11 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../api/errors';
 import type { SenderRuleKind } from '../../api/generated';
 import { useCreateSenderRuleMutation } from '../../api/senderRules';
-import { Button, ControlledTextField, Sheet } from '../ui';
+import { EMAIL_INPUT_PROPS } from '../../constants/emailInput';
+import { buildTextSchema } from '../../utils/textSchema';
+import { TextFormSheet } from '../ui';
+
+const patternSchema = buildTextSchema({ maxLength: 600 });
 
 interface Props {
   kind: SenderRuleKind;
@@ -13,46 +15,21 @@ interface Props {
 export default function AddSenderRuleSheet({ kind, onClose }: Props) {
   const { t } = useTranslation();
   const [createSenderRule] = useCreateSenderRuleMutation();
-  const { control, formState, handleSubmit, setError } = useForm({
-    defaultValues: { pattern: '' },
-  });
-
-  const handleAdd = handleSubmit(async ({ pattern }) => {
-    const { error } = await createSenderRule({ createSenderRuleRequest: { pattern, kind } });
-    if (error) {
-      setError('pattern', { message: getErrorMessage(error) });
-    } else {
-      onClose();
-    }
-  });
 
   return (
-    <Sheet
+    <TextFormSheet
+      {...EMAIL_INPUT_PROPS}
       title={t(`agents.triage.senders.${kind}.add`)}
-      hasUnsavedChanges={formState.isDirty}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t('agents.triage.senders.submit')}
-          size="large"
-          isBusy={formState.isSubmitting}
-          onPress={handleAdd}
-        />
+      label={t('agents.triage.senders.patternLabel')}
+      placeholder={t('agents.triage.senders.patternPlaceholder')}
+      hint={t(`agents.triage.senders.${kind}.effect`)}
+      submitLabel={t('agents.triage.senders.submit')}
+      enterKeyHint="done"
+      schema={patternSchema}
+      onSubmit={pattern =>
+        createSenderRule({ createSenderRuleRequest: { pattern, kind } }).unwrap()
       }
-    >
-      <ControlledTextField
-        control={control}
-        name="pattern"
-        label={t('agents.triage.senders.patternLabel')}
-        placeholder={t('agents.triage.senders.patternPlaceholder')}
-        hint={t(`agents.triage.senders.${kind}.effect`)}
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-        inputMode="email"
-        enterKeyHint="done"
-        onSubmitEditing={() => handleAdd()}
-      />
-    </Sheet>
+      onClose={onClose}
+    />
   );
 }

@@ -24,7 +24,7 @@ export default function DraftingSettings({
   onOpenWritingSamples,
 }: Props) {
   const { t } = useTranslation();
-  const { saveConfig } = useAgentActions('drafting');
+  const { saveConfig, submitConfig } = useAgentActions('drafting');
 
   return (
     <>
@@ -41,7 +41,7 @@ export default function DraftingSettings({
             icon={Signature}
             translationKey="agents.drafting.signature"
             value={config.signature}
-            onSave={signature => saveConfig({ ...config, signature })}
+            onSubmit={signature => submitConfig({ ...config, signature })}
           />
           <ListRow
             icon={PenLine}

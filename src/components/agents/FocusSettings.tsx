@@ -24,7 +24,7 @@ function getFocusMinutes({ focusStart, focusEnd }: FocusConfig): number {
 
 export default function FocusSettings({ config }: Props) {
   const { t } = useTranslation();
-  const { formatClockTime } = useDateFormat();
+  const { formatClockRange } = useDateFormat();
   const { saveConfig } = useAgentActions('focusProtector');
   const [isEditingHours, setIsEditingHours] = useState(false);
 
@@ -37,7 +37,7 @@ export default function FocusSettings({ config }: Props) {
         <ListRow
           icon={Clock}
           title={t('agents.focusProtector.hours')}
-          value={`${formatClockTime(config.focusStart)}–${formatClockTime(config.focusEnd)}`}
+          value={formatClockRange(config.focusStart, config.focusEnd)}
           onPress={() => setIsEditingHours(true)}
         />
         <NumberSetting

@@ -11,7 +11,7 @@ interface Props {
 }
 
 export default function TriageSettings({ config }: Props) {
-  const { saveConfig } = useAgentActions('triage');
+  const { submitConfig } = useAgentActions('triage');
   const rulesQuery = useListSenderRulesQuery();
 
   return (
@@ -21,7 +21,7 @@ export default function TriageSettings({ config }: Props) {
           icon={Target}
           translationKey="agents.triage.priorities"
           value={config.priorities}
-          onSave={priorities => saveConfig({ priorities })}
+          onSubmit={priorities => submitConfig({ priorities })}
         />
       </ListCard>
       <QueryView query={rulesQuery} showsOfflineBanner={false}>

@@ -2,11 +2,10 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useGetInboxSummaryQuery, type BriefResponse } from '../../api/generated';
+import { NO_BREAK_SPACE } from '../../constants/characters';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { getSummarySegments } from '../../utils/briefSummary';
 import { Button, Card, Row, Text } from '../ui';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 interface Props {
   brief: BriefResponse;

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import type { MatterItem } from '../../api/generated';
 import { getDisplayName } from '../../utils/participant';
+import { getSubjectLabel } from '../../utils/threadText';
 import { Avatar, IconTile, ListRow } from '../ui';
 
 const AVATAR_SIZE = 36;
@@ -19,7 +20,7 @@ export default function MatterRow({ matter, onOpenThread }: Props) {
 
   return (
     <ListRow
-      title={matter.title || t('inbox.noSubject')}
+      title={getSubjectLabel({ subject: matter.title })}
       titleColor={isDone ? 'labelTertiary' : 'label'}
       detail={isDone ? t('common.done') : detail}
       leading={

@@ -2,8 +2,7 @@ import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
 import type { EventResponse } from '../../api/generated';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { useToast } from '../../hooks/useToast';
-import { useServices } from '../../services/ServicesContext';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { getEventTitle } from '../../utils/eventText';
 import { EVENT_STYLES } from '../day/eventStyles';
 import { Button, ListRow } from '../ui';
@@ -16,8 +15,7 @@ interface Props {
 
 export default function NextEventRow({ event, briefDate, onOpenEvent }: Props) {
   const { t } = useTranslation();
-  const { links } = useServices();
-  const { showError } = useToast();
+  const openLink = useOpenLink();
   const { formatRelativeDay, formatTimeRange, getLocalDate } = useDateFormat();
   const { attendees, joinUrl } = event;
   const title = getEventTitle(event);
@@ -43,7 +41,7 @@ export default function NextEventRow({ event, briefDate, onOpenEvent }: Props) {
             icon={Video}
             variant="neutral"
             size="small"
-            onPress={() => links.openUrl(joinUrl).catch(showError)}
+            onPress={() => openLink(joinUrl)}
           />
         ) : null
       }

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { EventResponse } from '../../api/generated';
 import { useAccount } from '../../hooks/useAccounts';
 import { useDateFormat } from '../../hooks/useDateFormat';
-import { getAccountTone, type Tone } from '../../theme';
+import { getAccountTone } from '../../theme';
 import { describeEventPeriod } from '../../utils/eventText';
-import { Column, IconTile, Row, Section, Text, type IconComponent } from '../ui';
+import { Section, Text, TileRow } from '../ui';
 import AttendeeRow from './AttendeeRow';
 import { EVENT_STYLES } from './eventStyles';
 
@@ -26,10 +26,12 @@ export default function EventDetails({ event }: Props) {
   return (
     <>
       {event.title.length > MAX_HEADER_TITLE_LENGTH && <Text selectable>{event.title}</Text>}
-      <DetailRow icon={Clock} tone={EVENT_STYLES[event.kind].tone} title={dates} detail={times} />
-      {event.location !== '' && <DetailRow icon={MapPin} tone="neutral" title={event.location} />}
+      <TileRow icon={Clock} tone={EVENT_STYLES[event.kind].tone} title={dates} detail={times} />
+      {event.location !== '' && (
+        <TileRow icon={MapPin} tone="neutral" title={event.location} isTitleSelectable />
+      )}
       {account && (
-        <DetailRow
+        <TileRow
           icon={Calendar}
           tone={getAccountTone(account.colorIndex)}
           title={t('day.event.calendar', { label: account.label })}
@@ -44,30 +46,5 @@ export default function EventDetails({ event }: Props) {
         </Section>
       )}
     </>
-  );
-}
-
-interface DetailRowProps {
-  icon: IconComponent;
-  tone: Tone;
-  title: string;
-  detail?: string;
-}
-
-function DetailRow({ icon, tone, title, detail }: DetailRowProps) {
-  return (
-    <Row $gap="md">
-      <IconTile icon={icon} tone={tone} size={36} />
-      <Column $fill>
-        <Text weight="semibold" selectable>
-          {title}
-        </Text>
-        {detail ? (
-          <Text variant="detail" color="labelSecondary">
-            {detail}
-          </Text>
-        ) : null}
-      </Column>
-    </Row>
   );
 }

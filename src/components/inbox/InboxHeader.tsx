@@ -1,3 +1,4 @@
+import { minutesInHour } from 'date-fns/constants';
 import Search from 'lucide-react-native/icons/search';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -9,8 +10,6 @@ import { useNow } from '../../hooks/useNow';
 import { selectIsOffline } from '../../store/connectivitySlice';
 import { useAppSelector } from '../../store/hooks';
 import { IconButton, TabHeader } from '../ui';
-
-const MINUTES_PER_HOUR = 60;
 
 interface Props {
   inbox: Inbox;
@@ -30,7 +29,7 @@ function useInboxStatus({ threads, query, summaryQuery, isImporting }: Inbox): s
       return undefined;
     }
     const ageInMinutes = Math.max(0, differenceInMinutes(now, updatedAt));
-    return ageInMinutes < MINUTES_PER_HOUR
+    return ageInMinutes < minutesInHour
       ? t('inbox.status.updatedMinutesAgo', { count: ageInMinutes })
       : t('inbox.status.updatedAt', { time: formatListTime(updatedAt) });
   }

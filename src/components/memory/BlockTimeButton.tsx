@@ -10,7 +10,7 @@ interface Props {
 
 export default function BlockTimeButton({ commitment, onOpenProposal }: Props) {
   const { t } = useTranslation();
-  const { blockTime, blockingCommitmentId } = useBlockTime(onOpenProposal);
+  const { blockTime, isLoading } = useBlockTime(onOpenProposal);
 
   return (
     <Button
@@ -18,7 +18,7 @@ export default function BlockTimeButton({ commitment, onOpenProposal }: Props) {
       accessibilityLabel={t('memory.blockTimeLabel', { content: commitment.content })}
       variant="tinted"
       size="small"
-      isBusy={blockingCommitmentId === commitment.id}
+      isBusy={isLoading}
       onPress={() => blockTime(commitment.id)}
     />
   );

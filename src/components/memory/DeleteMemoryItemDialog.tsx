@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../api/errors';
 import { useDeleteMemoryItemMutation, type MemoryItemResponse } from '../../api/generated';
-import { ConfirmDialog } from '../ui';
+import { AsyncConfirmDialog } from '../ui';
 
 interface Props {
   item: MemoryItemResponse;
@@ -10,25 +9,16 @@ interface Props {
 
 export default function DeleteMemoryItemDialog({ item, onClose }: Props) {
   const { t } = useTranslation();
-  const [deleteMemoryItem, { isLoading, error }] = useDeleteMemoryItemMutation();
-
-  async function handleConfirm() {
-    const result = await deleteMemoryItem({ itemId: item.id });
-    if (!result.error) {
-      onClose();
-    }
-  }
+  const [deleteMemoryItem] = useDeleteMemoryItemMutation();
 
   return (
-    <ConfirmDialog
+    <AsyncConfirmDialog
       title={t('memory.item.deleteTitle')}
       message={t('memory.item.deleteMessage', { content: item.content })}
       confirmLabel={t('common.delete')}
       isDestructive
-      isBusy={isLoading}
-      error={error && getErrorMessage(error)}
-      onConfirm={handleConfirm}
-      onCancel={onClose}
+      onConfirm={() => deleteMemoryItem({ itemId: item.id }).unwrap()}
+      onClose={onClose}
     />
   );
 }

@@ -11,7 +11,7 @@ interface Props {
 
 export default function NudgeButton({ item, onOpenThread }: Props) {
   const { t } = useTranslation();
-  const { requestNudge, pendingThreadId } = useNudge(onOpenThread);
+  const { requestNudge, isLoading } = useNudge(onOpenThread);
 
   return (
     <Button
@@ -19,7 +19,7 @@ export default function NudgeButton({ item, onOpenThread }: Props) {
       accessibilityLabel={t('memory.nudgeLabel', { name: getFirstName(item.person) })}
       variant="tinted"
       size="small"
-      isBusy={pendingThreadId === item.threadId}
+      isBusy={isLoading}
       onPress={() => requestNudge(item.threadId)}
     />
   );

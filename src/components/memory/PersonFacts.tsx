@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PersonResponse } from '../../api/generated';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { getFirstName } from '../../utils/participant';
+import { getSubjectLabel } from '../../utils/threadText';
 import { EmptyCard, ExpandableListCard, Icon, ListRow } from '../ui';
 import MemoryItemMenu from './MemoryItemMenu';
 
@@ -30,7 +31,7 @@ export default function PersonFacts({ person, onOpenThread }: Props) {
             <ListRow
               title={fact.content}
               detail={t('memory.person.factSource', {
-                subject: fact.sourceSubject || t('inbox.noSubject'),
+                subject: getSubjectLabel({ subject: fact.sourceSubject }),
                 date: formatDayMonth(fact.sourceAt),
               })}
               indicator={<Icon icon={Ellipsis} size={18} color="labelSecondary" />}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useListPersonThreadsQuery, type Participant } from '../../api/generated';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { getFirstName } from '../../utils/participant';
+import { getSubjectLabel } from '../../utils/threadText';
 import { EmptyCard, ExpandableListCard, ListRow, QueryView, SkeletonRows } from '../ui';
 
 interface Props {
@@ -28,7 +29,7 @@ export default function PersonThreads({ person, onOpenThread }: Props) {
             {threads.map(thread => (
               <ListRow
                 key={thread.threadId}
-                title={thread.subject || t('inbox.noSubject')}
+                title={getSubjectLabel(thread)}
                 detail={formatRelativeDay(thread.receivedAt)}
                 onPress={() => onOpenThread(thread.threadId)}
               />

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { getErrorMessage } from '../../api/errors';
 import { useRequestSignInCodeMutation } from '../../api/generated';
+import { EMAIL_INPUT_PROPS } from '../../constants/emailInput';
 import { emailAddressSchema } from '../../utils/emailAddress';
 import { Button, Column, ControlledTextField } from '../ui';
-import { EMAIL_INPUT_PROPS } from './emailInputProps';
 
 const schema = z.object({ email: emailAddressSchema });
 

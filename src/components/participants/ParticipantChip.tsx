@@ -19,7 +19,7 @@ export default function ParticipantChip({ participant, onRemove }: Props) {
 
   return (
     <Pill
-      aria-label={t('day.participants.remove', { name })}
+      aria-label={t('common.participants.remove', { name })}
       hitSlop={getHitSlop(CHIP_HEIGHT)}
       onPress={() => onRemove()}
     >

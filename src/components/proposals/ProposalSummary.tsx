@@ -4,7 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import type { ProposalResponse } from '../../api/generated';
 import { useProposalText } from '../../hooks/useProposalText';
-import { Column, IconTile, Row, Text } from '../ui';
+import { TileRow } from '../ui';
 
 const TILES = {
   book: { icon: CalendarPlus, tone: 'info' },
@@ -24,15 +24,12 @@ export default function ProposalSummary({ proposal, error, trailing }: Props) {
   const failure = error ?? getFailure(proposal);
 
   return (
-    <Row $gap="md">
-      <IconTile {...TILES[proposal.type]} size={36} />
-      <Column $fill>
-        <Text weight="semibold">{getTitle(proposal)}</Text>
-        <Text variant="detail" color={failure ? 'error' : 'labelSecondary'}>
-          {failure ?? getRationale(proposal)}
-        </Text>
-      </Column>
-      {trailing}
-    </Row>
+    <TileRow
+      {...TILES[proposal.type]}
+      title={getTitle(proposal)}
+      detail={failure ?? getRationale(proposal)}
+      detailColor={failure ? 'error' : 'labelSecondary'}
+      trailing={trailing}
+    />
   );
 }

@@ -32,7 +32,7 @@ export default function DecisionButtons({
   const { t } = useTranslation();
   const [isSnoozeOpen, setIsSnoozeOpen] = useState(false);
   const decisions = useReviewDecisions(card, onDecide);
-  const { requestNudge, pendingThreadId } = useNudge(onRefresh);
+  const { requestNudge, isLoading } = useNudge(onRefresh);
   const { thread, proposal, followUp } = card;
 
   const primaryAction = getPrimaryAction(card);
@@ -59,7 +59,7 @@ export default function DecisionButtons({
           {...primaryButtons[primaryAction]}
           label={t(`review.${primaryAction}`)}
           size="large"
-          isBusy={pendingThreadId !== undefined}
+          isBusy={isLoading}
         />
       )}
       <Row $gap="sm" $wrap>

@@ -4,11 +4,10 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import type { Tone } from '../../theme';
 import { getDisplayName } from '../../utils/participant';
 import { getPrimaryAction, type PendingCard } from '../../utils/reviewCards';
 import ProposalSummary from '../proposals/ProposalSummary';
-import { Column, IconTile, Row, Text, type IconComponent } from '../ui';
+import { Column, Text, TileRow } from '../ui';
 
 const PREPARATION_TILES = {
   completeReply: { icon: Pencil, tone: 'warning' },
@@ -31,7 +30,7 @@ export default function DecisionEffects({ card }: Props) {
       {primaryAction === 'approve' ? (
         <ApprovalEffects card={card} />
       ) : (
-        <Effect
+        <TileRow
           {...PREPARATION_TILES[primaryAction]}
           title={t(`review.effects.${primaryAction}.title`)}
           detail={t(`review.effects.${primaryAction}.detail`)}
@@ -53,7 +52,7 @@ function ApprovalEffects({ card }: Props) {
     <>
       {proposal && <ProposalSummary proposal={proposal} />}
       {proposal && proposal.attendees.length > 0 && (
-        <Effect
+        <TileRow
           icon={Users}
           tone="info"
           title={t(proposal.type === 'move' ? 'review.effects.notify' : 'review.effects.invite')}
@@ -61,7 +60,7 @@ function ApprovalEffects({ card }: Props) {
         />
       )}
       {reply && (
-        <Effect
+        <TileRow
           icon={Send}
           tone="primary"
           title={t(card.followUp ? 'review.effects.sendNudge' : 'review.effects.sendReply')}
@@ -72,27 +71,6 @@ function ApprovalEffects({ card }: Props) {
         />
       )}
     </>
-  );
-}
-
-interface EffectProps {
-  icon: IconComponent;
-  tone: Tone;
-  title: string;
-  detail?: string;
-}
-
-function Effect({ icon, tone, title, detail }: EffectProps) {
-  return (
-    <Row $gap="md">
-      <IconTile icon={icon} tone={tone} size={36} />
-      <Column $fill>
-        <Text weight="semibold">{title}</Text>
-        <Text variant="detail" color="labelSecondary">
-          {detail}
-        </Text>
-      </Column>
-    </Row>
   );
 }
 

@@ -1,6 +1,5 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import { useToast } from '../../hooks/useToast';
-import { useServices } from '../../services/ServicesContext';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { Icon, ListRow, type IconComponent } from '../ui';
 
 interface Props {
@@ -10,8 +9,7 @@ interface Props {
 }
 
 export default function LinkRow({ icon, title, url }: Props) {
-  const { links } = useServices();
-  const { showError } = useToast();
+  const openLink = useOpenLink();
 
   return (
     <ListRow
@@ -19,7 +17,7 @@ export default function LinkRow({ icon, title, url }: Props) {
       icon={icon}
       title={title}
       indicator={<Icon icon={ArrowUpRight} size={18} color="labelTertiary" />}
-      onPress={() => links.openUrl(url).catch(showError)}
+      onPress={() => openLink(url)}
     />
   );
 }

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUpdateMeMutation } from '../../api/customer';
+import { useUpdateMeMutation } from '../../api/profile';
 import { useCurrentUser } from '../../store/currentUser';
 import { buildTextSchema } from '../../utils/textSchema';
 import { Avatar, Card, Column, Icon, Row, Text, TextFormSheet, Touchable } from '../ui';

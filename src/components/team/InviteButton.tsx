@@ -1,9 +1,9 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EMAIL_INPUT_PROPS } from '../../constants/emailInput';
 import { useSendInvitation } from '../../hooks/useSendInvitation';
 import { emailAddressSchema } from '../../utils/emailAddress';
-import { EMAIL_INPUT_PROPS } from '../onboarding/emailInputProps';
 import { IconButton, ListRow, TextFormSheet } from '../ui';
 
 interface Props {

@@ -34,14 +34,14 @@ export default function MemberRow({ member, viewerRole }: Props) {
   const [changeRole] = useChangeTeamMemberRoleMutation();
   const [transferOwnership] = useTransferTeamOwnershipMutation();
   const [removeMember] = useRemoveTeamMemberMutation();
-  const [openModal, setOpenModal] = useState<'menu' | 'transfer' | 'remove' | null>(null);
+  const [overlay, setOverlay] = useState<'menu' | 'transfer' | 'remove' | null>(null);
   const { id: memberId, role } = member;
   const name = member.name || member.email;
   const isAdmin = role === 'admin';
   const isManageable = role === 'member' || (isAdmin && viewerRole === 'owner');
 
-  function closeModal() {
-    setOpenModal(null);
+  function closeOverlay() {
+    setOverlay(null);
   }
 
   function toggleAdminRole() {
@@ -56,13 +56,13 @@ export default function MemberRow({ member, viewerRole }: Props) {
       label: t(isAdmin ? 'team.members.makeMember' : 'team.members.makeAdmin'),
       onPress: toggleAdminRole,
     },
-    { icon: Crown, label: t('team.members.makeOwner'), onPress: () => setOpenModal('transfer') },
+    { icon: Crown, label: t('team.members.makeOwner'), onPress: () => setOverlay('transfer') },
   ];
   const removeAction: MenuAction = {
     icon: UserMinus,
     label: t('team.members.remove'),
     isDestructive: true,
-    onPress: () => setOpenModal('remove'),
+    onPress: () => setOverlay('remove'),
   };
 
   return (
@@ -80,36 +80,36 @@ export default function MemberRow({ member, viewerRole }: Props) {
                 icon={Ellipsis}
                 variant="plain"
                 label={t('team.members.options', { name })}
-                onPress={() => setOpenModal('menu')}
+                onPress={() => setOverlay('menu')}
               />
             )}
           </>
         }
       />
-      {openModal === 'menu' && (
+      {overlay === 'menu' && (
         <ActionMenu
           title={name}
           actions={viewerRole === 'owner' ? [...ownerActions, removeAction] : [removeAction]}
-          onClose={closeModal}
+          onClose={closeOverlay}
         />
       )}
-      {openModal === 'transfer' && (
+      {overlay === 'transfer' && (
         <AsyncConfirmDialog
           title={t('team.members.transferTitle', { name })}
           message={t('team.members.transferMessage')}
           confirmLabel={t('team.members.makeOwner')}
           onConfirm={() => transferOwnership({ memberId }).unwrap()}
-          onClose={closeModal}
+          onClose={closeOverlay}
         />
       )}
-      {openModal === 'remove' && (
+      {overlay === 'remove' && (
         <AsyncConfirmDialog
           title={t('team.members.removeTitle', { name })}
           message={t('team.members.removeMessage')}
           confirmLabel={t('team.members.remove')}
           isDestructive
           onConfirm={() => removeMember({ memberId }).unwrap()}
-          onClose={closeModal}
+          onClose={closeOverlay}
         />
       )}
     </>

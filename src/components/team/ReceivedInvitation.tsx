@@ -22,10 +22,10 @@ export default function ReceivedInvitation({ invitation }: Props) {
   const { t } = useTranslation();
   const { formatDayMonth } = useDateFormat();
   const { showToast, showError } = useToast();
-  const [acceptInvitation, acceptance] = useAcceptTeamInvitationMutation();
-  const [declineInvitation, refusal] = useDeclineTeamInvitationMutation();
-  const isAccepting = acceptance.isLoading || acceptance.isSuccess;
-  const isDeclining = refusal.isLoading || refusal.isSuccess;
+  const [acceptInvitation, acceptMutation] = useAcceptTeamInvitationMutation();
+  const [declineInvitation, declineMutation] = useDeclineTeamInvitationMutation();
+  const isAccepting = acceptMutation.isLoading || acceptMutation.isSuccess;
+  const isDeclining = declineMutation.isLoading || declineMutation.isSuccess;
   // An answered invitation no longer exists, so a refetch of its effect would give 404.
   const effectQuery = useGetInvitationEffectQuery(
     { invitationId },

@@ -1,8 +1,8 @@
 import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUpdateTeamPoliciesMutation } from '../../api/customer';
 import { useLazyGetRetentionPreviewQuery, type PurgePreviewResponse } from '../../api/generated';
+import { useUpdateTeamPoliciesMutation } from '../../api/team';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useToast } from '../../hooks/useToast';
 import { formatPurgedRecords } from '../../utils/purgeSummary';

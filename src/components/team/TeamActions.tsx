@@ -19,7 +19,7 @@ export default function TeamActions({ team }: Props) {
   const { t } = useTranslation();
   const [dissolveTeam] = useDissolveTeamMutation();
   const [leaveTeam] = useLeaveTeamMutation();
-  const [openModal, setOpenModal] = useState<'rename' | 'exit' | null>(null);
+  const [overlay, setOverlay] = useState<'rename' | 'exit' | null>(null);
   const isOwner = team.role === 'owner';
   const exitKind = isOwner ? 'dissolve' : 'leave';
   const exitTeam = isOwner ? dissolveTeam : leaveTeam;
@@ -34,7 +34,7 @@ export default function TeamActions({ team }: Props) {
           <ListRow
             icon={PenLine}
             title={t('team.manage.rename')}
-            onPress={() => setOpenModal('rename')}
+            onPress={() => setOverlay('rename')}
           />
         )}
         <ListRow
@@ -43,20 +43,20 @@ export default function TeamActions({ team }: Props) {
           title={t(`team.manage.${exitKind}`)}
           titleColor="error"
           indicator={null}
-          onPress={() => setOpenModal('exit')}
+          onPress={() => setOverlay('exit')}
         />
       </ListCard>
-      {openModal === 'rename' && (
-        <TeamNameSheet currentName={team.name} onClose={() => setOpenModal(null)} />
+      {overlay === 'rename' && (
+        <TeamNameSheet currentName={team.name} onClose={() => setOverlay(null)} />
       )}
-      {openModal === 'exit' && (
+      {overlay === 'exit' && (
         <AsyncConfirmDialog
           title={t(`team.manage.${exitKind}Title`, { team: team.name })}
           message={t(`team.manage.${exitKind}Message`)}
           confirmLabel={t(`team.manage.${exitKind}Confirm`)}
           isDestructive
           onConfirm={() => exitTeam().unwrap()}
-          onClose={() => setOpenModal(null)}
+          onClose={() => setOverlay(null)}
         />
       )}
     </Section>

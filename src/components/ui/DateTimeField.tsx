@@ -3,14 +3,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { PICKER_VALUE_PATTERNS } from '../../services/nativeComponents';
 import { useServices } from '../../services/ServicesContext';
 import { spacing } from '../../theme';
 import Field from './Field';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
-
-const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 interface Props {
   mode: 'date' | 'time';
@@ -58,7 +57,7 @@ export default function DateTimeField({
         <DateTimePicker
           mode={mode}
           title={label}
-          value={value ?? formatPattern(Date.now(), VALUE_PATTERNS[mode])}
+          value={value ?? formatPattern(Date.now(), PICKER_VALUE_PATTERNS[mode])}
           minimumDate={minimumDate}
           onConfirm={handleConfirm}
           onCancel={() => setIsOpen(false)}

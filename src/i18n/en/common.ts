@@ -20,6 +20,17 @@ export const common = {
   loadFailed: 'This didn’t load',
   refreshFailed: 'Couldn’t refresh. This may be out of date.',
   invalidEmailAddress: 'Enter an email address like name@example.com.',
+  form: {
+    required: 'This can’t be empty.',
+    tooShort: 'Use at least {{count}} characters.',
+    tooLong: 'Use at most {{count}} characters.',
+  },
+  participants: {
+    remove: 'Remove {{name}}',
+    invalid_one: '“{{entries}}” isn’t an email address.',
+    invalid_other: 'These aren’t email addresses: {{entries}}',
+    offline: 'While you’re offline, add one address at a time, like name@example.com.',
+  },
   tabs: { home: 'Home', day: 'Day', brief: 'Brief', insights: 'Insights' },
   offline: {
     title: 'You’re offline',

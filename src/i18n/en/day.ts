@@ -120,10 +120,4 @@ export const day = {
     seePlans: 'See plans',
     searchFailed: 'Couldn’t look for times',
   },
-  participants: {
-    remove: 'Remove {{name}}',
-    invalid_one: '“{{entries}}” isn’t an email address.',
-    invalid_other: 'These aren’t email addresses: {{entries}}',
-    offline: 'While you’re offline, add one address at a time, like name@example.com.',
-  },
 };

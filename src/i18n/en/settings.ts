@@ -1,11 +1,6 @@
 export const settings = {
   sections: { mail: 'Mail', day: 'Your day', app: 'App', data: 'Your data', about: 'About' },
   offline: 'Offline. You can change settings once you’re back online.',
-  form: {
-    required: 'This can’t be empty.',
-    tooShort: 'Use at least {{count}} characters.',
-    tooLong: 'Use at most {{count}} characters.',
-  },
   profile: {
     title: 'Your name',
     label: 'Name',

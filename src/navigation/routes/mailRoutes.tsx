@@ -1,9 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { ThreadResponse } from '../../api/generated';
 import HomeScreen, { type HomeDestination } from '../../screens/HomeScreen';
+import ReviewScreen from '../../screens/ReviewScreen';
+import SearchScreen from '../../screens/SearchScreen';
 import SnoozedScreen from '../../screens/SnoozedScreen';
 import ThreadScreen from '../../screens/ThreadScreen';
-import { Stack } from '../stack';
+import { MODAL_OPTIONS, Stack } from '../stack';
 import type { RouteProps, TabRouteProps } from '../types';
 
 export type MailTabParamList = {
@@ -13,6 +16,8 @@ export type MailTabParamList = {
 export type MailParamList = {
   Thread: { threadId: string; isEditing?: boolean };
   Snoozed: undefined;
+  Review: undefined;
+  Search: undefined;
 };
 
 export function HomeRoute({ navigation }: TabRouteProps<'Home'>) {
@@ -72,9 +77,33 @@ function SnoozedRoute({ navigation }: RouteProps<'Snoozed'>) {
   );
 }
 
+function ReviewRoute({ navigation }: RouteProps<'Review'>) {
+  const isFocused = useIsFocused();
+
+  return (
+    <ReviewScreen
+      isFocused={isFocused}
+      onClose={navigation.goBack}
+      onEditReply={threadId => navigation.navigate('Thread', { threadId, isEditing: true })}
+    />
+  );
+}
+
+function SearchRoute({ navigation }: RouteProps<'Search'>) {
+  return (
+    <SearchScreen
+      onBack={navigation.goBack}
+      onOpenThread={threadId => navigation.navigate('Thread', { threadId })}
+      onOpenPerson={address => navigation.navigate('Person', { address })}
+    />
+  );
+}
+
 export const mailRoutes = (
   <>
     <Stack.Screen name="Thread" component={ThreadRoute} />
     <Stack.Screen name="Snoozed" component={SnoozedRoute} />
+    <Stack.Screen name="Review" component={ReviewRoute} options={MODAL_OPTIONS} />
+    <Stack.Screen name="Search" component={SearchRoute} />
   </>
 );

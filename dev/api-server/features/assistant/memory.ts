@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import type {
   CommitmentSummaryResponse,
   CreateSenderRuleRequest,
@@ -11,8 +12,6 @@ import type { Records } from '../../records';
 import { defineRoute, findRecord, HttpError, type Route } from '../../route';
 import { getPastTime, PRIYA } from '../mail/builders';
 
-const MINUTES_PER_DAY = 1_440;
-
 /** By default, a commitment of the user's that was due yesterday. */
 export function buildMemoryItem(overrides: Partial<MemoryItemResponse> = {}): MemoryItemResponse {
   return {
@@ -22,12 +21,12 @@ export function buildMemoryItem(overrides: Partial<MemoryItemResponse> = {}): Me
     content: 'Send the price list',
     person: PRIYA,
     direction: 'owed_by_user',
-    dueAt: getPastTime(MINUTES_PER_DAY),
+    dueAt: getPastTime(minutesInDay),
     status: 'open',
     threadId: 'renewal',
     sourceMessageId: 'message-renewal',
     sourceSubject: 'Contract renewal',
-    sourceAt: getPastTime(4 * MINUTES_PER_DAY),
+    sourceAt: getPastTime(4 * minutesInDay),
     ...overrides,
   };
 }

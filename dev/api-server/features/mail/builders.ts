@@ -1,7 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { DraftResponse, MessageResponse, ThreadResponse } from '../../../../src/api/generated';
 import { WORK_ACCOUNT_ID } from '../customer';
 
-const MINUTE_MS = 60_000;
 const SUBJECT = 'Contract renewal: sign-off today?';
 const TEXT = 'Hi Alex, legal agreed to the 30-day notice period. Could you sign today?';
 
@@ -9,7 +9,7 @@ export const ALEX = { name: 'Alex Morgan', address: 'alex@northwind.example' };
 export const PRIYA = { name: 'Priya Nair', address: 'priya@acme.example' };
 
 export function getPastTime(minuteCount: number): string {
-  return new Date(Date.now() - minuteCount * MINUTE_MS).toISOString();
+  return new Date(Date.now() - minuteCount * millisecondsInMinute).toISOString();
 }
 
 export function buildMessage(overrides: Partial<MessageResponse> = {}): MessageResponse {

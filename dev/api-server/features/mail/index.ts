@@ -1,11 +1,10 @@
+import { minutesInDay } from 'date-fns/constants';
 import type { DraftResponse, ThreadResponse } from '../../../../src/api/generated';
 import type { Route } from '../../route';
 import { PERSONAL_ACCOUNT_ID } from '../customer';
 import { buildThread, buildThreadWithDraft, getPastTime } from './builders';
 import { draftRoutes } from './draftRoutes';
 import { threadRoutes } from './threadRoutes';
-
-const MINUTES_PER_DAY = 1_440;
 
 export interface MailRecords {
   threads: ThreadResponse[];
@@ -22,7 +21,7 @@ export function createMailRecords(): MailRecords {
       correspondent: { name: 'Hillside School', address: 'office@hillside.example' },
       subject: 'Spring term dates and trips',
       snippet: 'Term ends on 26 March. The museum trip is on 9 February.',
-      receivedAt: getPastTime(MINUTES_PER_DAY),
+      receivedAt: getPastTime(minutesInDay),
       priority: 'normal',
       reason: 'No reply needed',
     }),
@@ -32,7 +31,7 @@ export function createMailRecords(): MailRecords {
       correspondent: { name: 'Rail Express', address: 'tickets@rail.example' },
       subject: 'Your receipt for London to Leeds',
       snippet: 'Thank you for travelling with us.',
-      receivedAt: getPastTime(3 * MINUTES_PER_DAY),
+      receivedAt: getPastTime(3 * minutesInDay),
       priority: 'low',
       reason: 'Receipt',
       isOlder: true,

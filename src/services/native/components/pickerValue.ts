@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { DateTimePickerProps } from '../../nativeComponents';
+import { PICKER_VALUE_PATTERNS, type DateTimePickerProps } from '../../nativeComponents';
 
 type PickerMode = DateTimePickerProps['mode'];
 
@@ -13,5 +13,5 @@ export function parsePickerValue(mode: PickerMode, value: string): Date {
 }
 
 export function formatPickerValue(mode: PickerMode, date: Date): string {
-  return format(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm');
+  return format(date, PICKER_VALUE_PATTERNS[mode]);
 }

@@ -12,7 +12,7 @@ import WritingSamplesScreen from '../../screens/WritingSamplesScreen';
 import { MODAL_OPTIONS, Stack } from '../stack';
 import type { RouteProps } from '../types';
 
-export type CustomerParamList = {
+export type SettingsParamList = {
   Settings: undefined;
   Accounts: undefined;
   WritingSamples: undefined;
@@ -95,7 +95,7 @@ function LicensesRoute({ navigation }: RouteProps<'Licenses'>) {
   return <LicensesScreen onBack={navigation.goBack} />;
 }
 
-export const customerRoutes = (
+export const settingsRoutes = (
   <>
     <Stack.Screen name="Settings" component={SettingsRoute} />
     <Stack.Screen name="Accounts" component={AccountsRoute} />

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import type { ColorName, Tone } from '../../theme';
+import type { IconComponent } from './Icon';
+import IconTile from './IconTile';
+import { Column, Row } from './layout';
+import Text from './Text';
+
+interface Props {
+  icon: IconComponent;
+  tone: Tone;
+  title: string;
+  isTitleSelectable?: boolean;
+  detail?: string;
+  detailColor?: ColorName;
+  trailing?: ReactNode;
+}
+
+/** An icon tile and its text, without the padding and separator of a `ListRow`. */
+export default function TileRow({
+  icon,
+  tone,
+  title,
+  isTitleSelectable,
+  detail,
+  detailColor = 'labelSecondary',
+  trailing,
+}: Props) {
+  return (
+    <Row $gap="md">
+      <IconTile icon={icon} tone={tone} size={36} />
+      <Column $fill>
+        <Text weight="semibold" selectable={isTitleSelectable}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="detail" color={detailColor}>
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
