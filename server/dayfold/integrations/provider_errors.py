@@ -45,6 +45,10 @@ class MailboxUnavailableError(ProviderAuthorizationError):
     """The provider account has no mailbox that the API can reach."""
 
 
+class CalendarUnavailableError(ProviderError):
+    """The provider account has mail but no calendar service."""
+
+
 class ConsentDeniedError(ProviderError):
     """The user declined on the consent screen."""
 

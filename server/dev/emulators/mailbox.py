@@ -62,6 +62,7 @@ class Mailbox:
         self.aliases: list[str] = []
         self.is_personal_account = False
         self.has_mail_service = True
+        self.has_calendar_service = True
         self.calendar = Calendar()
         self.messages: dict[str, StoredMessage] = {}
         self.threads: defaultdict[str, list[StoredMessage]] = defaultdict(list)

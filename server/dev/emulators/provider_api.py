@@ -16,7 +16,10 @@ from dev.emulators.oauth.grants import decode_grant
 from dev.emulators.quotas import Quota
 from dev.emulators.state import Emulators, EmulatorState
 
-ErrorKind = FailureKind | Literal["invalid_token", "missing_scope", "no_mail_service"]
+ErrorKind = (
+    FailureKind
+    | Literal["invalid_token", "missing_scope", "no_mail_service", "no_calendar_service"]
+)
 # Takes the kind of error and the value of its Retry-After header.
 ErrorFactory = Callable[[ErrorKind, int | None], WireError]
 
@@ -57,6 +60,8 @@ class ProviderApi:
             mailbox = self._authorize_request(request, emulators, scope)
             if operation.startswith("mail.") and not mailbox.has_mail_service:
                 raise self.create_error("no_mail_service", None)
+            if operation.startswith("calendar.") and not mailbox.has_calendar_service:
+                raise self.create_error("no_calendar_service", None)
             request_units = units(request) if callable(units) else units or self.quota.default_units
             with self._enforce_quota(emulators, mailbox.address, request_units):
                 async with inject_faults(emulators, operation, mailbox.address, self.create_error):

@@ -18,7 +18,11 @@ from dayfold.integrations.provider_api import (
     build_path,
     omit_null_values,
 )
-from dayfold.integrations.provider_errors import DuplicateEventError, ProviderNotFoundError
+from dayfold.integrations.provider_errors import (
+    CalendarUnavailableError,
+    DuplicateEventError,
+    ProviderNotFoundError,
+)
 
 PRIMARY_CALENDAR_ID = "primary"
 SECONDARY_CALENDAR_SUFFIX = "@group.calendar.google.com"
@@ -34,8 +38,13 @@ class GoogleCalendarClient:
         self._api = api
 
     async def list_events(self, window: TimeRange) -> list[ProviderEvent]:
+        try:
+            calendars = await self._list_calendars()
+        except CalendarUnavailableError:
+            # A Workspace administrator can disable Calendar and leave Gmail enabled.
+            return []
         events: list[ProviderEvent | None] = []
-        for calendar_id in _select_own_calendar_ids(await self._list_calendars()):
+        for calendar_id in _select_own_calendar_ids(calendars):
             items = await self._list_all_items(
                 wire.Page[wire.Event],
                 build_path("calendars", calendar_id, "events"),

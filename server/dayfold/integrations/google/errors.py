@@ -8,6 +8,7 @@ from pydantic import ValidationError
 
 from dayfold.integrations.provider_api import WireModel
 from dayfold.integrations.provider_errors import (
+    CalendarUnavailableError,
     DuplicateEventError,
     MailboxUnavailableError,
     MessageTooLargeError,
@@ -33,6 +34,7 @@ ERRORS_BY_REASON: dict[str, type[ProviderError]] = {
     "domainPolicy": MailboxUnavailableError,
     "forbiddenForNonOrganizer": NotOrganizerError,
     "insufficientPermissions": MissingScopesError,
+    "notACalendarUser": CalendarUnavailableError,
     "duplicate": DuplicateEventError,
 }
 # Gmail gives these failures only generic reasons.

@@ -12,6 +12,11 @@ ERRORS: dict[ErrorKind, tuple[int, str, str]] = {
     "invalid_token": (401, "authError", "Invalid Credentials"),
     "missing_scope": (403, "insufficientPermissions", "Insufficient Permission"),
     "no_mail_service": (400, "failedPrecondition", "Mail service not enabled"),
+    "no_calendar_service": (
+        403,
+        "notACalendarUser",
+        "The user must be signed up for Google Calendar.",
+    ),
     "rate_limit": (429, "rateLimitExceeded", "Too many concurrent requests for user"),
     "quota_exceeded": (403, "userRateLimitExceeded", "User Rate Limit Exceeded"),
     "server_error": (503, "backendError", "The service is currently unavailable."),

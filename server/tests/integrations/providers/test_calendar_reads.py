@@ -144,3 +144,11 @@ async def test_availability_is_known_for_a_fifteen_minute_window(calendar_client
     availability = await calendar_client.fetch_availability(["lee@example.org"], window)
 
     assert availability == {"lee@example.org": []}
+
+
+@pytest.mark.parametrize("provider", [Provider.GMAIL])
+async def test_account_without_the_calendar_service_has_no_events(calendar_client, mailbox):
+    mailbox.calendar.add_event(build_event())
+    mailbox.has_calendar_service = False
+
+    assert await calendar_client.list_events(WINDOW) == []
