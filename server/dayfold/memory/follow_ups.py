@@ -3,7 +3,8 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Exists, exists
+from sqlalchemy import ColumnElement, Exists, Select, case, exists, select
+from sqlalchemy.orm import aliased
 
 from dayfold.agents.configs import FollowUpConfig
 from dayfold.agents.service import get_agent
@@ -26,15 +27,13 @@ async def list_follow_ups(context: Context, user: User) -> list[FollowUpResponse
         return []
     now = context.get_now()
     cutoff = now - timedelta(days=agent.config.days_before_follow_up)
+    # The subquery sorts first, so that threads are examined only until the limit is reached.
+    candidate = aliased(MemoryItem, _select_candidates(user.id, now, cutoff).subquery())
     rows = await context.session.execute(
-        select_open_items(user.id, MemoryKind.COMMITMENT, MemoryKind.QUESTION)
-        .add_columns(Thread)
-        .join(Thread, Thread.id == MemoryItem.thread_id)
-        .where(
-            Thread.snoozed_until.is_(None),
-            _match_overdue_commitment(now, cutoff) | _match_unanswered_question(cutoff),
-        )
-        .order_by(MemoryItem.source_at.desc(), MemoryItem.id)
+        select(candidate, Thread)
+        .join(Thread, Thread.id == candidate.thread_id)
+        .where(Thread.snoozed_until.is_(None), _match_still_waiting(candidate, cutoff))
+        .order_by(candidate.source_at.desc(), candidate.id)
         .limit(MAX_FOLLOW_UP_COUNT)
     )
     follow_ups: dict[UUID, FollowUpResponse] = {}
@@ -44,37 +43,43 @@ async def list_follow_ups(context: Context, user: User) -> list[FollowUpResponse
     return list(follow_ups.values())
 
 
-def _match_overdue_commitment(now: datetime, cutoff: datetime) -> ColumnElement[bool]:
-    has_recent_follow_up = _match_thread_message(
-        Message.is_outgoing & (Message.received_at > MemoryItem.due_at),
-        Message.received_at > cutoff,
-    )
-    return (
+def _select_candidates(user_id: UUID, now: datetime, cutoff: datetime) -> Select[MemoryItem]:
+    is_overdue_commitment = (
         (MemoryItem.kind == MemoryKind.COMMITMENT)
         & (MemoryItem.direction == CommitmentDirection.OWED_TO_USER)
         & (MemoryItem.due_at < now)
-        & ~has_recent_follow_up
     )
-
-
-def _match_unanswered_question(cutoff: datetime) -> ColumnElement[bool]:
-    has_answer = _match_thread_message(
-        ~Message.is_outgoing, Message.received_at > MemoryItem.source_at
-    )
-    return (
+    is_old_question = (
         (MemoryItem.kind == MemoryKind.QUESTION)
         # Always true for a question; it lets ix_memory_items_open serve the source_at range.
         & MemoryItem.due_at.is_(None)
         & MemoryItem.source_at.between(cutoff - QUESTION_LIFETIME, cutoff)
-        & ~has_answer
-        & ~_match_thread_message(Message.received_at > cutoff)
+    )
+    return (
+        select_open_items(user_id, MemoryKind.COMMITMENT, MemoryKind.QUESTION)
+        .where(is_overdue_commitment | is_old_question)
+        .order_by(MemoryItem.source_at.desc(), MemoryItem.id)
     )
 
 
-def _match_thread_message(*conditions: ColumnElement[bool]) -> Exists:
-    """Build the condition that the item's thread has such a message, written by a person."""
+def _match_still_waiting(item: type[MemoryItem], cutoff: datetime) -> ColumnElement[bool]:
+    is_recent = Message.received_at > cutoff
+    has_recent_follow_up = _match_thread_message(
+        item, Message.is_outgoing, Message.received_at > item.due_at, is_recent
+    )
+    has_answer = _match_thread_message(
+        item, ~Message.is_outgoing, Message.received_at > item.source_at
+    )
+    return case(
+        (item.kind == MemoryKind.COMMITMENT, ~has_recent_follow_up),
+        else_=~has_answer & ~_match_thread_message(item, is_recent),
+    )
+
+
+def _match_thread_message(item: type[MemoryItem], *conditions: ColumnElement[bool]) -> Exists:
+    """Build the condition that the thread of `item` has such a message, written by a person."""
     return exists().where(
-        Message.thread_id == MemoryItem.thread_id,
+        Message.thread_id == item.thread_id,
         Message.category == MessageCategory.PERSONAL,
         *conditions,
     )
