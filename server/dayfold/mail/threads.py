@@ -11,6 +11,7 @@ from sqlalchemy.orm import aliased
 
 from dayfold.changes import Topic
 from dayfold.context import Context
+from dayfold.database import match_ids
 from dayfold.mail.errors import ThreadNotFoundError
 from dayfold.mail.models import (
     AnalysisStatus,
@@ -22,6 +23,8 @@ from dayfold.mail.models import (
 )
 
 PRIORITY_ORDER = (Priority.HIGH, Priority.NORMAL, Priority.LOW)
+# Above this, one notification covers all threads.
+MAX_NOTIFIED_THREAD_COUNT = 100
 
 
 class MessageSummary(NamedTuple):
@@ -71,19 +74,20 @@ async def refresh_threads(context: Context, thread_ids: Iterable[UUID]) -> None:
     # The lock makes a concurrent refresh read the messages after this transaction commits.
     threads = await context.session.scalars(
         select(Thread)
-        .where(Thread.id.in_(unique_ids))
+        .where(match_ids(Thread.id, unique_ids))
         .order_by(Thread.id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
     summaries = await _load_message_summaries(context, unique_ids)
+    is_bulk_change = len(unique_ids) > MAX_NOTIFIED_THREAD_COUNT
     for thread in threads:
         if thread.id in summaries:
             _derive_columns(thread, summaries[thread.id])
         else:
             await context.session.delete(thread)
         context.publish_change(thread.user_id, Topic.INBOX)
-        context.publish_change(thread.user_id, Topic.THREAD, thread.id)
+        context.publish_change(thread.user_id, Topic.THREAD, None if is_bulk_change else thread.id)
     await context.session.flush()
 
 
@@ -150,7 +154,7 @@ async def _load_message_summaries(
 ) -> dict[UUID, list[MessageSummary]]:
     rows = await context.session.execute(
         select(*(getattr(Message, field) for field in MessageSummary._fields))
-        .where(Message.thread_id.in_(thread_ids))
+        .where(match_ids(Message.thread_id, thread_ids))
         .order_by(Message.received_at, Message.id)
     )
     summaries = defaultdict(list)

@@ -1,10 +1,12 @@
 """The priority of a message: a sender rule overrides the band of the AI's score."""
 
+from collections import defaultdict
 from uuid import UUID
 
 from sqlalchemy import func, or_, select, update
 
 from dayfold.context import Context
+from dayfold.database import match_ids
 from dayfold.mail.models import Message, Priority
 from dayfold.mail.threads import refresh_threads
 from dayfold.triage.bands import get_priority
@@ -44,13 +46,15 @@ async def refresh_priorities(context: Context, changed_rule: SenderRule) -> None
             or_(*(Message.sender_address.endswith(domain) for domain in domains)),
         )
     )
-    changes = []
+    ids_by_priority = defaultdict(list)
     thread_ids = set()
     for row in rows:
         priority = resolve_priority(rules, row.sender_address, row.priority_score)
         if priority != row.priority:
-            changes.append({"id": row.id, "priority": priority})
+            ids_by_priority[priority].append(row.id)
             thread_ids.add(row.thread_id)
-    if changes:
-        await context.session.execute(update(Message), changes)
-        await refresh_threads(context, thread_ids)
+    for priority, message_ids in ids_by_priority.items():
+        await context.session.execute(
+            update(Message).where(match_ids(Message.id, message_ids)).values(priority=priority)
+        )
+    await refresh_threads(context, thread_ids)
