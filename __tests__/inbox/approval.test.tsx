@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildProposal } from '../../dev/api-server/features/day';
 import { buildThreadWithDraft, PRIYA } from '../../dev/api-server/features/mail/builders';
 import type { DraftResponse } from '../../src/api/generated';
@@ -22,6 +22,22 @@ it('sends the text and recipients that the row shows in one tap', async () => {
     cc: [],
     lastSeenMessageId: 'message-renewal',
   });
+});
+
+it.each([
+  [200, ['draft-first']],
+  [600, ['draft-first', 'draft-second']],
+])('treats a tap on the next row after %i ms as approving %j', async (delayMs, expected) => {
+  const threads = ['first', 'second'].map(threadId => buildThreadWithDraft({ threadId }));
+  const { server } = await renderApp({ threads });
+  const [firstButton, secondButton] = screen.getAllByLabelText('Approve draft');
+
+  fireEvent.press(firstButton);
+  jest.setSystemTime(Date.now() + delayMs);
+  fireEvent.press(secondButton);
+  await advanceTime();
+
+  expect(server.getRequests(APPROVE).map(({ params }) => params.draftId)).toEqual(expected);
 });
 
 it('shows every recipient before sending a draft that its row cannot show', async () => {

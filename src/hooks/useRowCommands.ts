@@ -1,11 +1,12 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type { ThreadRow } from '../api/generated';
 import { useAppDispatch } from '../store/hooks';
 import type { DraftApproval } from '../store/queue/draftActions';
 import { actionRemoved } from '../store/queue/queueSlice';
 import { retryAction } from '../store/queue/thunks';
+import { DOUBLE_TAP_INTERVAL_MS } from '../theme';
 import type { ReplyState } from '../utils/replyState';
-import type { RowCommandHandler } from '../utils/rowCommands';
+import { SENDING_COMMANDS, type RowCommandHandler } from '../utils/rowCommands';
 import { useApproveThread } from './useApproveThread';
 import { useMailActions } from './useMailActions';
 
@@ -21,6 +22,7 @@ export function useRowCommands(onOpenThread: OpenThread) {
   const approveThread = useApproveThread();
   const { archiveThread } = useMailActions();
   const [overlay, setOverlay] = useState<RowOverlay | null>(null);
+  const lastTap = useRef({ threadId: '', timestamp: 0 });
 
   const approveRow = useCallback(
     (thread: ThreadRow, { status, content, approvalMode }: ReplyState) => {
@@ -39,6 +41,15 @@ export function useRowCommands(onOpenThread: OpenThread) {
 
   const runCommand: RowCommandHandler = useCallback(
     (command, thread, reply) => {
+      // A decided row collapses, which moves the next row's button under the second tap.
+      const isDoubleTap =
+        lastTap.current.threadId !== thread.threadId &&
+        Date.now() - lastTap.current.timestamp < DOUBLE_TAP_INTERVAL_MS;
+      if (isDoubleTap && SENDING_COMMANDS.includes(command)) {
+        return;
+      }
+      lastTap.current = { threadId: thread.threadId, timestamp: Date.now() };
+
       const { content, submissionId } = reply;
       switch (command) {
         case 'open':

@@ -7,6 +7,7 @@ export const radius = { tile: 8, card: 12, editor: 22, sheet: 24, full: 999 };
 export const MIN_TARGET_SIZE = 44;
 export const FIELD_HEIGHT = 52;
 export const TRANSITION_DURATION_MS = 200;
+export const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** The `hitSlop` that brings a control of `size` points to the minimum target size. */
 export function getHitSlop(size: number): number {

@@ -9,6 +9,14 @@ export type RowCommand = ButtonCommand | 'open' | 'snooze';
 
 export type RowCommandHandler = (command: RowCommand, thread: ThreadRow, reply: ReplyState) => void;
 
+export const SENDING_COMMANDS: RowCommand[] = [
+  'approve',
+  'reschedule',
+  'book',
+  'retry',
+  'sendAnyway',
+];
+
 /** The buttons of a Home row, with the main one last. */
 export function listButtonCommands(thread: ThreadRow, reply: ReplyState): ButtonCommand[] {
   const proposal = getReplyProposal(thread);

@@ -1,8 +1,7 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../theme';
 import { Column } from '../ui';
-
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** Ignores touches just after it mounts, when they were aimed at the controls it replaced. */
 export default function DoubleTapGuard({ children }: PropsWithChildren) {
