@@ -175,6 +175,28 @@ it('saves only the last of consecutive edits', async () => {
   expect(server.getRequests(SAVE)).toMatchObject([{ body: { body: 'Tue' } }]);
 });
 
+it('holds one copy of a text that was saved repeatedly', async () => {
+  const { dispatch, getActions } = await createQueue();
+
+  for (const body of ['T', 'Tu', 'Tue']) {
+    dispatch(enqueueAction({ type: 'saveDraft', payload: { ...reply, body } }));
+    await advanceTime(2_000);
+  }
+
+  expect(getActions()).toMatchObject([{ status: 'completed', payload: { body: 'Tue' } }]);
+});
+
+it('drops completed actions when the session expires', async () => {
+  const { dispatch, getActions, signIn } = await createQueue();
+  dispatch(sendReply);
+  await advanceTime(0);
+
+  await dispatch(endSession('expired'));
+  await signIn();
+
+  expect(getActions()).toEqual([]);
+});
+
 describe('after a 401', () => {
   async function createRejectedQueue() {
     const queue = await createQueue();

@@ -4,7 +4,7 @@ import type { ActionMetadata, QueuedAction } from './types';
 
 const COMPLETED_ACTION_LIFETIME_MS = 15 * 60_000;
 
-export interface QueueState {
+interface QueueState {
   /** Oldest first. */
   actions: QueuedAction[];
 }
@@ -18,11 +18,13 @@ function hasSameSubject(action: ActionMetadata, other: ActionMetadata): boolean 
 }
 
 function isSuperseded(action: QueuedAction, newAction: QueuedAction): boolean {
-  if (action.completedAt !== null) {
-    return newAction.createdAt - action.completedAt > COMPLETED_ACTION_LIFETIME_MS;
+  const isRepeated = action.type === newAction.type && hasSameSubject(action, newAction);
+  if (action.completedAt === null) {
+    return isRepeated || (action.status === 'failed' && hasSameSubject(action, newAction));
   }
-  const isReplaceable = action.status === 'failed' || action.type === newAction.type;
-  return isReplaceable && hasSameSubject(action, newAction);
+  // Each autosave holds the whole text, so keeping them all would exceed Android's storage limit.
+  const isOutdatedSave = isRepeated && action.type === 'saveDraft';
+  return isOutdatedSave || newAction.createdAt - action.completedAt > COMPLETED_ACTION_LIFETIME_MS;
 }
 
 export const queueSlice = createSlice({
@@ -60,9 +62,10 @@ export const queueSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(sessionEnded, (state, { payload: reason }) =>
-      reason === 'signedOut' ? initialState : state,
-    );
+    builder.addCase(sessionEnded, (state, { payload: reason }) => ({
+      actions:
+        reason === 'expired' ? state.actions.filter(({ status }) => status !== 'completed') : [],
+    }));
   },
 });
 
