@@ -5,17 +5,12 @@ import { useServices } from '../services/ServicesContext';
 import { selectIsOffline } from '../store/connectivitySlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import type { DraftApproval, DraftContent } from '../store/queue/draftActions';
-import { enqueueAction, enqueueActionWithUndo } from '../store/queue/thunks';
+import { enqueueAction, enqueueActionWithUndo, type UndoOptions } from '../store/queue/thunks';
 import { showToast } from '../store/toastSlice';
 import { getFirstName } from '../utils/participant';
 import { useDateFormat } from './useDateFormat';
 
-interface UndoOptions {
-  onUndone?: () => void;
-}
-
 interface SendOptions extends UndoOptions {
-  /** An unedited draft whose `approvalMode` is `auto_send` goes out without the Undo delay. */
   isAutoSend?: boolean;
 }
 

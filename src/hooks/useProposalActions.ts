@@ -6,14 +6,10 @@ import { selectIsOffline } from '../store/connectivitySlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { actionRemoved } from '../store/queue/queueSlice';
 import { selectQueuedActions } from '../store/queue/selectors';
-import { enqueueAction, enqueueActionWithUndo } from '../store/queue/thunks';
+import { enqueueAction, enqueueActionWithUndo, type UndoOptions } from '../store/queue/thunks';
 import type { AppThunk } from '../store/store';
 import { findLastProposalAction } from '../utils/proposalViews';
 import { useProposalText } from './useProposalText';
-
-interface UndoOptions {
-  onUndone?: () => void;
-}
 
 interface AcceptOptions extends UndoOptions {
   /** Renames a new event. */

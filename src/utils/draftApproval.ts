@@ -17,3 +17,8 @@ export function buildApproval(thread: ThreadRow, draft: DraftResponse): DraftApp
     lastSeenMessageId: thread.latestMessageId,
   };
 }
+
+/** The server sends an unedited draft in `auto_send` mode without the Undo delay. */
+export function isAutoSendReply(thread: ThreadRow, reply: DraftApproval): boolean {
+  return thread.approvalMode === 'auto_send' && reply.body === thread.draft?.body;
+}

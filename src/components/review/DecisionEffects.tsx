@@ -4,6 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { isAutoSendReply } from '../../utils/draftApproval';
 import { getDisplayName } from '../../utils/participant';
 import { getPrimaryAction, type PendingCard } from '../../utils/reviewCards';
 import ProposalSummary from '../proposals/ProposalSummary';
@@ -45,8 +46,7 @@ function ApprovalEffects({ card }: Props) {
   const { thread, proposal, reply } = card;
   // A reply that was typed offline has no sender until the server has it.
   const address = thread?.draft?.fromAddress;
-  const hasUndo =
-    proposal !== null || thread?.approvalMode !== 'auto_send' || reply?.body !== thread.draft?.body;
+  const hasUndo = proposal || !(thread && reply && isAutoSendReply(thread, reply));
 
   return (
     <>

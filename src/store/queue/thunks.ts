@@ -11,10 +11,13 @@ import type { NewAction, QueuedAction } from './types';
 // The server delays a send or a booking by the same time.
 export const UNDO_DURATION_MS = 5_000;
 
-interface UndoToast {
+export interface UndoOptions {
+  onUndone?: () => void;
+}
+
+interface UndoToast extends UndoOptions {
   message: string;
   icon: ToastIcon;
-  onUndone?: () => void;
 }
 
 function isPendingDuplicate(action: QueuedAction, newAction: NewAction): boolean {
@@ -99,4 +102,17 @@ export function retryAction(actionId: string) {
     createdAt: now,
     runAt: now,
   });
+}
+
+/** Call before an action that can be undone replaces the failed save, which holds the only copy. */
+export function retryFailedSave(draftId: string): AppThunk {
+  return (dispatch, getState) => {
+    const failedSave = selectQueuedActions(getState()).find(
+      ({ type, subjectId, status }) =>
+        type === 'saveDraft' && subjectId === draftId && status === 'failed',
+    );
+    if (failedSave) {
+      dispatch(retryAction(failedSave.id));
+    }
+  };
 }
