@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 375;
 
-/** True where three buttons fit on one line only without their icons. */
+/** True on a small phone or at a large text size, where rows use their compact layout. */
 export function useIsNarrowWindow(): boolean {
   const { width, fontScale } = useWindowDimensions();
 

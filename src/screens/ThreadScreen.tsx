@@ -9,6 +9,7 @@ import ThreadProposal from '../components/thread/ThreadProposal';
 import ThreadSkeleton from '../components/thread/ThreadSkeleton';
 import ThreadTitle from '../components/thread/ThreadTitle';
 import { QueryView, Screen, StackHeader } from '../components/ui';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useProposalViews } from '../hooks/useProposalViews';
 import { useThread } from '../hooks/useThread';
 import { spacing } from '../theme';
@@ -33,6 +34,7 @@ export default function ThreadScreen({
   onOpenPerson,
 }: Props) {
   const { query, view } = useThread(threadId);
+  const isShort = useIsShortWindow();
   const proposal = view?.thread.proposal;
   const proposalView = useProposalViews(proposal ? [proposal] : [], query).at(0);
 
@@ -68,6 +70,7 @@ export default function ThreadScreen({
           {thread => (
             <>
               <ThreadTitle thread={thread} />
+              {isShort && <MessageList messages={thread.messages} />}
               <MemoryPanel memory={thread.memory} onOpenPerson={onOpenPerson} />
               {proposalView && (
                 <View>
@@ -77,7 +80,7 @@ export default function ThreadScreen({
                   />
                 </View>
               )}
-              <MessageList messages={thread.messages} />
+              {!isShort && <MessageList messages={thread.messages} />}
             </>
           )}
         </QueryView>

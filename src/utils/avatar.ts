@@ -8,7 +8,9 @@ export function getInitials(name: string): string {
   const givenNameFirst = putGivenNameFirst(name.split('@')[0]);
   const words = givenNameFirst.match(/[\p{L}\p{N}][^\s._]*/gu) ?? ['?'];
   const outerWords = words.filter((_word, index) => index === 0 || index === words.length - 1);
-  return outerWords.map(word => [...word][0].toUpperCase()).join('');
+  const initials = outerWords.map(word => [...word][0].toUpperCase());
+  // Two letters of a caseless script would join (Arabic) or read as a word (Chinese).
+  return /\p{Lo}/u.test(initials[0]) ? initials[0] : initials.join('');
 }
 
 export function getAvatarTone(name: string): Tone {

@@ -3,6 +3,7 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { spacing } from '../../theme';
 import type { SavedDraft } from '../../utils/savedDrafts';
 import { getSubjectLabel, joinNames } from '../../utils/threadText';
+import { collapseWhitespace } from '../../utils/whitespace';
 import DraftText from '../drafts/DraftText';
 import { Card, Column, Row, Text, Touchable } from '../ui';
 import SendStatusBar from './SendStatusBar';
@@ -38,7 +39,7 @@ export default function SavedDraftCard({ draft, onOpen }: Props) {
       </Text>
       {body.trim() ? (
         <DraftText
-          body={onOpen ? body.replace(/\s+/g, ' ') : body}
+          body={onOpen ? collapseWhitespace(body) : body}
           variant="detail"
           color="labelSecondary"
           numberOfLines={onOpen ? PREVIEW_LINE_COUNT : undefined}

@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { MIN_TARGET_SIZE } from '../../theme';
 import { Icon, Text, Touchable, type IconComponent } from '../ui';
 
@@ -10,12 +11,16 @@ interface Props {
 }
 
 export default function EditorAction({ icon, label, isDisabled, onPress }: Props) {
+  const isNarrow = useIsNarrowWindow();
+
   return (
-    <Target disabled={isDisabled} onPress={() => onPress()}>
-      <Icon icon={icon} size={18} color="labelSecondary" />
-      <Text variant="caption" weight="medium" color="labelSecondary" maxFontSizeMultiplier={1.4}>
-        {label}
-      </Text>
+    <Target aria-label={label} disabled={isDisabled} onPress={() => onPress()}>
+      <Icon icon={icon} size={isNarrow ? 20 : 18} color="labelSecondary" />
+      {!isNarrow && (
+        <Text variant="caption" weight="medium" color="labelSecondary" maxFontSizeMultiplier={1.4}>
+          {label}
+        </Text>
+      )}
     </Target>
   );
 }

@@ -1,18 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, useWindowDimensions } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
-import { spacing } from '../../theme';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
+import { spacing, textStyles } from '../../theme';
+import { collapseWhitespace } from '../../utils/whitespace';
 import { Column, Divider, Skeleton, SkeletonShape, Text, Touchable } from '../ui';
 import DraftText from './DraftText';
 import ReplyInput from './ReplyInput';
 
 // Ratios of the window's height. A collapsed draft leaves room for the message that it answers.
-const COLLAPSED_RATIO = 0.18;
+const COLLAPSED_RATIO = 0.16;
 const EXPANDED_RATIO = 0.45;
 const ABOVE_KEYBOARD_RATIO = 0.55;
 // The header and the editor's other rows.
 const RESERVED_HEIGHT = 220;
+const SHORT_WINDOW_LINE_COUNT = 3;
 
 interface Props {
   body: string;
@@ -24,10 +27,13 @@ interface Props {
 
 export default function ReplyBody({ body, isEditing, isGenerating, onChange, onEdit }: Props) {
   const { t } = useTranslation();
-  const windowHeight = useWindowDimensions().height;
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const isShort = useIsShortWindow();
   const [contentHeight, setContentHeight] = useState(0);
   const [isExpanded, setIsExpanded] = useState(false);
-  const collapsedHeight = windowHeight * COLLAPSED_RATIO;
+  const collapsedHeight = isShort
+    ? SHORT_WINDOW_LINE_COUNT * textStyles.body.lineHeight * fontScale
+    : windowHeight * COLLAPSED_RATIO;
   const previewHeight = isExpanded ? windowHeight * EXPANDED_RATIO : collapsedHeight;
 
   if (isGenerating) {
@@ -53,19 +59,17 @@ export default function ReplyBody({ body, isEditing, isGenerating, onChange, onE
   }
   return (
     <>
-      <ScrollView
+      <Preview
         persistentScrollbar
         alwaysBounceVertical={false}
         style={{ maxHeight: previewHeight }}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
         <Pressable accessible={false} tabIndex={-1} onPress={onEdit}>
-          <Content>
-            <DraftText body={body} />
-          </Content>
+          <DraftText body={isShort && !isExpanded ? collapseWhitespace(body) : body} />
         </Pressable>
-      </ScrollView>
-      {contentHeight > collapsedHeight && (
+      </Preview>
+      {(isExpanded || Math.floor(contentHeight) > collapsedHeight) && (
         <ExpansionToggle hitSlop={spacing.md} onPress={() => setIsExpanded(!isExpanded)}>
           <Divider label={t(isExpanded ? 'thread.editor.showLess' : 'thread.editor.showAll')} />
         </ExpansionToggle>
@@ -74,8 +78,12 @@ export default function ReplyBody({ body, isEditing, isGenerating, onChange, onE
   );
 }
 
+const Preview = styled.ScrollView`
+  margin: 10px ${spacing.lg}px;
+`;
+
 const ExpansionToggle = styled(Touchable)`
-  padding: 2px ${spacing.lg}px ${spacing.sm}px;
+  margin: -${spacing.xs}px ${spacing.lg}px ${spacing.sm}px;
 `;
 
 const Content = styled(Column)`

@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { RegenerateDraftRequest, ThreadResponse } from '../../api/generated';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useMailActions } from '../../hooks/useMailActions';
 import type { ReplyEditor } from '../../hooks/useReplyEditor';
 import type { DraftContent } from '../../store/queue/draftActions';
@@ -37,6 +38,7 @@ export default function ReplyToolbar({
 }: Props) {
   const { t } = useTranslation();
   const { discardDraft } = useMailActions();
+  const isNarrow = useIsNarrowWindow();
   const [overlay, setOverlay] = useState<'discard' | 'regenerate' | 'resend' | null>(null);
   const closeOverlay = () => setOverlay(null);
   const { isGenerating, reply } = editor;
@@ -73,8 +75,8 @@ export default function ReplyToolbar({
   }
 
   return (
-    <Container $gap="xs" $justify="flex-end" $wrap>
-      <Actions $gap="sm">
+    <Container $justify="flex-end" $wrap>
+      <Actions $isNarrow={isNarrow}>
         <EditorAction
           icon={Trash}
           label={t('common.discard')}
@@ -127,6 +129,8 @@ const Container = styled(Row)`
   padding: 0 ${spacing.md}px 10px;
 `;
 
-const Actions = styled(Row)`
+const Actions = styled(Row)<{ $isNarrow: boolean }>`
   flex-grow: 1;
+  gap: ${({ $isNarrow }) => ($isNarrow ? 0 : spacing.md)}px;
+  margin-left: ${({ $isNarrow }) => ($isNarrow ? -spacing.sm : 0)}px;
 `;

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useAccounts } from '../../hooks/useAccounts';
 import type { Inbox } from '../../hooks/useInbox';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { getAccountTone } from '../../theme';
 import { Button, FilterPill, Row } from '../ui';
-
-// A scroll view clips its children's `hitSlop`, so it is taller than the pills.
-const HIT_SLOP = 6;
 
 interface Props {
   inbox: Inbox;
@@ -18,6 +16,8 @@ export default function InboxToolbar({ inbox, onOpenReview }: Props) {
   const { selectedAccountId: accountId, threads, summaryQuery, selectAccount } = inbox;
   const { t } = useTranslation();
   const accounts = useAccounts();
+  const isNarrow = useIsNarrowWindow();
+  const gap = isNarrow ? 'xs' : 'sm';
   const reviewCount = summaryQuery.data?.reviewCount ?? 0;
   const canFilter = accounts.length > 1 && (accountId !== undefined || Boolean(threads?.length));
 
@@ -25,36 +25,30 @@ export default function InboxToolbar({ inbox, onOpenReview }: Props) {
     return null;
   }
   return (
-    <Row $gap="sm" $justify="flex-end">
+    <Row $gap={gap} $justify="flex-end" $wrap>
       {canFilter && (
-        <FilterScrollView
-          horizontal
-          alwaysBounceHorizontal={false}
-          showsHorizontalScrollIndicator={false}
-        >
-          <Filters role="radiogroup" $gap="sm">
+        <Filters role="radiogroup" $gap={gap} $wrap>
+          <FilterPill
+            label={t('inbox.allAccounts')}
+            isSelected={accountId === undefined}
+            onPress={() => selectAccount(undefined)}
+          />
+          {accounts.map(({ id, label, colorIndex }) => (
             <FilterPill
-              label={t('inbox.allAccounts')}
-              isSelected={accountId === undefined}
-              onPress={() => selectAccount(undefined)}
+              key={id}
+              label={label}
+              dotTone={getAccountTone(colorIndex)}
+              isSelected={id === accountId}
+              onPress={() => selectAccount(id)}
             />
-            {accounts.map(({ id, label, colorIndex }) => (
-              <FilterPill
-                key={id}
-                label={label}
-                dotTone={getAccountTone(colorIndex)}
-                isSelected={id === accountId}
-                onPress={() => selectAccount(id)}
-              />
-            ))}
-          </Filters>
-        </FilterScrollView>
+          ))}
+        </Filters>
       )}
       {reviewCount > 0 && (
         <Button
           size="small"
           variant="tinted"
-          icon={Layers}
+          icon={isNarrow && canFilter ? undefined : Layers}
           label={t('inbox.review', { count: reviewCount })}
           onPress={onOpenReview}
         />
@@ -63,10 +57,7 @@ export default function InboxToolbar({ inbox, onOpenReview }: Props) {
   );
 }
 
-const FilterScrollView = styled.ScrollView`
-  margin: -${HIT_SLOP}px 0;
-`;
-
 const Filters = styled(Row)`
-  padding: ${HIT_SLOP}px 0;
+  flex-grow: 1;
+  max-width: 100%;
 `;

@@ -4,13 +4,14 @@ import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import type { ThreadRow } from '../../api/generated';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { getColor, spacing } from '../../theme';
 import type { ReplyState } from '../../utils/replyState';
 import type { RowCommand } from '../../utils/rowCommands';
-import { Column } from '../ui';
+import { Column, Row } from '../ui';
 import RowFooter from './RowFooter';
 import RowHeading from './RowHeading';
-import { FOOTER_OVERLAP } from './rowMetrics';
+import { FOOTER_OVERLAP, TEXT_INSET } from './rowMetrics';
 import RowPreview from './RowPreview';
 import ThreadAvatar from './ThreadAvatar';
 
@@ -25,6 +26,8 @@ interface Props {
 
 function RowContent({ thread, reply, canDismiss, onCommand }: Props) {
   const { t } = useTranslation();
+  // In a narrow window the preview and the footer also use the space below the avatar.
+  const indent = useIsNarrowWindow() ? 0 : TEXT_INSET - spacing.lg;
   const commands = canDismiss ? SWIPE_COMMANDS : [];
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
@@ -41,13 +44,15 @@ function RowContent({ thread, reply, canDismiss, onCommand }: Props) {
         onAccessibilityAction={handleAccessibilityAction}
         onPress={() => onCommand('open')}
       >
-        <ThreadAvatar participant={thread.correspondent} accountId={thread.accountId} />
-        <Column $fill $gap="sm">
-          <RowHeading thread={thread} />
-          <RowPreview thread={thread} reply={reply} />
-        </Column>
+        <Row $gap="md" $align="flex-start">
+          <ThreadAvatar participant={thread.correspondent} accountId={thread.accountId} />
+          <Column $fill>
+            <RowHeading thread={thread} />
+          </Column>
+        </Row>
+        <RowPreview thread={thread} reply={reply} indent={indent} />
       </Pressable>
-      <RowFooter thread={thread} reply={reply} onCommand={onCommand} />
+      <RowFooter thread={thread} reply={reply} indent={indent} onCommand={onCommand} />
     </Surface>
   );
 }
@@ -60,8 +65,7 @@ const Surface = styled.View`
 
 const styles = StyleSheet.create({
   summary: {
-    flexDirection: 'row',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingBottom: FOOTER_OVERLAP,

@@ -8,7 +8,7 @@ import { spacing } from '../../theme';
 import type { ReplyState } from '../../utils/replyState';
 import { listButtonCommands, type RowCommand } from '../../utils/rowCommands';
 import { Button, Chip, Row } from '../ui';
-import { FOOTER_OVERLAP, TEXT_INSET } from './rowMetrics';
+import { FOOTER_OVERLAP } from './rowMetrics';
 import RowStatus from './RowStatus';
 
 const MIN_STATUS_WIDTH = 120;
@@ -27,10 +27,11 @@ const BUTTON_VARIANTS = {
 interface Props {
   thread: ThreadRow;
   reply: ReplyState;
+  indent: number;
   onCommand: (command: RowCommand) => void;
 }
 
-function RowButtons({ thread, reply, onCommand }: Props) {
+function RowButtons({ thread, reply, onCommand }: Omit<Props, 'indent'>) {
   const { t } = useTranslation();
 
   if (reply.status === 'queued') {
@@ -50,12 +51,17 @@ function RowButtons({ thread, reply, onCommand }: Props) {
   ));
 }
 
-export default function RowFooter({ thread, reply, onCommand }: Props) {
+export default function RowFooter({ thread, reply, indent, onCommand }: Props) {
   const { fontScale } = useWindowDimensions();
   const flexBasis = reply.unsentReason ? '100%' : MIN_STATUS_WIDTH * fontScale;
 
   return (
-    <Container $gap="sm" $justify="flex-end" $wrap style={styles.container}>
+    <Container
+      $gap="sm"
+      $justify="flex-end"
+      $wrap
+      style={[styles.container, { marginLeft: indent }]}
+    >
       <View style={[styles.status, { flexBasis }]}>
         <RowStatus thread={thread} reply={reply} />
       </View>
@@ -66,7 +72,7 @@ export default function RowFooter({ thread, reply, onCommand }: Props) {
 
 const Container = styled(Row)`
   margin-top: -${FOOTER_OVERLAP}px;
-  padding: ${spacing.sm}px ${spacing.lg}px ${spacing.md}px ${TEXT_INSET}px;
+  padding: ${spacing.sm}px ${spacing.lg}px ${spacing.md}px;
 `;
 
 const styles = StyleSheet.create({

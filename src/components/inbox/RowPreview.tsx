@@ -5,6 +5,7 @@ import { getColor, radius, spacing } from '../../theme';
 import { getReplyProposal } from '../../utils/draftApproval';
 import type { ReplyState } from '../../utils/replyState';
 import { joinNames } from '../../utils/threadText';
+import { collapseWhitespace } from '../../utils/whitespace';
 import DraftText from '../drafts/DraftText';
 import ProposalTimes from '../proposals/ProposalTimes';
 import { Column, Text } from '../ui';
@@ -14,20 +15,25 @@ const EXCERPT_LINE_COUNT = 2;
 interface Props {
   thread: ThreadRow;
   reply: ReplyState;
+  indent: number;
 }
 
 /** What the row's button will do. A reply that one tap sends is never truncated. */
-export default function RowPreview({ thread, reply: { status, content, approvalMode } }: Props) {
+export default function RowPreview({
+  thread,
+  reply: { status, content, approvalMode },
+  indent,
+}: Props) {
   const { t } = useTranslation();
   const proposal = getReplyProposal(thread);
-  const body = content?.body.trim().replace(/\s+/g, ' ') ?? '';
+  const body = collapseWhitespace(content?.body ?? '');
   const isSentInOneTap = approvalMode === 'one_tap' || approvalMode === 'auto_send';
 
   if (thread.isReadOnly || (!proposal && body === '' && status !== 'generating')) {
     return null;
   }
   return (
-    <Inset $gap="xs">
+    <Inset $gap="xs" style={{ marginLeft: indent }}>
       {proposal && <ProposalTimes proposal={proposal} />}
       {status === 'generating' && (
         <Text variant="detail" color="labelSecondary">

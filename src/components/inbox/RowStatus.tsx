@@ -18,7 +18,7 @@ export default function RowStatus({ thread, reply: { status, unsentReason } }: P
   const rankingReason = thread.wokenAt ? t('inbox.backFromSnooze') : thread.reason;
 
   return (
-    <Row $gap="sm">
+    <Row $gap="sm" $wrap={isUnsent}>
       {isUnsent ? (
         <Chip
           icon={CircleAlert}
@@ -36,5 +36,5 @@ export default function RowStatus({ thread, reply: { status, unsentReason } }: P
 }
 
 const Reason = styled(Text)`
-  flex: 1;
+  flex: 1 1 45%;
 `;

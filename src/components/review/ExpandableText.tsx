@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getTextAlignment } from '../../utils/textDirection';
+import { collapseWhitespace } from '../../utils/whitespace';
 import { Column, Row, Text, TextButton } from '../ui';
 
 const MAX_UNCOLLAPSED_LENGTH = 240;
@@ -23,7 +24,7 @@ export default function ExpandableText({ text }: Props) {
         align={getTextAlignment(text)}
         numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
       >
-        {isExpanded ? text : text.replace(/\s+/g, ' ')}
+        {isExpanded ? text : collapseWhitespace(text)}
       </Text>
       {isLong && (
         <Row>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { FadeInRight } from 'react-native-reanimated';
 import { useReviewDeck } from '../../hooks/useReviewDeck';
 import { spacing, TRANSITION_DURATION_MS } from '../../theme';
@@ -11,8 +11,8 @@ import DeckProgress from './DeckProgress';
 import DoubleTapGuard from './DoubleTapGuard';
 import ReviewSummary from './ReviewSummary';
 
-// Lets the end of a long card scroll clear of the Undo toast.
-const TOAST_CLEARANCE = 76;
+// Larger text does not fit between the header's buttons.
+const MAX_HEADER_TOAST_FONT_SCALE = 1.2;
 
 interface Props {
   cards: PendingCard[];
@@ -24,6 +24,7 @@ interface Props {
 
 export default function ReviewDeck({ cards, isSettled, isFocused, onClose, onEditReply }: Props) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const deck = useReviewDeck(cards, { isSettled, isFocused });
   const { card, position, cardCount } = deck;
 
@@ -50,6 +51,7 @@ export default function ReviewDeck({ cards, isSettled, isFocused, onClose, onEdi
   return (
     <Screen
       isScrollable={false}
+      toastPosition={fontScale > MAX_HEADER_TOAST_FONT_SCALE ? 'bottom' : 'header'}
       header={
         <StackHeader
           title={t('review.position', { position, total: cardCount })}
@@ -81,5 +83,5 @@ export default function ReviewDeck({ cards, isSettled, isFocused, onClose, onEdi
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: TOAST_CLEARANCE },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRemoveStyleSampleMutation, type StyleSampleResponse } from '../../api/generated';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useToast } from '../../hooks/useToast';
+import { collapseWhitespace } from '../../utils/whitespace';
 import { Button, Card, Column, Row, Sheet, Text, Touchable } from '../ui';
 
 interface Props {
@@ -45,7 +46,7 @@ export default function SampleCard({ sample }: Props) {
             </Text>
           </Row>
           <Text variant="detail" color="labelSecondary" numberOfLines={2}>
-            {sample.text.replace(/\s+/g, ' ')}
+            {collapseWhitespace(sample.text)}
           </Text>
         </Card>
       </Touchable>

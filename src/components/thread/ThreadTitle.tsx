@@ -2,11 +2,14 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import styled from 'styled-components/native';
 import type { ThreadRow } from '../../api/generated';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { spacing } from '../../theme';
 import { getTextAlignment } from '../../utils/textDirection';
 import { getSubjectLabel } from '../../utils/threadText';
 import PriorityChip from '../inbox/PriorityChip';
 import { Chip, Column, Row, Text } from '../ui';
+
+const MAX_HEADING_LENGTH = 70;
 
 interface Props {
   thread: ThreadRow;
@@ -15,10 +18,17 @@ interface Props {
 export default function ThreadTitle({ thread }: Props) {
   const { formatDateTime } = useDateFormat();
   const { subject, reason, snoozedUntil } = thread;
+  const isCompact = useIsShortWindow() || subject.length > MAX_HEADING_LENGTH;
 
   return (
     <Container $gap="sm">
-      <Text selectable role="heading" variant="heading" align={getTextAlignment(subject)}>
+      <Text
+        selectable
+        role="heading"
+        variant={isCompact ? 'cardTitle' : 'heading'}
+        weight="bold"
+        align={getTextAlignment(subject)}
+      >
         {getSubjectLabel(thread)}
       </Text>
       <Row $gap="sm" $wrap>

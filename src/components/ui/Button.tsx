@@ -78,7 +78,8 @@ const Pill = styled(Touchable)<{ $background: ColorName; $size: ButtonSize; $fil
   gap: ${({ $size }) => ($size === 'large' ? 10 : 6)}px;
   max-width: 100%;
   min-height: ${({ $size }) => SIZES[$size].height}px;
-  padding: ${spacing.xs}px ${({ $size }) => SIZES[$size].padding}px;
+  padding: ${spacing.xs}px
+    ${({ $size, $fillsRow }) => ($fillsRow ? spacing.md : SIZES[$size].padding)}px;
   border-radius: ${radius.full}px;
   background-color: ${({ $background }) => getColor($background)};
 `;

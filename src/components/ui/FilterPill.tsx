@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { getColor, getHitSlop, radius, spacing, type ColorName, type Tone } from '../../theme';
 import Dot from './Dot';
 import Text from './Text';
@@ -24,6 +25,8 @@ export default function FilterPill({
   background = 'card',
   fillsRow = false,
 }: Props) {
+  const isNarrow = useIsNarrowWindow();
+
   return (
     <Pill
       role="radio"
@@ -32,6 +35,7 @@ export default function FilterPill({
       onPress={() => onPress()}
       $background={isSelected ? 'label' : background}
       $fillsRow={fillsRow}
+      $isNarrow={isNarrow}
     >
       {dotTone && <Dot $tone={dotTone} />}
       <Text
@@ -46,14 +50,15 @@ export default function FilterPill({
   );
 }
 
-const Pill = styled(Touchable)<{ $background: ColorName; $fillsRow: boolean }>`
+const Pill = styled(Touchable)<{ $background: ColorName; $fillsRow: boolean; $isNarrow: boolean }>`
   flex-direction: row;
   flex-grow: ${({ $fillsRow }) => ($fillsRow ? 1 : 0)};
   align-items: center;
   justify-content: center;
   gap: 6px;
+  min-width: 36px;
   min-height: ${HEIGHT}px;
-  padding: ${spacing.xs}px ${spacing.md}px;
+  padding: ${spacing.xs}px ${({ $isNarrow }) => ($isNarrow ? spacing.sm : spacing.md)}px;
   border-radius: ${radius.full}px;
   background-color: ${({ $background }) => getColor($background)};
 `;

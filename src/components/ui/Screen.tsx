@@ -12,7 +12,7 @@ import styled from 'styled-components/native';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { FIELD_HEIGHT, getColor, spacing } from '../../theme';
 import { Column } from './layout';
-import { ScreenToastHost } from './ToastHost';
+import { HeaderToastHost, ScreenToastHost } from './ToastHost';
 
 // Room below the focused field for its error message and a button.
 const KEYBOARD_CLEARANCE = FIELD_HEIGHT * 2;
@@ -26,6 +26,8 @@ interface Props {
    * shrinks when the keyboard opens.
    */
   isScrollable?: boolean;
+  /** `header` where a toast follows every action and would keep covering the content. */
+  toastPosition?: 'bottom' | 'header';
   onRefresh?: () => PromiseLike<unknown>;
   children?: ReactNode;
 }
@@ -34,6 +36,7 @@ export default function Screen({
   header,
   footer,
   isScrollable = true,
+  toastPosition = 'bottom',
   onRefresh,
   children,
 }: Props) {
@@ -67,13 +70,14 @@ export default function Screen({
           <Column $fill>{children}</Column>
         )}
         <KeyboardStickyView enabled={isScrollable} offset={{ opened: bottomInset }}>
-          <View>{isFocused && <ScreenToastHost />}</View>
+          <View>{isFocused && toastPosition === 'bottom' && <ScreenToastHost />}</View>
           {footer && (
             <Footer $gap="md" onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
               {footer}
             </Footer>
           )}
         </KeyboardStickyView>
+        {isFocused && toastPosition === 'header' && <HeaderToastHost />}
       </Column>
     </Page>
   );

@@ -33,11 +33,23 @@ const ICONS: Record<ToastIcon, IconComponent> = {
   queued: Clock,
 };
 
+// The margin and button at each end of a `StackHeader`.
+const HEADER_BUTTON_INSET = 62;
+
 /** Shows the toast at the bottom of a screen's content, unless a sheet covers it. */
 export function ScreenToastHost() {
   const isSheetOpen = useAppSelector(selectIsSheetOpen);
 
   return isSheetOpen ? null : <Toast position={{ bottom: spacing.md }} />;
+}
+
+/** Shows the toast over the title of a `StackHeader`, unless a sheet covers it. */
+export function HeaderToastHost() {
+  const isSheetOpen = useAppSelector(selectIsSheetOpen);
+  const top = useSafeAreaInsets().top + spacing.sm;
+  const position = { top, left: HEADER_BUTTON_INSET, right: HEADER_BUTTON_INSET };
+
+  return isSheetOpen ? null : <Toast position={position} isCompact />;
 }
 
 export function SheetToastHost() {
@@ -54,9 +66,10 @@ export function SheetToastHost() {
   return <Toast position={{ top: insets.top + spacing.sm }} />;
 }
 
-function Toast({ position }: { position: ViewStyle }) {
+function Toast({ position, isCompact = false }: { position: ViewStyle; isCompact?: boolean }) {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
+  const variant = isCompact ? 'detail' : 'body';
 
   if (!toast) {
     return null;
@@ -66,15 +79,15 @@ function Toast({ position }: { position: ViewStyle }) {
       entering={FadeIn.duration(TRANSITION_DURATION_MS)}
       style={[styles.anchor, position]}
     >
-      <Container $gap="sm">
-        <Icon icon={ICONS[toast.icon]} size={18} color="onToast" />
-        <Message role="alert" weight="medium" color="onToast">
+      <Container $gap="sm" $isCompact={isCompact}>
+        {!isCompact && <Icon icon={ICONS[toast.icon]} size={18} color="onToast" />}
+        <Message role="alert" variant={variant} weight="medium" color="onToast">
           {toast.message}
         </Message>
         {toast.actionLabel ? (
           <TextButton
             label={toast.actionLabel}
-            variant="body"
+            variant={variant}
             color="toastAction"
             onPress={() => dispatch(toastActionPressed())}
           />
@@ -84,8 +97,8 @@ function Toast({ position }: { position: ViewStyle }) {
   );
 }
 
-const Container = styled(Row)`
-  padding: 14px ${spacing.lg}px;
+const Container = styled(Row)<{ $isCompact: boolean }>`
+  padding: ${({ $isCompact }) => ($isCompact ? `11px ${spacing.md}px` : `14px ${spacing.lg}px`)};
   border-radius: ${radius.card}px;
   background-color: ${getColor('toast')};
 `;
