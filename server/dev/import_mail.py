@@ -2,6 +2,7 @@
 
 import argparse
 import mailbox
+import os
 import sys
 from contextlib import closing
 from datetime import UTC, datetime
@@ -12,6 +13,11 @@ import httpx2
 
 from dev.emulators.headers import parse_headers, replace_header
 from dev.stack import load_stack
+
+
+def resolve_path(argument: str) -> Path:
+    """npm and Poetry change the working directory. `INIT_CWD` is the one that npm started in."""
+    return Path(os.environ.get("INIT_CWD", "."), argument)
 
 
 def _read_messages(path: Path) -> list[bytes]:
@@ -60,7 +66,7 @@ def _import_messages(client: httpx2.Client, address: str, messages: list[bytes])
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("address", help="address of an existing emulated mailbox")
-    parser.add_argument("paths", nargs="+", type=Path, metavar="file")
+    parser.add_argument("paths", nargs="+", type=resolve_path, metavar="file")
     arguments = parser.parse_args()
     for path in arguments.paths:
         if not path.is_file():

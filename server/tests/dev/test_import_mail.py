@@ -1,6 +1,6 @@
 from datetime import UTC, datetime
 
-from dev.import_mail import shift_dates
+from dev.import_mail import resolve_path, shift_dates
 from tests.support.messages import build_message, parse_message
 
 
@@ -16,3 +16,9 @@ def test_shifting_moves_the_newest_date_to_now_and_keeps_intervals():
         "Sun, 10 Jan 2027 07:00:00 +0000",
         "Tue, 12 Jan 2027 08:00:00 +0000",
     ]
+
+
+def test_relative_path_starts_at_the_directory_in_which_npm_was_run(monkeypatch):
+    monkeypatch.setenv("INIT_CWD", "/home/mia")
+
+    assert str(resolve_path("mail/inbox.mbox")) == "/home/mia/mail/inbox.mbox"
