@@ -20,6 +20,11 @@ export default function ControlPanel({ controls }: Props) {
     return () => clearInterval(timer);
   }, [controls]);
 
+  // The emulators keep their faults when the page reloads, and have none while they start.
+  useEffect(() => {
+    controls.getFaults().then(setActiveFaults, () => setActiveFaults([]));
+  }, [controls]);
+
   async function handleFaultChange(label: string, isActive: boolean) {
     const faults = isActive
       ? [...activeFaults, label]

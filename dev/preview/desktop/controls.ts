@@ -10,12 +10,23 @@ export interface SignInCode {
 
 export interface Controls {
   faultLabels: string[];
+  getFaults(): Promise<string[]>;
   setFaults(labels: string[]): Promise<void>;
   getSignInCode(): Promise<SignInCode>;
 }
 
+interface EmulatorFailure {
+  operation: string;
+  kind: string;
+}
+
+interface EmulatorFaults {
+  apiLatencyMs: number;
+  failures: EmulatorFailure[];
+}
+
 const SLOW_API_LABEL = 'API answers after 2 seconds';
-const EMULATOR_FAILURES: Record<string, { operation: string; kind: string }> = {
+const EMULATOR_FAILURES: Record<string, EmulatorFailure> = {
   'AI service is down': { operation: 'ai', kind: 'server_error' },
   'Mail provider is down': { operation: 'mail', kind: 'server_error' },
   'Sending is refused': { operation: 'mail.send', kind: 'rejected' },
@@ -32,6 +43,15 @@ export function getAppFakes(): PreviewFakes {
 export const emulatorControls: Controls = {
   faultLabels: [SLOW_API_LABEL, ...Object.keys(EMULATOR_FAILURES)],
   getSignInCode: async () => (await controlApi.get<SignInCode>('/sign-in-code')).data,
+  async getFaults() {
+    const { apiLatencyMs, failures } = (await controlApi.get<EmulatorFaults>('/faults')).data;
+    const labels = Object.entries(EMULATOR_FAILURES)
+      .filter(([, { operation, kind }]) =>
+        failures.some(failure => failure.operation === operation && failure.kind === kind),
+      )
+      .map(([label]) => label);
+    return apiLatencyMs > 0 ? [SLOW_API_LABEL, ...labels] : labels;
+  },
   async setFaults(labels) {
     await controlApi.put('/faults', {
       apiLatencyMs: labels.includes(SLOW_API_LABEL) ? 2000 : 0,
@@ -43,6 +63,7 @@ export const emulatorControls: Controls = {
 export const inMemoryControls: Controls = {
   faultLabels: FAULTS.map(fault => fault.label),
   getSignInCode: async () => ({ code: SIGN_IN_CODE, email: 'any address' }),
+  getFaults: async () => [],
   async setFaults(labels) {
     const faults = FAULTS.filter(fault => labels.includes(fault.label));
     getAppFakes().apiServer?.setFaults(faults.map(fault => fault.name));
