@@ -27,6 +27,15 @@ it('verifies and finishes the purchase of the selected product', async () => {
   expect(services.billing.finishedTransactions).toEqual([STARTER_TRANSACTION]);
 });
 
+it('takes no payment from a user whom another store already bills', async () => {
+  const { server, services, pressSubscribe } = await openPaywall();
+  server.records.subscription = { ...buildSubscription('starter'), store: 'google' };
+
+  await pressSubscribe();
+
+  expect(services.billing.entitlement).toBeNull();
+});
+
 it('stays open without a notice when the user cancels', async () => {
   const { services, pressSubscribe } = await openPaywall();
   services.billing.outcome = 'cancelled';

@@ -26,6 +26,7 @@ export function createFakeBilling(): FakeBilling {
   let pendingTransaction: StoreTransaction | null = null;
 
   const billing: FakeBilling = {
+    store: 'fake',
     outcome: 'success',
     entitlement: null,
     finishedTransactions: [],
@@ -35,7 +36,10 @@ export function createFakeBilling(): FakeBilling {
     currentEntitlement: async () => billing.entitlement,
     onTransaction: transactions.subscribe,
     async purchase(tier, period, accountToken) {
-      const transaction = { store: 'fake', receipt: `fake:${tier}:${period}:${accountToken}` };
+      const transaction = {
+        store: billing.store,
+        receipt: `fake:${tier}:${period}:${accountToken}`,
+      };
       if (billing.outcome === 'success') {
         billing.entitlement = transaction;
         return { outcome: 'success', transaction };

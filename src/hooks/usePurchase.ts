@@ -4,6 +4,7 @@ import { getErrorMessage, isApiError } from '../api/errors';
 import { useLazyGetSubscriptionQuery, type Tier } from '../api/generated';
 import type { Product } from '../services/billing';
 import { useServices } from '../services/ServicesContext';
+import { isBilledByOtherStore } from '../utils/subscription';
 import { useRedeemTransaction } from './useRedeemTransaction';
 import { useToast } from './useToast';
 
@@ -45,8 +46,12 @@ export function usePurchase(onSuccess: () => void) {
 
   async function purchaseProduct({ tier, period }: Product): Promise<void> {
     // Fetching also shows that the server is reachable before the store takes a payment.
-    const { accountToken } = await fetchSubscription().unwrap();
-    const result = await billing.purchase(tier, period, accountToken);
+    const currentSubscription = await fetchSubscription().unwrap();
+    if (isBilledByOtherStore(currentSubscription, billing.store)) {
+      setNotice({ tone: 'info', message: t('billing.billedByOtherStore') });
+      return;
+    }
+    const result = await billing.purchase(tier, period, currentSubscription.accountToken);
     if (result.outcome === 'success') {
       await redeemTransaction(result.transaction).then(subscription => {
         const isInEffect = subscription.tier === tier && subscription.period === period;

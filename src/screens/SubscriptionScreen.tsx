@@ -1,5 +1,6 @@
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Gem from 'lucide-react-native/icons/gem';
+import Info from 'lucide-react-native/icons/info';
 import { useTranslation } from 'react-i18next';
 import { useGetSubscriptionQuery } from '../api/generated';
 import DraftUsageCard from '../components/billing/DraftUsageCard';
@@ -15,6 +16,7 @@ import {
   StackHeader,
 } from '../components/ui';
 import { useServices } from '../services/ServicesContext';
+import { isBilledByOtherStore } from '../utils/subscription';
 
 interface Props {
   onBack: () => void;
@@ -26,6 +28,7 @@ export default function SubscriptionScreen({ onBack, onOpenPaywall }: Props) {
   const { billing } = useServices();
   const query = useGetSubscriptionQuery();
   const isFree = query.data?.tier === 'none';
+  const isOtherStore = query.data && isBilledByOtherStore(query.data, billing.store);
 
   return (
     <Screen
@@ -45,7 +48,10 @@ export default function SubscriptionScreen({ onBack, onOpenPaywall }: Props) {
             )}
             <PlanCard subscription={subscription} />
             <DraftUsageCard />
-            {subscription.store !== null && (
+            {isOtherStore && (
+              <Banner tone="info" icon={Info} message={t('billing.billedByOtherStore')} />
+            )}
+            {subscription.store !== null && !isOtherStore && (
               <ListCard>
                 {!isFree && (
                   <ListRow

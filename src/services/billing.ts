@@ -23,6 +23,8 @@ export type PurchaseResult =
   | { outcome: 'cancelled' | 'pending' | 'failed' };
 
 export interface Billing {
+  /** The `store` of this device's transactions. */
+  store: string;
   /** Rejects when the store is unreachable. */
   getProducts(): Promise<Product[]>;
   /** `accountToken` is the server-issued UUID that binds the purchase to the user. */

@@ -52,6 +52,8 @@ export const billing = {
     nothingToRestore: 'The store has no active subscription to restore.',
     changeDeferred: 'Your plan changes when it next renews',
   },
+  billedByOtherStore:
+    'Your plan was bought in another app store. Change or cancel it there, so you don’t pay twice.',
   activated: 'You’re on {{tier}}',
   subscription: {
     title: 'Subscription',

@@ -17,6 +17,7 @@ export function createBilling(store: Store, crashReporter: CrashReporter): Billi
   }
 
   return {
+    store: store.name,
     managementUrl: store.managementUrl,
 
     async getProducts() {
