@@ -9,6 +9,19 @@ const OUTPUT_PATH = 'src/constants/licenses.json';
 const PACKAGE_DIRECTORY = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 const LICENSE_FILE_NAME = /^licen[cs]e/i;
 
+// Direct native dependencies, which Gradle and CocoaPods install.
+const NATIVE_LIBRARIES = [
+  ['AndroidX', 'Apache-2.0', 'The Android Open Source Project'],
+  ['Bugsnag for Android and iOS', 'MIT', 'Bugsnag'],
+  ['Google Play Billing Library', 'Android SDK', 'Google LLC'],
+  ['Hermes', 'MIT', 'Meta Platforms, Inc. and affiliates'],
+  ['Kotlin and kotlinx.coroutines', 'Apache-2.0', 'JetBrains and contributors'],
+];
+
+function formatNotice(type, copyrightHolder) {
+  return `${type} licence. Copyright ${copyrightHolder}.`;
+}
+
 function readJson(filePath) {
   return JSON.parse(fs.readFileSync(filePath, 'utf8'));
 }
@@ -37,7 +50,7 @@ function readLicense(packageDirectory) {
   const fileName = fs.readdirSync(packageDirectory).find(entry => LICENSE_FILE_NAME.test(entry));
   const text = fileName
     ? readParagraphs(path.join(packageDirectory, fileName))
-    : `${type} licence. Copyright ${author?.name ?? author ?? `the authors of ${name}`}.`;
+    : formatNotice(type, author?.name ?? author ?? `the authors of ${name}`);
   return { name, type, text };
 }
 
@@ -46,7 +59,12 @@ const fontLicense = {
   type: 'OFL-1.1',
   text: readParagraphs('assets/Inter-LICENSE.txt'),
 };
-const licenses = [fontLicense, ...listPackageDirectories().map(readLicense)]
+const nativeLicenses = NATIVE_LIBRARIES.map(([name, type, copyrightHolder]) => ({
+  name,
+  type,
+  text: formatNotice(type, copyrightHolder),
+}));
+const licenses = [fontLicense, ...nativeLicenses, ...listPackageDirectories().map(readLicense)]
   .sort((a, b) => a.name.localeCompare(b.name, 'en'))
   .filter((license, index, sortedLicenses) => license.name !== sortedLicenses[index - 1]?.name);
 
