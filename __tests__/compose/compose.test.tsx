@@ -1,8 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildMessage, buildThread } from '../../dev/api-server/features/mail/builders';
+import { APPROVE_ENDPOINT } from '../support/endpoints';
 import { advanceTime, renderApp } from '../support/renderApp';
-
-const APPROVE_ENDPOINT = 'POST /drafts/{draftId}/approve';
 
 function fillField(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
@@ -90,10 +89,10 @@ it('asks before closing with a recipient that is not saved yet', async () => {
 
 it('shows the attachments of a forward while offline', async () => {
   const attachment = {
-    index: 0,
+    index: 1,
     filename: 'plan.pdf',
     contentType: 'application/pdf',
-    sizeBytes: 2048,
+    sizeBytes: 2_048,
     isInline: false,
   };
   const threads = [buildThread({ messages: [buildMessage({ attachments: [attachment] })] })];

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { buildDraft } from '../../dev/api-server/features/mail/builders';
 import type { DraftResponse } from '../../src/api/generated';
+import { APPROVE_ENDPOINT } from '../support/endpoints';
 import { advanceTime, renderApp } from '../support/renderApp';
 
-const APPROVE_ENDPOINT = 'POST /drafts/{draftId}/approve';
 const BODY = 'See you at noon.';
 
 async function openDrafts(overrides: Partial<DraftResponse> = {}) {

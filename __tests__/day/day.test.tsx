@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildEvent } from '../../dev/api-server/features/day';
+import { ACCEPT_ENDPOINT } from '../support/endpoints';
 import { advanceTime, renderApp, TEST_NOW } from '../support/renderApp';
 
 const url = 'dayfold://day';
@@ -103,7 +104,7 @@ describe('event sheet', () => {
     await user.press(screen.getByLabelText('Move and tell Jonas'));
     await advanceTime();
 
-    expect(server.getRequests('POST /proposals/{id}/accept')[0].params).toEqual({ id: 'slot-2' });
+    expect(server.getRequests(ACCEPT_ENDPOINT)[0].params).toEqual({ id: 'slot-2' });
   });
 
   it('drafts a request to the organiser of another person’s event', async () => {

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { buildThread } from '../../dev/api-server/features/mail/builders';
 import type { ApiServer } from '../../dev/api-server/server';
+import { ACCEPT_ENDPOINT } from '../support/endpoints';
 import { advanceTime, renderApp } from '../support/renderApp';
 
-const SEARCH = 'POST /proposals';
-const ACCEPT = 'POST /proposals/{id}/accept';
+const SEARCH_ENDPOINT = 'POST /proposals';
 
 async function openFindTime(arrangeServer?: (server: ApiServer) => void) {
   const app = await renderApp({ url: 'dayfold://day', proposals: [] });
@@ -21,7 +21,7 @@ function answerWithHoliday(server: ApiServer) {
     name: 'Good Friday',
     nextAvailableDate: '2027-01-18',
   };
-  server.overrideRoute(SEARCH, () => ({ items: [], nextCursor: null, noSlot }));
+  server.overrideRoute(SEARCH_ENDPOINT, () => ({ items: [], nextCursor: null, noSlot }));
 }
 
 it('books the chosen slot under the typed title', async () => {
@@ -32,7 +32,7 @@ it('books the chosen slot under the typed title', async () => {
   await user.press(screen.getByLabelText('Book'));
   await advanceTime();
 
-  expect(server.getRequests(ACCEPT)).toMatchObject([
+  expect(server.getRequests(ACCEPT_ENDPOINT)).toMatchObject([
     { params: { id: 'slot-2' }, body: { title: 'Renewal kick-off' } },
   ]);
 });
@@ -52,7 +52,7 @@ it('searches for focus time of the chosen length', async () => {
   await user.press(screen.getByText('Focus time'));
   await user.press(screen.getByText('4h'));
 
-  expect(server.getRequests(SEARCH).at(-1)?.body).toMatchObject({
+  expect(server.getRequests(SEARCH_ENDPOINT).at(-1)?.body).toMatchObject({
     type: 'protect',
     durationMinutes: 240,
   });
@@ -70,11 +70,11 @@ it('searches the next day that has a slot in one tap', async () => {
 
   await user.press(screen.getByLabelText('Show Mon 18 Jan'));
 
-  expect(server.getRequests(SEARCH).at(-1)?.body).toMatchObject({ date: '2027-01-18' });
+  expect(server.getRequests(SEARCH_ENDPOINT).at(-1)?.body).toMatchObject({ date: '2027-01-18' });
 });
 
 it('opens the Paywall when the tier has no scheduling', async () => {
-  await openFindTime(server => server.failRoute(SEARCH, 403, 'tier_limit_scheduling'));
+  await openFindTime(server => server.failRoute(SEARCH_ENDPOINT, 403, 'tier_limit_scheduling'));
 
   expect(await screen.findByText(/^Restore/)).toBeOnTheScreen();
 });
@@ -97,7 +97,7 @@ describe('attendees', () => {
     await user.paste(screen.getByLabelText('With'), 'Pri');
     await user.press(await screen.findByText('priya@acme.example'));
 
-    expect(server.getRequests(SEARCH).at(-1)?.body).toMatchObject({
+    expect(server.getRequests(SEARCH_ENDPOINT).at(-1)?.body).toMatchObject({
       attendees: [{ name: 'Priya Nair', address: 'priya@acme.example' }],
     });
   });
@@ -128,6 +128,6 @@ describe('attendees', () => {
     await user.press(screen.getByLabelText('Book'));
     await advanceTime();
 
-    expect(server.getRequests(ACCEPT)).toEqual([]);
+    expect(server.getRequests(ACCEPT_ENDPOINT)).toEqual([]);
   });
 });

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { buildProposal } from '../../dev/api-server/features/day';
 import { buildThreadWithDraft } from '../../dev/api-server/features/mail/builders';
 import type { ApprovalMode } from '../../src/api/generated';
+import { ACCEPT_ENDPOINT } from '../support/endpoints';
 import { advanceTime, renderApp, TEST_NOW } from '../support/renderApp';
 
 const url = 'dayfold://day';
-const ACCEPT = 'POST /proposals/{id}/accept';
 const PROPOSAL_TITLE = 'Protect 11:15–12:45 for focus';
 
 // The builders date their records from the clock, before `renderApp` sets it.
@@ -63,7 +63,7 @@ it('queues an acceptance offline and sends it on reconnection', async () => {
 
 it('offers Retry after five failed attempts', async () => {
   const { user, server } = await renderApp({ url });
-  const restoreRoute = server.failRoute(ACCEPT, 503, 'unavailable');
+  const restoreRoute = server.failRoute(ACCEPT_ENDPOINT, 503, 'unavailable');
   await user.press(screen.getByLabelText('Accept'));
   await advanceTime(40_000);
   await screen.findByText('Not booked. Tried 5 times.');
@@ -83,7 +83,7 @@ it('offers the next slot when the accepted one was taken', async () => {
     newStart: '2027-01-12T14:00:00Z',
     newEnd: '2027-01-12T15:30:00Z',
   });
-  server.overrideRoute(ACCEPT, ({ records }) => {
+  server.overrideRoute(ACCEPT_ENDPOINT, ({ records }) => {
     records.proposals = [nextProposal];
     return { ...buildProposal({ status: 'failed', failureReason: 'slot_taken' }), nextProposal };
   });
@@ -122,7 +122,7 @@ describe('a proposal from mail', () => {
     const { server } = await pressAcceptWithReply('Booked for 11:15.');
 
     expect(screen.getByText('Booked for 11:15.')).toBeOnTheScreen();
-    expect(server.getRequests(ACCEPT)).toEqual([]);
+    expect(server.getRequests(ACCEPT_ENDPOINT)).toEqual([]);
   });
 
   it('is accepted with the reply that was shown', async () => {
@@ -131,7 +131,7 @@ describe('a proposal from mail', () => {
     await user.press(screen.getByLabelText('Book and send'));
     await advanceTime();
 
-    expect(server.getRequests(ACCEPT)[0].body).toMatchObject({
+    expect(server.getRequests(ACCEPT_ENDPOINT)[0].body).toMatchObject({
       reply: { body: 'Booked for 11:15.' },
     });
   });

@@ -2,10 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildProposal } from '../../dev/api-server/features/day';
 import { buildThreadWithDraft, PRIYA } from '../../dev/api-server/features/mail/builders';
 import type { DraftResponse } from '../../src/api/generated';
+import { ACCEPT_ENDPOINT, APPROVE_ENDPOINT } from '../support/endpoints';
 import { getButton } from '../support/queries';
 import { advanceTime, renderApp } from '../support/renderApp';
-
-const APPROVE = 'POST /drafts/{draftId}/approve';
 
 function renderDraft(draft: Partial<DraftResponse> = {}) {
   return renderApp({ threads: [buildThreadWithDraft({}, { body: 'I’ll sign today.', ...draft })] });
@@ -16,7 +15,7 @@ it('sends the text and recipients that the row shows in one tap', async () => {
 
   await user.press(getButton('Approve draft'));
 
-  expect(server.getRequests(APPROVE)[0].body).toMatchObject({
+  expect(server.getRequests(APPROVE_ENDPOINT)[0].body).toMatchObject({
     body: 'I’ll sign today.',
     to: [PRIYA],
     cc: [],
@@ -37,7 +36,9 @@ it.each([
   fireEvent.press(secondButton);
   await advanceTime();
 
-  expect(server.getRequests(APPROVE).map(({ params }) => params.draftId)).toEqual(expected);
+  expect(server.getRequests(APPROVE_ENDPOINT).map(({ params }) => params.draftId)).toEqual(
+    expected,
+  );
 });
 
 it('shows every recipient before sending a draft that its row cannot show', async () => {
@@ -47,7 +48,7 @@ it('shows every recipient before sending a draft that its row cannot show', asyn
   await user.press(getButton('Approve draft'));
 
   expect(screen.getByText('kim@example.org')).toBeOnTheScreen();
-  expect(server.getRequests(APPROVE)).toEqual([]);
+  expect(server.getRequests(APPROVE_ENDPOINT)).toEqual([]);
 });
 
 it('opens the editor for a draft with a placeholder', async () => {
@@ -68,10 +69,10 @@ it('sends the reply to a proposal by accepting the proposal', async () => {
 
   await user.press(getButton('Reschedule'));
 
-  expect(server.getRequests('POST /proposals/{id}/accept')).toMatchObject([
+  expect(server.getRequests(ACCEPT_ENDPOINT)).toMatchObject([
     { body: { reply: { body: 'Moved.' } } },
   ]);
-  expect(server.getRequests(APPROVE)).toEqual([]);
+  expect(server.getRequests(APPROVE_ENDPOINT)).toEqual([]);
 });
 
 it('still shows an offline approval as queued after a restart', async () => {
@@ -87,7 +88,7 @@ it('still shows an offline approval as queued after a restart', async () => {
 
 it('sends a reply on Retry after five failed attempts', async () => {
   const { user, server } = await renderDraft();
-  const restoreRoute = server.failRoute(APPROVE, 503, 'unavailable');
+  const restoreRoute = server.failRoute(APPROVE_ENDPOINT, 503, 'unavailable');
   await user.press(getButton('Approve draft'));
   await advanceTime(31_000);
   await screen.findByText('Tried 5 times');
@@ -103,7 +104,7 @@ it('overrides a hold with Send anyway', async () => {
 
   await user.press(getButton('Send anyway'));
 
-  expect(server.getRequests(APPROVE)[0].body).toMatchObject({ sendAnyway: true });
+  expect(server.getRequests(APPROVE_ENDPOINT)[0].body).toMatchObject({ sendAnyway: true });
 });
 
 it('offers no Retry for a send whose outcome is unknown', async () => {

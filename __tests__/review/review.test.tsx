@@ -8,6 +8,7 @@ import {
 import type { Records } from '../../dev/api-server/records';
 import type { FollowUpResponse } from '../../src/api/generated';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../src/theme';
+import { ACCEPT_ENDPOINT, APPROVE_ENDPOINT } from '../support/endpoints';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 const FOLLOW_UP: FollowUpResponse = {
@@ -42,7 +43,7 @@ async function openReview(records: Partial<Records> = {}) {
 
   async function getApprovedDraftIds() {
     await advanceTime();
-    const requests = app.server.getRequests('POST /drafts/{draftId}/approve');
+    const requests = app.server.getRequests(APPROVE_ENDPOINT);
     return requests.map(request => request.params.draftId);
   }
 
@@ -108,7 +109,7 @@ describe('decisions', () => {
     await pressButton('Approve');
     await advanceTime();
 
-    expect(server.getRequests('POST /proposals/{id}/accept')[0].body).toMatchObject({
+    expect(server.getRequests(ACCEPT_ENDPOINT)[0].body).toMatchObject({
       reply: { draftId: 'draft-renewal', body: 'Booked.' },
     });
   });

@@ -7,10 +7,10 @@ import {
   PRIYA,
 } from '../../dev/api-server/features/mail/builders';
 import type { DraftResponse } from '../../src/api/generated';
+import { APPROVE_ENDPOINT } from '../support/endpoints';
 import { getButton } from '../support/queries';
 import { advanceTime, renderApp } from '../support/renderApp';
 
-const APPROVE = 'POST /drafts/{draftId}/approve';
 const url = 'dayfold://threads/renewal';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
@@ -30,16 +30,25 @@ it('sends the text as it was typed a moment before', async () => {
 
   await user.press(getButton('Send'));
 
-  expect(server.getRequests(APPROVE)).toMatchObject([{ body: { body: 'Tuesday suits me' } }]);
+  expect(server.getRequests(APPROVE_ENDPOINT)).toMatchObject([
+    { body: { body: 'Tuesday suits me' } },
+  ]);
 });
 
-it('returns to Home with Undo and haptic feedback after Send', async () => {
-  const { user, services } = await renderDraft();
+it('returns to Home with Undo after Send', async () => {
+  const { user } = await renderDraft();
 
   await user.press(getButton('Send'));
 
   expect(screen.getByRole('heading', { name: 'Inbox' })).toBeVisible();
   expect(getButton('Undo')).toBeOnTheScreen();
+});
+
+it('plays haptic feedback on Send', async () => {
+  const { user, services } = await renderDraft();
+
+  await user.press(getButton('Send'));
+
   expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
 });
 
@@ -72,7 +81,7 @@ it('sends an edit as a new draft when another device discarded the original', as
 
   await user.press(getButton('Send'));
 
-  const [request] = server.getRequests(APPROVE);
+  const [request] = server.getRequests(APPROVE_ENDPOINT);
   expect(request.params.draftId).not.toBe('draft-renewal');
   expect(request.body).toMatchObject({ body: 'Tuesday suits me', origin: { kind: 'reply' } });
 });
@@ -100,7 +109,7 @@ it('adds the other participants with the reply-all switch', async () => {
 
   await user.press(getButton('Send'));
 
-  expect(server.getRequests(APPROVE)).toMatchObject([{ body: { cc } }]);
+  expect(server.getRequests(APPROVE_ENDPOINT)).toMatchObject([{ body: { cc } }]);
 });
 
 it('replaces an edited draft with the regenerated text', async () => {
@@ -143,7 +152,7 @@ it('asks before resending a reply whose outcome is unknown', async () => {
   await user.press(getButton('Send again'));
 
   expect(screen.getByText('Send it again?')).toBeOnTheScreen();
-  expect(server.getRequests(APPROVE)).toEqual([]);
+  expect(server.getRequests(APPROVE_ENDPOINT)).toEqual([]);
 });
 
 it('withdraws the reply that announces a proposal which is declined offline', async () => {

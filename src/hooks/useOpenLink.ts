@@ -11,7 +11,7 @@ export function useOpenLink(): (url: string) => Promise<void> {
 
   return useCallback(
     url =>
-      links.openUrl(url).catch(() => showToast({ message: t('thread.linkFailed'), icon: 'error' })),
+      links.openUrl(url).catch(() => showToast({ message: t('common.linkFailed'), icon: 'error' })),
     [links, showToast, t],
   );
 }

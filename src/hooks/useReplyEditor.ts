@@ -6,6 +6,7 @@ import { useAppDispatch } from '../store/hooks';
 import type { DraftContent } from '../store/queue/draftActions';
 import { actionRemoved } from '../store/queue/queueSlice';
 import { enqueueAction, undoAction } from '../store/queue/thunks';
+import { requiresSendAnyway } from '../utils/draftStatus';
 import { useApproveThread } from './useApproveThread';
 import { useDraftGeneration } from './useDraftGeneration';
 import type { OpenThreadView } from './useThread';
@@ -65,7 +66,7 @@ export function useReplyEditor(view: OpenThreadView) {
     if (replyAction?.status === 'failed') {
       saveReply(content);
     }
-    const sendAnyway = reply.status === 'held' || reply.status === 'unknown';
+    const sendAnyway = requiresSendAnyway(reply.status);
     approveThread(thread, { ...content, lastSeenMessageId: thread.latestMessageId, sendAnyway });
   }
 

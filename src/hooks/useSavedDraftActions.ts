@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../store/hooks';
 import type { DraftContent } from '../store/queue/draftActions';
 import { enqueueAction, retryAction, undoAction } from '../store/queue/thunks';
+import { requiresSendAnyway } from '../utils/draftStatus';
 import type { SavedDraft, SendStatus } from '../utils/savedDrafts';
 import { useMailActions } from './useMailActions';
 import { useToast } from './useToast';
@@ -18,7 +19,7 @@ export function useSavedDraftActions() {
   }
 
   function sendDraft(content: DraftContent, sendStatus?: SendStatus, onUndone?: () => void): void {
-    const sendAnyway = sendStatus === 'held' || sendStatus === 'unknown';
+    const sendAnyway = requiresSendAnyway(sendStatus);
     // The undone action may have held the only copy of the text.
     const handleUndone = () => {
       saveDraft(content);

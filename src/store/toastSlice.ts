@@ -3,6 +3,7 @@ import { sessionEnded } from './sessionSlice';
 import type { AppThunk } from './store';
 
 const DEFAULT_DURATION_MS = 4_000;
+export const FAILURE_TOAST_DURATION_MS = 8_000;
 
 export type ToastIcon = 'success' | 'error' | 'send' | 'archive' | 'snooze' | 'queued';
 

@@ -1,7 +1,10 @@
 import { getErrorMessage } from '../api/errors';
-import type { DraftResponse } from '../api/generated';
+import type { DraftResponse, DraftStatus } from '../api/generated';
 import { i18n } from '../i18n';
 import type { ActionMetadata } from '../store/queue/types';
+
+/** A draft's status after the queued actions. */
+export type DisplayedStatus = DraftStatus | 'none' | 'queued';
 
 /** Why the server did not send `draft`; null unless it is held, failed or unknown. */
 export function getUnsentReason({ status, holdReason, failureReason }: DraftResponse) {
@@ -21,4 +24,13 @@ export function getActionFailureReason({ errorCode, attempts }: ActionMetadata):
   return errorCode
     ? getErrorMessage({ status: null, code: errorCode })
     : i18n.t('queue.attemptsExhausted', { count: attempts });
+}
+
+export function isUnsentStatus(status: DisplayedStatus): status is 'failed' | 'held' | 'unknown' {
+  return status === 'failed' || requiresSendAnyway(status);
+}
+
+/** The server refuses to send such a draft unless the request has `sendAnyway`. */
+export function requiresSendAnyway(status: DisplayedStatus | undefined): boolean {
+  return status === 'held' || status === 'unknown';
 }

@@ -1,6 +1,6 @@
 const PLACEHOLDER_PATTERN = /\[\[([^[\]\n]+)\]\]/;
 
-export interface Placeholder {
+interface Placeholder {
   label: string;
   start: number;
   end: number;

@@ -1,8 +1,8 @@
-import type { ApprovalMode, DraftStatus, ThreadRow } from '../api/generated';
+import type { ApprovalMode, ThreadRow } from '../api/generated';
 import type { DraftApproval } from '../store/queue/draftActions';
 import type { QueuedAction } from '../store/queue/types';
 import { buildApproval } from './draftApproval';
-import { getActionFailureReason, getUnsentReason } from './draftStatus';
+import { getActionFailureReason, getUnsentReason, type DisplayedStatus } from './draftStatus';
 
 export type ReplyAction = QueuedAction<
   'saveDraft' | 'sendDraft' | 'discardDraft' | 'acceptProposal'
@@ -12,7 +12,7 @@ type Submission = QueuedAction<'sendDraft' | 'acceptProposal'>;
 
 /** A thread's draft after the changes that the server has not confirmed yet. */
 export interface ReplyState {
-  status: DraftStatus | 'none' | 'queued';
+  status: DisplayedStatus;
   content: DraftApproval | null;
   approvalMode: ApprovalMode | null;
   /** Set when `status` is held, failed or unknown. */

@@ -7,7 +7,7 @@ import { set } from 'date-fns/set';
 
 const LATER_TODAY_HOURS = 3;
 
-export interface SnoozePreset {
+interface SnoozePreset {
   key: 'laterToday' | 'tomorrow' | 'nextWeek';
   until: Date;
 }

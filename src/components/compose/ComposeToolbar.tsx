@@ -31,9 +31,9 @@ export default function ComposeToolbar({
 }: Props) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowWindow();
-  const [overlay, setOverlay] = useState<'assistant' | 'discard' | 'resend'>();
+  const [overlay, setOverlay] = useState<'assistant' | 'discard' | 'resend' | null>(null);
   const [isValidating, setIsValidating] = useState(false);
-  const closeOverlay = () => setOverlay(undefined);
+  const closeOverlay = () => setOverlay(null);
 
   async function handleSend(): Promise<void> {
     closeOverlay();

@@ -59,7 +59,7 @@ export default function RegenerateSheet({
         label={t('thread.regenerate.instruction')}
         placeholder={t('thread.regenerate.example')}
         maxLength={MAX_INSTRUCTION_LENGTH}
-        returnKeyType="go"
+        enterKeyHint="go"
         value={instruction}
         onChangeText={setInstruction}
         onSubmitEditing={() => handleRegenerate()}

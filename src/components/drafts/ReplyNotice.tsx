@@ -1,6 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
+import { isUnsentStatus } from '../../utils/draftStatus';
 import type { ReplyState } from '../../utils/replyState';
 import { Banner } from '../ui';
 
@@ -20,7 +21,7 @@ export default function ReplyNotice({ reply, onCancel }: Props) {
   if (status === 'sending') {
     return <Banner icon={Send} tone="primary" message={t('thread.editor.sending')} />;
   }
-  if (status === 'failed' || status === 'held' || status === 'unknown') {
+  if (isUnsentStatus(status)) {
     const tone = status === 'failed' ? 'error' : 'warning';
     return <Banner tone={tone} message={`${t(`inbox.unsent.${status}`)} · ${reason}`} />;
   }

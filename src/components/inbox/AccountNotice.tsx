@@ -49,7 +49,10 @@ export default function AccountNotice({ account, onReconnect, onManage }: Props)
           </Text>
         )}
       </Row>
-      <ProgressBar label={title} progress={importedCount / Math.max(totalCount, 1)} />
+      <ProgressBar
+        label={title}
+        progress={importedCount / Math.max(totalCount, importedCount, 1)}
+      />
     </Card>
   );
 }

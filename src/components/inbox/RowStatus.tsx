@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { ThreadRow } from '../../api/generated';
+import { isUnsentStatus } from '../../utils/draftStatus';
 import type { ReplyState } from '../../utils/replyState';
 import { Chip, Row, Text } from '../ui';
 import PriorityChip from './PriorityChip';
@@ -14,7 +15,7 @@ interface Props {
 /** A chip and its reason: the state of an unsent reply, or else the priority. */
 export default function RowStatus({ thread, reply: { status, unsentReason } }: Props) {
   const { t } = useTranslation();
-  const isUnsent = status === 'failed' || status === 'held' || status === 'unknown';
+  const isUnsent = isUnsentStatus(status);
   const rankingReason = thread.wokenAt ? t('inbox.backFromSnooze') : thread.reason;
 
   return (

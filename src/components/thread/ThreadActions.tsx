@@ -23,8 +23,8 @@ export default function ThreadActions({ thread, onDismissed, onFindTime, onForwa
   const { t } = useTranslation();
   const { archiveThread, snoozeThread } = useMailActions();
   const senderActions = useSenderRuleActions(thread.memory.person?.address);
-  const [sheet, setSheet] = useState<'snooze' | 'menu' | null>(null);
-  const closeSheet = () => setSheet(null);
+  const [overlay, setOverlay] = useState<'snooze' | 'menu' | null>(null);
+  const closeOverlay = () => setOverlay(null);
   const canDismiss = !thread.isReadOnly && thread.messageIds.length > 0;
   const mailActions: MenuAction[] = [
     { icon: CalendarPlus, label: t('thread.findTime'), onPress: () => onFindTime(thread) },
@@ -50,7 +50,7 @@ export default function ThreadActions({ thread, onDismissed, onFindTime, onForwa
           <IconButton
             icon={AlarmClock}
             label={t('inbox.actions.snooze')}
-            onPress={() => setSheet('snooze')}
+            onPress={() => setOverlay('snooze')}
           />
         </>
       )}
@@ -58,14 +58,14 @@ export default function ThreadActions({ thread, onDismissed, onFindTime, onForwa
         icon={Ellipsis}
         label={t('common.more')}
         isDisabled={menuActions.length === 0}
-        onPress={() => setSheet('menu')}
+        onPress={() => setOverlay('menu')}
       />
-      {sheet === 'snooze' && <SnoozeSheet onSnooze={handleSnooze} onClose={closeSheet} />}
-      {sheet === 'menu' && (
+      {overlay === 'snooze' && <SnoozeSheet onSnooze={handleSnooze} onClose={closeOverlay} />}
+      {overlay === 'menu' && (
         <ActionMenu
           title={getCorrespondentLabel(thread)}
           actions={menuActions}
-          onClose={closeSheet}
+          onClose={closeOverlay}
         />
       )}
     </>

@@ -2,7 +2,8 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
-import { getColor, radius, spacing } from '../../theme';
+import { spacing } from '../../theme';
+import CardSlice from './CardSlice';
 
 type ListProp =
   'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'onEndReached';
@@ -31,25 +32,13 @@ export default function VirtualListCard<Item>({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item, index }) => (
-        <Cell
-          $topRadius={index === 0 ? radius.card : 0}
-          $bottomRadius={index === items.length - 1 ? radius.card : 0}
-        >
+        <CardSlice $isFirst={index === 0} $isLast={index === items.length - 1}>
           <CellContent $isFirst={index === 0}>{renderRow(item)}</CellContent>
-        </Cell>
+        </CardSlice>
       )}
     />
   );
 }
-
-const Cell = styled.View<{ $topRadius: number; $bottomRadius: number }>`
-  overflow: hidden;
-  border-top-left-radius: ${({ $topRadius }) => $topRadius}px;
-  border-top-right-radius: ${({ $topRadius }) => $topRadius}px;
-  border-bottom-left-radius: ${({ $bottomRadius }) => $bottomRadius}px;
-  border-bottom-right-radius: ${({ $bottomRadius }) => $bottomRadius}px;
-  background-color: ${getColor('card')};
-`;
 
 // The offset clips the separator above the first row.
 const CellContent = styled.View<{ $isFirst: boolean }>`

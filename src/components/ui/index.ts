@@ -4,6 +4,7 @@ export { default as AsyncConfirmDialog } from './AsyncConfirmDialog';
 export { default as Avatar } from './Avatar';
 export { default as Banner } from './Banner';
 export { default as Button } from './Button';
+export { default as CardSlice } from './CardSlice';
 export { default as CenteredPage } from './CenteredPage';
 export { default as Checkbox } from './Checkbox';
 export { default as Chip } from './Chip';

@@ -18,6 +18,7 @@ export const common = {
   loading: 'Loading',
   notificationChannel: 'Daily brief and sending alerts',
   loadFailed: 'This didn’t load',
+  linkFailed: 'Nothing on this phone can open that link.',
   refreshFailed: 'Couldn’t refresh. This may be out of date.',
   invalidEmailAddress: 'Enter an email address like name@example.com.',
   form: {

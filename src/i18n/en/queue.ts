@@ -1,6 +1,5 @@
 export const queue = {
   queued: 'Queued',
-  notSent: 'Not sent',
   attemptsExhausted: 'Tried {{count}} times',
   sending: 'Sending to {{name}}',
   sendQueued: 'Will send to {{name}} when you’re back online',

@@ -10,7 +10,6 @@ export const thread = {
   showImages: 'Show images',
   noText: 'This message has no text.',
   renderFailed: 'This message couldn’t be shown.',
-  linkFailed: 'Nothing on this phone can open that link.',
   unnamedAttachment: 'Attachment',
   kilobytes: '{{size}} KB',
   megabytes: '{{size}} MB',

@@ -6,10 +6,8 @@ import {
 } from '../../api/generated';
 import { i18n } from '../../i18n';
 import type { AppThunk } from '../store';
-import { showToast } from '../toastSlice';
+import { FAILURE_TOAST_DURATION_MS, showToast } from '../toastSlice';
 import type { ActionHandlers } from './types';
-
-const REFUSAL_TOAST_DURATION_MS = 8_000;
 
 export interface ProposalActionPayloads {
   acceptProposal: {
@@ -32,7 +30,7 @@ function announceRefusal({ failureReason, nextProposal }: AcceptProposalResponse
       const message = nextProposal
         ? i18n.t('day.proposal.nextSlotOffered')
         : i18n.t(`day.proposal.failures.${failureReason}`);
-      dispatch(showToast({ message, icon: 'error', durationMs: REFUSAL_TOAST_DURATION_MS }));
+      dispatch(showToast({ message, icon: 'error', durationMs: FAILURE_TOAST_DURATION_MS }));
     }
   };
 }

@@ -2,7 +2,7 @@ import { getErrorMessage, isApiError, type ApiError } from '../../api/errors';
 import { selectHasNetwork, selectIsInForeground } from '../connectivitySlice';
 import { selectSessionStatus } from '../sessionSlice';
 import type { AppThunk, RootState, StartListening } from '../store';
-import { showToast } from '../toastSlice';
+import { FAILURE_TOAST_DURATION_MS, showToast } from '../toastSlice';
 import { getActionHandler } from './handlers';
 import { actionCompleted, actionRemoved, actionUpdated } from './queueSlice';
 import { selectNextAction } from './selectors';
@@ -11,7 +11,6 @@ import type { QueuedAction } from './types';
 const MAX_ATTEMPTS = 5;
 const INITIAL_BACKOFF_MS = 2_000;
 const MAX_DELAY_MS = 30_000;
-const FAILURE_TOAST_DURATION_MS = 8_000;
 
 function selectRunnableAction(state: RootState): QueuedAction | undefined {
   const canRun = selectSessionStatus(state) === 'signedIn' && selectHasNetwork(state);

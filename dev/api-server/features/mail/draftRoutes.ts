@@ -11,8 +11,8 @@ import { defineRoute, HttpError, type Route, type RouteContext } from '../../rou
 import { buildDraft, buildReplyDraft } from './builders';
 import { findThread } from './threadRoutes';
 
-export const GENERATED_BODY = 'Thanks for your message. I’ll come back to you today.';
-export const REGENERATED_BODY = 'Thanks, will do.';
+const GENERATED_BODY = 'Thanks for your message. I’ll come back to you today.';
+const REGENERATED_BODY = 'Thanks, will do.';
 
 function findDraft({ records, params }: RouteContext): DraftResponse | undefined {
   const replies = records.threads.flatMap(thread => thread.draft ?? []);
@@ -87,7 +87,7 @@ export const draftRoutes: Route[] = [
   defineRoute<void>('DELETE /drafts/{draftId}', context => {
     const { records } = context;
     const draft = getDraft(context);
-    records.drafts = records.drafts.filter(each => each !== draft);
+    records.drafts = records.drafts.filter(candidate => candidate !== draft);
     updateThread(records, draft, { draft: null, approvalMode: null, suggestedAction: 'archive' });
   }),
   defineRoute<DraftResponse, SaveDraftRequest>('POST /drafts/{draftId}/approve', context => {

@@ -6,12 +6,12 @@ import { selectQueuedActions } from '../../src/store/queue/selectors';
 import { enqueueAction, retryAction, undoAction } from '../../src/store/queue/thunks';
 import { endSession, startSession } from '../../src/store/sessionThunks';
 import { selectToast } from '../../src/store/toastSlice';
+import { APPROVE_ENDPOINT } from '../support/endpoints';
 import { createTestStore } from '../support/store';
 
-const APPROVE = 'POST /drafts/{draftId}/approve';
-const UNDO = 'POST /drafts/{draftId}/undo';
-const ARCHIVE = 'POST /messages/archive';
-const SAVE = 'PUT /drafts/{draftId}';
+const UNDO_ENDPOINT = 'POST /drafts/{draftId}/undo';
+const ARCHIVE_ENDPOINT = 'POST /messages/archive';
+const SAVE_ENDPOINT = 'PUT /drafts/{draftId}';
 const MINUTE_MS = 60_000;
 
 const reply = { draftId: 'draft-renewal', threadId: 'renewal', body: 'Yes', to: [PRIYA], cc: [] };
@@ -48,13 +48,13 @@ async function createQueue() {
 
 it('waits 2, 4, 8 and 16 seconds between five attempts', async () => {
   const { dispatch, server } = await createQueue();
-  server.failRoute(APPROVE, 503, 'unavailable');
+  server.failRoute(APPROVE_ENDPOINT, 503, 'unavailable');
   const requestCounts = [];
 
   dispatch(sendReply);
   for (const durationMs of [1_999, 1, 4_000, 8_000, 16_000, MINUTE_MS]) {
     await advanceTime(durationMs);
-    requestCounts.push(server.getRequests(APPROVE).length);
+    requestCounts.push(server.getRequests(APPROVE_ENDPOINT).length);
   }
 
   expect(requestCounts).toEqual([1, 2, 3, 4, 5, 5]);
@@ -62,7 +62,7 @@ it('waits 2, 4, 8 and 16 seconds between five attempts', async () => {
 
 it.each([429, 503])('keeps the text after five responses with status %d', async status => {
   const { dispatch, server, getActions } = await createQueue();
-  server.failRoute(APPROVE, status, 'unavailable');
+  server.failRoute(APPROVE_ENDPOINT, status, 'unavailable');
 
   dispatch(sendReply);
   await advanceTime(MINUTE_MS);
@@ -72,20 +72,22 @@ it.each([429, 503])('keeps the text after five responses with status %d', async 
 
 it('sends one idempotency key with every attempt and with Retry', async () => {
   const { dispatch, server } = await createQueue();
-  server.failRoute(APPROVE, 503, 'unavailable');
+  server.failRoute(APPROVE_ENDPOINT, 503, 'unavailable');
   const actionId = dispatch(sendReply);
   await advanceTime(MINUTE_MS);
 
   dispatch(retryAction(actionId));
   await advanceTime(0);
 
-  const keys = server.getRequests(APPROVE).map(({ headers }) => headers['Idempotency-Key']);
+  const keys = server
+    .getRequests(APPROVE_ENDPOINT)
+    .map(({ headers }) => headers['Idempotency-Key']);
   expect(keys).toEqual(Array(6).fill(actionId));
 });
 
 it('reports a refusal at once', async () => {
   const { dispatch, server, getToastMessage } = await createQueue();
-  server.failRoute(APPROVE, 409, 'draft_discarded');
+  server.failRoute(APPROVE_ENDPOINT, 409, 'draft_discarded');
 
   dispatch(sendReply);
   await advanceTime(0);
@@ -96,7 +98,7 @@ it('reports a refusal at once', async () => {
 it('shows a notification for a failure in the background', async () => {
   const { dispatch, server, services } = await createQueue();
   const scheduleLocal = jest.spyOn(services.push, 'scheduleLocal');
-  server.failRoute(APPROVE, 503, 'unavailable');
+  server.failRoute(APPROVE_ENDPOINT, 503, 'unavailable');
   dispatch(sendReply);
 
   dispatch(appStateChanged({ isInForeground: false }));
@@ -126,31 +128,31 @@ it('tells the server when the user approved a reply that waited offline', async 
   dispatch(goOnline);
   await advanceTime(0);
 
-  expect(server.getRequests(APPROVE)).toMatchObject([
+  expect(server.getRequests(APPROVE_ENDPOINT)).toMatchObject([
     { body: { approvedAt: '2027-01-12T09:00:00.000Z' } },
   ]);
 });
 
 it('runs no action before an earlier one has finished', async () => {
   const { dispatch, server } = await createQueue();
-  server.failRoute(APPROVE, 503, 'unavailable');
+  server.failRoute(APPROVE_ENDPOINT, 503, 'unavailable');
 
   dispatch(sendReply);
   dispatch(archiveReceipt);
   await advanceTime(10_000);
 
-  expect(server.getRequests(ARCHIVE)).toEqual([]);
+  expect(server.getRequests(ARCHIVE_ENDPOINT)).toEqual([]);
 });
 
 it('continues after a failed action', async () => {
   const { dispatch, server } = await createQueue();
-  server.failRoute(APPROVE, 409, 'draft_discarded');
+  server.failRoute(APPROVE_ENDPOINT, 409, 'draft_discarded');
 
   dispatch(sendReply);
   dispatch(archiveReceipt);
   await advanceTime(0);
 
-  expect(server.getRequests(ARCHIVE)).toHaveLength(1);
+  expect(server.getRequests(ARCHIVE_ENDPOINT)).toHaveLength(1);
 });
 
 it('sends one request for a double tap', async () => {
@@ -160,7 +162,7 @@ it('sends one request for a double tap', async () => {
   dispatch(sendReply);
   await advanceTime(0);
 
-  expect(server.getRequests(APPROVE)).toHaveLength(1);
+  expect(server.getRequests(APPROVE_ENDPOINT)).toHaveLength(1);
 });
 
 it('saves only the last of consecutive edits', async () => {
@@ -172,7 +174,7 @@ it('saves only the last of consecutive edits', async () => {
   }
   await advanceTime(1_000);
 
-  expect(server.getRequests(SAVE)).toMatchObject([{ body: { body: 'Tue' } }]);
+  expect(server.getRequests(SAVE_ENDPOINT)).toMatchObject([{ body: { body: 'Tue' } }]);
 });
 
 it('holds one copy of a text that was saved repeatedly', async () => {
@@ -212,7 +214,7 @@ describe('after a 401', () => {
 
     await signIn();
 
-    expect(server.getRequests(APPROVE)).toHaveLength(1);
+    expect(server.getRequests(APPROVE_ENDPOINT)).toHaveLength(1);
   });
 
   it('sends nothing when another user signs in', async () => {
@@ -221,7 +223,7 @@ describe('after a 401', () => {
 
     await signIn();
 
-    expect(server.getRequests(APPROVE)).toEqual([]);
+    expect(server.getRequests(APPROVE_ENDPOINT)).toEqual([]);
   });
 });
 
@@ -245,7 +247,9 @@ describe('Undo', () => {
     dispatch(goOnline);
     await advanceTime(0);
 
-    expect([...server.getRequests(APPROVE), ...server.getRequests(UNDO)]).toEqual([]);
+    expect([...server.getRequests(APPROVE_ENDPOINT), ...server.getRequests(UNDO_ENDPOINT)]).toEqual(
+      [],
+    );
   });
 
   it('reverses a completed action on the server', async () => {
@@ -256,7 +260,7 @@ describe('Undo', () => {
     dispatch(undoAction(actionId));
     await advanceTime(0);
 
-    expect(server.getRequests(UNDO)).toHaveLength(1);
+    expect(server.getRequests(UNDO_ENDPOINT)).toHaveLength(1);
   });
 
   it('reverses an action whose request is in flight', async () => {
@@ -270,7 +274,7 @@ describe('Undo', () => {
 
   it('says when it came too late', async () => {
     const { dispatch, server, getToastMessage } = await createQueue();
-    server.failRoute(UNDO, 409, 'undo_too_late');
+    server.failRoute(UNDO_ENDPOINT, 409, 'undo_too_late');
 
     dispatch(undoAction(dispatch(sendReply)));
     await advanceTime(0);

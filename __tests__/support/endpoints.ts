@@ -1,0 +1,2 @@
+export const ACCEPT_ENDPOINT = 'POST /proposals/{id}/accept';
+export const APPROVE_ENDPOINT = 'POST /drafts/{draftId}/approve';
