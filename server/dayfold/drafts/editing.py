@@ -20,7 +20,7 @@ from dayfold.drafts.models import (
 )
 from dayfold.drafts.reply_defaults import exclude_addresses
 from dayfold.drafts.schemas import AccountOrigin, RecipientInput, SaveDraftRequest
-from dayfold.drafts.store import insert_draft, lock_own_draft, set_draft_status
+from dayfold.drafts.store import has_active_draft, insert_draft, lock_own_draft, set_draft_status
 from dayfold.mail.addresses import Participant
 from dayfold.outbox.models import OutboxKind
 from dayfold.outbox.service import add_entry
@@ -83,6 +83,19 @@ async def withdraw_matching_drafts(context: Context, condition: ColumnElement[bo
     )
     for draft in drafts:
         set_draft_status(context, draft, DraftStatus.WITHDRAWN)
+
+
+async def restore_withdrawn_draft(context: Context, condition: ColumnElement[bool]) -> None:
+    """Propose the latest withdrawn draft that has text, unless its thread has another draft."""
+    draft = await context.session.scalar(
+        select(Draft)
+        .where(condition, Draft.status == DraftStatus.WITHDRAWN, Draft.body != "")
+        .order_by(Draft.sequence_number.desc())
+        .limit(1)
+        .with_for_update(key_share=True)
+    )
+    if draft and draft.thread_id and not await has_active_draft(context, draft.thread_id):
+        set_draft_status(context, draft, DraftStatus.PROPOSED)
 
 
 def require_editable(draft: Draft) -> None:

@@ -21,7 +21,7 @@ from dayfold.scheduling.proposals import (
     lock_proposal,
     publish_proposal_change,
 )
-from dayfold.scheduling.replies import approve_reply, cancel_reply, request_reply
+from dayfold.scheduling.replies import approve_reply, cancel_reply, restore_reply
 from dayfold.scheduling.schemas import (
     AcceptProposalRequest,
     AcceptProposalResponse,
@@ -94,7 +94,7 @@ async def decline_proposal(context: Context, user_id: UUID, proposal_id: UUID) -
 
 
 async def restore_proposal(context: Context, user: User, proposal_id: UUID) -> Proposal:
-    """Undo Decline. The reply that was withdrawn with the proposal is drafted again."""
+    """Undo Decline. The reply that was withdrawn with the proposal returns too."""
     proposal = await lock_proposal(context, user.id, proposal_id)
     if proposal.status == ProposalStatus.DECLINED:
         proposal.status = (
@@ -102,7 +102,7 @@ async def restore_proposal(context: Context, user: User, proposal_id: UUID) -> P
         )
         proposal.is_listed = True
         publish_proposal_change(context, proposal)
-        await request_reply(context, user, proposal)
+        await restore_reply(context, user, proposal)
     return proposal
 
 

@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from dayfold.context import Context
 from dayfold.drafts.approval import cancel_reservation, release_draft, reserve_draft
-from dayfold.drafts.editing import withdraw_matching_drafts
+from dayfold.drafts.editing import restore_withdrawn_draft, withdraw_matching_drafts
 from dayfold.drafts.generation import request_background_draft
 from dayfold.drafts.models import SUBMITTED_STATUSES, Draft
 from dayfold.mail.models import Message
@@ -63,6 +63,15 @@ async def withdraw_reply(context: Context, proposal: Proposal) -> None:
         await withdraw_matching_drafts(
             context, answers_message & Draft.scheduling_note.is_not(None)
         )
+
+
+async def restore_reply(context: Context, user: User, proposal: Proposal) -> None:
+    """Reverse `withdraw_reply`. A reply that had no text yet is drafted again."""
+    if proposal.message_id:
+        answers_message = Draft.source_message_id == proposal.message_id
+        names_slot = Draft.scheduling_note == describe_proposal(proposal, user.zone)
+        await restore_withdrawn_draft(context, answers_message & names_slot)
+        await request_reply(context, user, proposal)
 
 
 async def cancel_reply(context: Context, proposal: Proposal) -> None:

@@ -159,14 +159,14 @@ async def test_declining_a_move_withdraws_its_reply(client, move_thread):
     assert (thread["proposal"], thread["draft"]) == (None, None)
 
 
-async def test_restoring_a_declined_move_drafts_its_reply_again(client, jobs, move_thread):
+async def test_restoring_a_declined_move_restores_its_reply(client, move_thread):
     await client.post(f"/proposals/{move_thread['proposal']['id']}/decline")
 
     await client.post(f"/proposals/{move_thread['proposal']['id']}/restore")
-    await jobs.run_due()
 
     thread = await get_thread(client, move_thread["proposal"]["threadId"])
     assert (thread["proposal"]["status"], thread["draft"]["status"]) == ("pending", "proposed")
+    assert thread["draft"]["id"] == move_thread["draft"]["id"]
 
 
 async def test_requested_move_replaces_the_move_for_a_conflict(client, gmail):
