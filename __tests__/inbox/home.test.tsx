@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { buildAccount } from '../../dev/api-server/features/customer';
-import { buildEvent } from '../../dev/api-server/features/day';
+import { buildEvent, buildProposal } from '../../dev/api-server/features/day';
 import { buildThread } from '../../dev/api-server/features/mail/builders';
 import { getButton } from '../support/queries';
 import { advanceTime, renderApp } from '../support/renderApp';
@@ -71,7 +71,36 @@ it('requests a sync on pull to refresh', async () => {
   expect(server.getRequests('POST /sync')).toHaveLength(1);
 });
 
+it('reports a calendar change that failed after Accept', async () => {
+  const failure = { status: 'failed', failureReason: 'calendar_unavailable' } as const;
+
+  await renderApp({ threads: [], proposals: [buildProposal({ title: 'Demo', ...failure })] });
+
+  expect(screen.getByText('Demo: Your calendar couldn’t be reached.')).toBeVisible();
+});
+
 describe('Archive', () => {
+  it('lowers the count in the header before the server answers', async () => {
+    const threads = [buildThread(), buildThread({ threadId: 'invoice' })];
+    const { user, server } = await renderApp({ threads });
+    server.overrideRoute('POST /messages/archive', () => new Promise(() => {}));
+
+    await user.press(screen.getAllByRole('button', { name: 'Archive' })[0]);
+
+    expect(screen.getByText('1 needs you today')).toBeVisible();
+  });
+
+  it('restores the row on Undo before the server answers', async () => {
+    const { user, server } = await renderOneThread();
+    server.overrideRoute('POST /messages/unarchive', () => new Promise(() => {}));
+    await user.press(getButton('Archive'));
+    await advanceTime(2_000);
+
+    await user.press(getButton('Undo'));
+
+    expect(screen.getByText(SUBJECT)).toBeOnTheScreen();
+  });
+
   it('keeps the row hidden when an earlier list request answers afterwards', async () => {
     const { user, server } = await renderOneThread();
     const stalePage = { items: [buildThread()], nextCursor: null };

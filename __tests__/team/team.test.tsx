@@ -22,6 +22,14 @@ it('cannot accept an invitation whose effect has not loaded', async () => {
   expect(screen.getByLabelText('Join team')).toBeDisabled();
 });
 
+it('keeps the last allowed provider switched on', async () => {
+  const team = buildTeam();
+
+  await renderApp({ url, team: { ...team, policies: { ...team.policies, providers: ['gmail'] } } });
+
+  expect(screen.getByLabelText('Allow Gmail')).toBeDisabled();
+});
+
 it('lets a member leave', async () => {
   const { user } = await renderApp({ url, team: buildTeam({ role: 'member' }) });
 

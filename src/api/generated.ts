@@ -565,6 +565,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["drafts", "inbox", "thread"],
       }),
+      requestFollowUpDrafts: build.mutation<
+        RequestFollowUpDraftsApiResponse,
+        RequestFollowUpDraftsApiArg
+      >({
+        query: () => ({ url: `/follow-ups/drafts`, method: "POST" }),
+        invalidatesTags: ["drafts"],
+      }),
       regenerateDraft: build.mutation<
         RegenerateDraftApiResponse,
         RegenerateDraftApiArg
@@ -1081,6 +1088,8 @@ export type GenerateReplyApiArg = {
   threadId: string;
   generateReplyRequest: GenerateReplyRequest;
 };
+export type RequestFollowUpDraftsApiResponse = unknown;
+export type RequestFollowUpDraftsApiArg = void;
 export type RegenerateDraftApiResponse =
   /** status 200 Successful Response */ DraftResponse;
 export type RegenerateDraftApiArg = {
@@ -2008,6 +2017,8 @@ export type ThreadRow = {
   priorityScore: number | null;
   reason: string | null;
   rankingStatus: RankingStatus;
+  /** Counted in the summary's `needsYouCount` */
+  needsYou: boolean;
   isOlder: boolean;
   isRead: boolean;
   isReadOnly: boolean;
@@ -2037,10 +2048,11 @@ export type InboxSummary = {
   /** Without read-only accounts */
   lowPriorityCount: number;
   latestLowPriorityAt: string | null;
-  reviewCount: number;
   snoozedCount: number;
   /** Moves that resolve overlapping events, which have no row */
   conflictProposals: ProposalResponse[];
+  /** Proposals that could not be applied, and replacements for taken slots */
+  failedProposals: ProposalResponse[];
   /** Unsent new messages and forwards, which have no row */
   unsentDraftCount: number;
 };
@@ -2131,6 +2143,8 @@ export type ThreadResponse = {
   priorityScore: number | null;
   reason: string | null;
   rankingStatus: RankingStatus;
+  /** Counted in the summary's `needsYouCount` */
+  needsYou: boolean;
   isOlder: boolean;
   isRead: boolean;
   isReadOnly: boolean;
@@ -2289,6 +2303,7 @@ export const {
   useSaveDraftMutation,
   useDiscardDraftMutation,
   useGenerateReplyMutation,
+  useRequestFollowUpDraftsMutation,
   useRegenerateDraftMutation,
   useUndoSendMutation,
   useParseRecipientsMutation,

@@ -3,8 +3,10 @@ import { useGetInboxSummaryQuery, useRequestSyncMutation } from '../api/generate
 import { useListInboxPagesInfiniteQuery } from '../api/inbox';
 import { useAppSelector } from '../store/hooks';
 import { selectIsQueueBlocked } from '../store/queue/selectors';
+import { getInboxCounts } from '../utils/inboxCounts';
 import { listInboxThreads } from '../utils/inboxItems';
 import { useAccounts } from './useAccounts';
+import { useInboxRows } from './useInboxRows';
 import { useToast } from './useToast';
 import { useUnconfirmedActions } from './useUnconfirmedActions';
 
@@ -33,19 +35,28 @@ export function useInbox() {
   // Filtering the unified list answers at once, and offline, until the account's own list loads.
   const isLoaded = (query.fulfilledTimeStamp ?? 0) >= filter.selectedAt;
   const source = isLoaded ? query : unfilteredQuery;
-  const pages = source.currentData?.pages;
+  const hasMoreThreads = source.hasNextPage;
   const actions = useUnconfirmedActions(source);
+  const rows = useInboxRows(source.currentData?.pages, actions);
   const isQueueBlocked = useAppSelector(selectIsQueueBlocked);
   const threads = useMemo(
-    () => pages && listInboxThreads(pages, { accountId, actions, isQueueBlocked }),
-    [accountId, actions, isQueueBlocked, pages],
+    () => rows && listInboxThreads(rows, { accountId, actions, isQueueBlocked }),
+    [accountId, actions, isQueueBlocked, rows],
   );
+  const summary = summaryQuery.data;
+  const summaryActions = useUnconfirmedActions(summaryQuery);
+  const counts =
+    summary &&
+    rows &&
+    threads &&
+    getInboxCounts(summary, { rows, threads, hasMoreThreads, actions: summaryActions });
 
   return {
     accountId,
     selectedAccountId: findAccountId(selectedFilter),
     threads,
-    hasMoreThreads: source.hasNextPage,
+    counts,
+    hasMoreThreads,
     isImporting: accounts.some(account => account.isWritable && account.importProgress !== null),
     query,
     summaryQuery,

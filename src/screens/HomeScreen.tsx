@@ -1,3 +1,4 @@
+import FailedProposalBanner from '../components/inbox/FailedProposalBanner';
 import InboxBanners from '../components/inbox/InboxBanners';
 import InboxHeader from '../components/inbox/InboxHeader';
 import InboxList from '../components/inbox/InboxList';
@@ -26,11 +27,12 @@ export type HomeDestination =
 
 interface Props {
   onOpen: (destination: HomeDestination) => void;
+  onOpenProposal: (date: string, proposalId: string) => void;
   /** Must keep its identity, or every row renders again. */
   onOpenThread: OpenThread;
 }
 
-export default function HomeScreen({ onOpen, onOpenThread }: Props) {
+export default function HomeScreen({ onOpen, onOpenProposal, onOpenThread }: Props) {
   const inbox = useInbox();
   const list = useInboxList(inbox);
   const { overlay, runCommand, closeOverlay } = useRowCommands(onOpenThread);
@@ -41,13 +43,14 @@ export default function HomeScreen({ onOpen, onOpenThread }: Props) {
   const listHeader = (
     <Column $gap="md">
       <InboxBanners inbox={inbox} onOpen={onOpen} />
+      <FailedProposalBanner inbox={inbox} onOpenProposal={onOpenProposal} />
       <InboxToolbar inbox={inbox} onOpenReview={() => onOpen('Review')} />
       {conflicts.map(view => (
         <ProposalCard key={view.proposal.id} view={view} />
       ))}
-      {summary && inbox.threads && (
+      {inbox.counts && (
         <InboxShortcuts
-          summary={summary}
+          counts={inbox.counts}
           onShowOlder={list.scrollToOlder}
           onOpenSnoozed={() => onOpen('Snoozed')}
         />

@@ -1,4 +1,4 @@
-import type { PageThreadRow } from '../api/generated';
+import type { ThreadRow } from '../api/generated';
 import type { QueuedAction } from '../store/queue/types';
 import { getReplyState } from './replyState';
 import { buildThreadView, type ThreadView } from './threadView';
@@ -28,12 +28,10 @@ function isOnHome({ thread, isDismissed, replyAction }: ThreadView, isQueueBlock
 }
 
 export function listInboxThreads(
-  pages: PageThreadRow[],
+  rows: ThreadRow[],
   { accountId, actions, isQueueBlocked }: InboxOptions,
 ): ThreadView[] {
-  // A thread that is ranked between two page requests can appear in both pages.
-  const rows = new Map(pages.flatMap(page => page.items).map(row => [row.threadId, row]));
-  return [...rows.values()]
+  return rows
     .filter(row => accountId === undefined || row.accountId === accountId)
     .map(row => buildThreadView(row, actions))
     .filter(view => isOnHome(view, isQueueBlocked));

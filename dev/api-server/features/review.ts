@@ -50,6 +50,7 @@ export const reviewRoutes: Route[] = [
       .map(buildProposalCard);
     return { items: [...threadCards, ...proposalCards], nextCursor: null };
   }),
+  defineRoute<void>('POST /follow-ups/drafts', () => undefined),
   defineRoute<DraftResponse[]>('GET /drafts', ({ records }) => {
     const replies = records.threads.flatMap(({ draft }) => draft ?? []);
     return [...records.drafts, ...replies.filter(({ status }) => status !== 'proposed')];

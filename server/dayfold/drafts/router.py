@@ -2,10 +2,11 @@ from uuid import UUID
 
 from fastapi import APIRouter, status
 
-from dayfold.auth.dependencies import CurrentUser
+from dayfold.auth.dependencies import CurrentUser, limit_user_rate
 from dayfold.changes import Topic
 from dayfold.dependencies import RequestContext
 from dayfold.drafts import approval, editing, on_demand, recipients, store, usage, views
+from dayfold.drafts.jobs import PREPARE_FOLLOW_UPS
 from dayfold.drafts.schemas import (
     DraftResponse,
     DraftUsageResponse,
@@ -16,6 +17,9 @@ from dayfold.drafts.schemas import (
     SaveDraftRequest,
 )
 from dayfold.drafts.style.router import router as style_router
+from dayfold.rate_limits import RateLimit
+
+FOLLOW_UP_RATE_LIMIT = RateLimit("follow_up_drafts", max_count=10, window_seconds=60)
 
 router = APIRouter()
 router.include_router(style_router)
@@ -60,6 +64,17 @@ async def generate_reply(
 ) -> DraftResponse:
     draft = await on_demand.generate_reply(context, user, thread_id, request)
     return await views.get_draft_response(context, user, draft)
+
+
+@router.post(
+    "/follow-ups/drafts",
+    status_code=status.HTTP_204_NO_CONTENT,
+    tags=[Topic.DRAFTS],
+    dependencies=[limit_user_rate(FOLLOW_UP_RATE_LIMIT)],
+)
+async def request_follow_up_drafts(user: CurrentUser, context: RequestContext) -> None:
+    """Draft the follow-ups that became due since the periodic job last ran."""
+    context.enqueue_job(PREPARE_FOLLOW_UPS, user.id)
 
 
 @router.post("/drafts/{draft_id}/regenerate", tags=[Topic.DRAFTS, Topic.INBOX, Topic.THREAD])

@@ -37,7 +37,7 @@ ROW_QUERY: RowQuery = select(
     *(Message.sender_name, Message.sender_address, Message.to),
     *(Message.subject, Message.snippet, Message.attachments),
     *(Thread.priority, Thread.priority_score, Thread.reason, Thread.analysis_status),
-    *(Thread.home_at, Thread.snoozed_until, Thread.woken_at, Thread.is_read),
+    *(Thread.home_at, Thread.snoozed_until, Thread.woken_at, Thread.is_read, Thread.needs_reply),
     *(Thread.message_count, Thread.archivable_message_ids, Thread.latest_message_id),
 ).join_from(Thread, Message, Message.id == Thread.display_message_id)
 
@@ -125,6 +125,7 @@ def _build_row(
         priority_score=source.priority_score,
         reason=source.reason,
         ranking_status=_get_ranking_status(scope, source),
+        needs_you=_needs_user(scope, source),
         is_older=scope.is_older(source) and not is_unsent,
         is_read=source.is_read,
         is_read_only=source.account_id not in scope.writable_account_ids,
@@ -153,6 +154,12 @@ def _choose_action(
     if draft and draft.approval_mode:
         return SuggestedAction.APPROVE_DRAFT
     return SuggestedAction.ARCHIVE
+
+
+def _needs_user(scope: InboxScope, source: RowSource) -> bool:
+    if source.home_at is None or scope.is_older(source) or source.priority is Priority.LOW:
+        return False
+    return source.priority is Priority.HIGH or bool(source.needs_reply)
 
 
 def _get_ranking_status(scope: InboxScope, source: RowSource) -> RankingStatus:

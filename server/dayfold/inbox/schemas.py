@@ -51,6 +51,7 @@ class ThreadRow(ApiModel):
     priority_score: int | None
     reason: str | None
     ranking_status: RankingStatus
+    needs_you: bool = Field(description="Counted in the summary's `needsYouCount`")
     is_older: bool
     is_read: bool
     is_read_only: bool
@@ -74,16 +75,18 @@ class ThreadResponse(ThreadRow):
 
 
 class InboxSummary(ApiModel):
-    """Thread counts stop at 1,000, and `reviewCount` at 50."""
+    """Thread counts stop at 1,000."""
 
     needs_you_count: int = Field(description="Above the divider: high priority or awaiting a reply")
     older_high_priority_count: int
     low_priority_count: int = Field(description="Without read-only accounts")
     latest_low_priority_at: datetime | None
-    review_count: int
     snoozed_count: int
     conflict_proposals: list[ProposalResponse] = Field(
         description="Moves that resolve overlapping events, which have no row"
+    )
+    failed_proposals: list[ProposalResponse] = Field(
+        description="Proposals that could not be applied, and replacements for taken slots"
     )
     unsent_draft_count: int = Field(
         description="Unsent new messages and forwards, which have no row"

@@ -8,12 +8,11 @@ from sqlalchemy import ColumnElement, ScalarSelect, func, select
 from dayfold.accounts.models import MailAccount
 from dayfold.context import Context
 from dayfold.drafts.models import UNSENT_STATUSES, Draft
-from dayfold.inbox.review import list_review_cards
 from dayfold.inbox.rows import InboxScope
 from dayfold.inbox.schemas import InboxSummary
 from dayfold.mail.models import Priority, Thread
-from dayfold.scheduling.models import Proposal, ProposalOrigin
-from dayfold.scheduling.views import list_pending_proposals
+from dayfold.scheduling.models import Proposal, ProposalOrigin, ProposalStatus
+from dayfold.scheduling.views import list_visible_proposals
 
 # Keeps the cost of a count independent of the size of the mailbox.
 MAX_COUNT = 1_000
@@ -50,17 +49,22 @@ async def get_summary(context: Context, scope: InboxScope, account_id: UUID | No
             ).label("unsent_draft_count"),
         )
     )
-    review_cards = await list_review_cards(context, scope)
-    conflict_proposals = await list_pending_proposals(
-        context,
-        scope.user.id,
-        Proposal.origin == ProposalOrigin.CONFLICT,
-        Proposal.account_id.in_(writable_account_ids),
+    proposals = await list_visible_proposals(
+        context, scope.user.id, Proposal.account_id.in_(writable_account_ids)
     )
     return InboxSummary(
         **result.mappings().one(),
-        review_count=len(review_cards),
-        conflict_proposals=conflict_proposals,
+        conflict_proposals=[
+            proposal
+            for proposal in proposals
+            if proposal.origin is ProposalOrigin.CONFLICT and proposal.can_accept
+        ],
+        failed_proposals=[
+            proposal
+            for proposal in proposals
+            if proposal.status is ProposalStatus.FAILED
+            or (proposal.status is ProposalStatus.PENDING and proposal.taken_start)
+        ],
     )
 
 

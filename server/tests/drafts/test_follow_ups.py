@@ -24,6 +24,13 @@ async def test_due_follow_up_gets_a_draft(client, jobs, thread_id):
     assert (draft["kind"], draft["status"]) == ("follow_up", "proposed")
 
 
+async def test_follow_up_is_drafted_on_request_before_the_periodic_job(client, jobs, thread_id):
+    await client.post("/follow-ups/drafts")
+    await jobs.run_due()
+
+    assert (await get_thread_draft(client, thread_id))["kind"] == "follow_up"
+
+
 @pytest.mark.parametrize("agent_key", ["followUp", "drafting"])
 async def test_disabled_agent_prepares_no_follow_up(client, jobs, thread_id, agent_key):
     await update_agent(client, agent_key, enabled=False)

@@ -133,9 +133,9 @@ async def test_summary_counts_each_kind_of_thread(client, gmail):
         "olderHighPriorityCount": 1,
         "lowPriorityCount": 2,
         "latestLowPriorityAt": "2027-01-12T07:00:00Z",
-        "reviewCount": 1,
         "snoozedCount": 1,
         "conflictProposals": [],
+        "failedProposals": [],
         "unsentDraftCount": 0,
     }
 

@@ -76,6 +76,16 @@ async def test_slot_taken_on_another_account_books_nothing_and_offers_the_next(
     assert next_proposal["newStart"] == "2027-01-13T11:15:00Z"
 
 
+async def test_slot_taken_after_accept_is_reported_on_home(client, gmail, jobs):
+    await accept_proposal(client, await find_best_time(client))
+    add_event(gmail, "09:30", "11:00")
+
+    await jobs.run_for(seconds=5)
+
+    [replacement] = (await client.get("/messages/summary")).json()["failedProposals"]
+    assert replacement["takenStart"] == "2027-01-13T09:00:00Z"
+
+
 async def test_revoked_second_account_does_not_prevent_a_booking(client, gmail, outlook, jobs):
     outlook.mailbox.revoke_tokens()
 

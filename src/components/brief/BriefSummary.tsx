@@ -1,9 +1,10 @@
 import Layers from 'lucide-react-native/icons/layers';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { useGetInboxSummaryQuery, type BriefResponse } from '../../api/generated';
+import type { BriefResponse } from '../../api/generated';
 import { NO_BREAK_SPACE } from '../../constants/characters';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useReviewCards } from '../../hooks/useReviewCards';
 import { getSummarySegments } from '../../utils/briefSummary';
 import { Button, Card, Row, Text } from '../ui';
 
@@ -17,7 +18,7 @@ interface Props {
 export default function BriefSummary({ brief, isUpdating, onUpdate, onOpenReview }: Props) {
   const { t } = useTranslation();
   const segments = getSummarySegments(brief, useDateFormat());
-  const reviewCount = useGetInboxSummaryQuery({}).data?.reviewCount ?? 0;
+  const reviewCount = useReviewCards().cards?.length ?? 0;
 
   return (
     <Card $color="primaryTint" $gap="md">

@@ -16,13 +16,13 @@ interface Props {
   onOpen: (destination: 'Search' | 'Compose' | 'Agents' | 'Settings') => void;
 }
 
-function useInboxStatus({ threads, query, summaryQuery, isImporting }: Inbox): string | undefined {
+function useInboxStatus({ threads, query, counts, isImporting }: Inbox): string | undefined {
   const { t } = useTranslation();
   const now = useNow();
   const { formatListTime } = useDateFormat();
   const isOffline = useAppSelector(selectIsOffline);
   const updatedAt = query.fulfilledTimeStamp;
-  const count = summaryQuery.data?.needsYouCount;
+  const count = counts?.needsYouCount;
 
   if (isOffline || query.isError) {
     if (!updatedAt) {

@@ -1,19 +1,19 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useTranslation } from 'react-i18next';
-import type { InboxSummary } from '../../api/generated';
+import type { InboxCounts } from '../../utils/inboxCounts';
 import { Row } from '../ui';
 import InboxLink from './InboxLink';
 
 interface Props {
-  summary: InboxSummary;
+  counts: InboxCounts;
   onShowOlder: () => void;
   onOpenSnoozed: () => void;
 }
 
-export default function InboxShortcuts({ summary, onShowOlder, onOpenSnoozed }: Props) {
+export default function InboxShortcuts({ counts, onShowOlder, onOpenSnoozed }: Props) {
   const { t } = useTranslation();
-  const { olderHighPriorityCount, snoozedCount } = summary;
+  const { olderHighPriorityCount, snoozedCount } = counts;
 
   if (olderHighPriorityCount === 0 && snoozedCount === 0) {
     return null;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useAccounts } from '../../hooks/useAccounts';
 import type { Inbox } from '../../hooks/useInbox';
+import { useReviewCards } from '../../hooks/useReviewCards';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { getAccountTone } from '../../theme';
 import { Button, FilterPill, Row } from '../ui';
@@ -13,12 +14,12 @@ interface Props {
 }
 
 export default function InboxToolbar({ inbox, onOpenReview }: Props) {
-  const { selectedAccountId: accountId, threads, summaryQuery, selectAccount } = inbox;
+  const { selectedAccountId: accountId, threads, selectAccount } = inbox;
   const { t } = useTranslation();
   const accounts = useAccounts();
   const isNarrow = useIsNarrowWindow();
   const gap = isNarrow ? 'xs' : 'sm';
-  const reviewCount = summaryQuery.data?.reviewCount ?? 0;
+  const reviewCount = useReviewCards().cards?.length ?? 0;
   const canFilter = accounts.length > 1 && (accountId !== undefined || Boolean(threads?.length));
 
   if (!canFilter && (!threads || reviewCount === 0)) {

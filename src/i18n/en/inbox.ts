@@ -58,6 +58,8 @@ export const inbox = {
     unsentMessages_one: 'One message needs your attention.',
     unsentMessages_other: '{{count}} messages need your attention.',
     openDrafts: 'Open drafts',
+    failedProposal: '{{title}}: {{reason}}',
+    openProposal: 'View',
     importing: 'Getting your {{label}} mail',
     importedCount: '{{importedCount}} of {{totalCount}}',
   },

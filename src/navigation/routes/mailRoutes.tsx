@@ -6,6 +6,7 @@ import ReviewScreen from '../../screens/ReviewScreen';
 import SearchScreen from '../../screens/SearchScreen';
 import SnoozedScreen from '../../screens/SnoozedScreen';
 import ThreadScreen from '../../screens/ThreadScreen';
+import { removeSubjectPrefixes } from '../../utils/subject';
 import { MODAL_OPTIONS, Stack } from '../stack';
 import type { RouteProps, TabRouteProps } from '../types';
 
@@ -30,7 +31,13 @@ export function HomeRoute({ navigation }: TabRouteProps<'Home'>) {
     [navigation],
   );
 
-  return <HomeScreen onOpen={handleOpen} onOpenThread={handleOpenThread} />;
+  return (
+    <HomeScreen
+      onOpen={handleOpen}
+      onOpenProposal={(date, proposalId) => navigation.navigate('Day', { date, proposalId })}
+      onOpenThread={handleOpenThread}
+    />
+  );
 }
 
 function ThreadRoute({ navigation, route }: RouteProps<'Thread'>) {
@@ -47,7 +54,11 @@ function ThreadRoute({ navigation, route }: RouteProps<'Thread'>) {
 
   function handleFindTime({ accountId, subject, replyDefaults }: ThreadResponse) {
     const attendees = replyDefaults?.replyOptions.reply.to;
-    navigation.navigate('FindTime', { accountId, attendees, title: subject });
+    navigation.navigate('FindTime', {
+      accountId,
+      attendees,
+      title: removeSubjectPrefixes(subject),
+    });
   }
 
   function handleForward({ latestMessageId }: ThreadResponse) {

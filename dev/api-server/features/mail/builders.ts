@@ -89,6 +89,7 @@ export function buildThread(overrides: Partial<ThreadResponse> = {}): ThreadResp
     priorityScore: 88,
     reason: 'Due today',
     rankingStatus: 'ranked',
+    needsYou: (overrides.priority ?? 'high') === 'high' && !overrides.isOlder,
     isOlder: false,
     isReadOnly: false,
     isOnHome: true,

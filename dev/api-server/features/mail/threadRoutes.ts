@@ -65,13 +65,13 @@ export const threadRoutes: Route[] = [
     const highPriorityThreads = threads.filter(thread => thread.priority === 'high');
     const lowPriorityThreads = threads.filter(thread => thread.priority === 'low');
     return {
-      needsYouCount: highPriorityThreads.filter(thread => !thread.isOlder).length,
+      needsYouCount: threads.filter(thread => thread.needsYou).length,
       olderHighPriorityCount: highPriorityThreads.filter(thread => thread.isOlder).length,
       lowPriorityCount: lowPriorityThreads.length,
       latestLowPriorityAt: lowPriorityThreads[0]?.receivedAt ?? null,
-      reviewCount: threads.filter(thread => thread.approvalMode).length,
       snoozedCount: context.records.threads.filter(thread => thread.snoozedUntil).length,
       conflictProposals: [],
+      failedProposals: context.records.proposals.filter(({ status }) => status === 'failed'),
       unsentDraftCount: context.records.drafts.filter(draft => draft.status === 'failed').length,
     };
   }),
