@@ -44,6 +44,7 @@ export default function DraftingSettings({
             onSubmit={signature => submitConfig({ ...config, signature })}
           />
           <ListRow
+            variant="setting"
             icon={PenLine}
             title={t('agents.drafting.samples')}
             detail={t('agents.drafting.samplesDetail')}

@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { radius, spacing } from '../../theme';
 import { type PendingCard } from '../../utils/reviewCards';
 import { Card } from '../ui';
@@ -13,9 +14,10 @@ interface Props {
 
 export default function DecisionCard({ card }: Props) {
   const { thread, proposal, followUp, requestText, reply } = card;
+  const isShort = useIsShortWindow();
 
   return (
-    <Container $gap="lg">
+    <Container $gap={isShort ? 'md' : 'lg'} $padding={isShort ? spacing.lg : spacing.xl}>
       {thread && <MailRequest thread={thread} text={requestText} followUp={followUp} />}
       {!thread && proposal && <ProposalRequest proposal={proposal} />}
       {reply && <ReplyPreview reply={reply} isNudge={followUp !== null} />}
@@ -24,7 +26,7 @@ export default function DecisionCard({ card }: Props) {
   );
 }
 
-const Container = styled(Card)`
-  padding: ${spacing.xl}px;
+const Container = styled(Card)<{ $padding: number }>`
+  padding: ${({ $padding }) => $padding}px;
   border-radius: ${radius.editor}px;
 `;

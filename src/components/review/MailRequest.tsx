@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { FollowUpResponse, ThreadRow } from '../../api/generated';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { getDisplayName, getFirstName } from '../../utils/participant';
 import { getSubjectLabel } from '../../utils/threadText';
 import PriorityChip from '../inbox/PriorityChip';
@@ -18,6 +19,7 @@ interface Props {
 export default function MailRequest({ thread, text, followUp }: Props) {
   const { t } = useTranslation();
   const { formatListTime, formatShortDate } = useDateFormat();
+  const isShort = useIsShortWindow();
   const person = followUp?.person ?? thread.correspondent;
   const description = followUp
     ? t(`review.followUp.${followUp.kind}`, {
@@ -45,7 +47,12 @@ export default function MailRequest({ thread, text, followUp }: Props) {
         }
       />
       <Column $gap="sm">
-        <Text role="heading" variant="heading" numberOfLines={3}>
+        <Text
+          role="heading"
+          variant={isShort ? 'cardTitle' : 'heading'}
+          weight="bold"
+          numberOfLines={3}
+        >
           {getSubjectLabel(thread)}
         </Text>
         <ExpandableText text={description} />

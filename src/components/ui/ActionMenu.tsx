@@ -31,6 +31,7 @@ export default function ActionMenu({ title, actions, onClose }: Props) {
         {actions.map(action => (
           <ListRow
             key={action.label}
+            variant="setting"
             icon={action.icon}
             tone={action.isDestructive ? 'error' : 'primary'}
             title={action.label}

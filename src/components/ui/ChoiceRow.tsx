@@ -12,6 +12,7 @@ export default function ChoiceRow({ isSelected, ...rowProps }: Props) {
   return (
     <ListRow
       {...rowProps}
+      variant="setting"
       role="radio"
       aria-checked={isSelected}
       indicator={<RadioMark isSelected={isSelected} />}

@@ -14,6 +14,8 @@ interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria
   titleColor?: ColorName;
   detail?: string;
   detailColor?: ColorName;
+  /** A list keeps to one variant, so that its text lines up. */
+  variant?: 'item' | 'setting';
   /** The current setting, shown before the chevron. */
   value?: string;
   icon?: IconComponent;
@@ -33,6 +35,7 @@ export default function ListRow({
   titleColor,
   detail,
   detailColor = 'labelSecondary',
+  variant = detail ? 'item' : 'setting',
   value,
   icon,
   tone,
@@ -45,11 +48,15 @@ export default function ListRow({
 }: Props) {
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} size={detail ? 36 : 32} />}
+      {icon && <IconTile icon={icon} tone={tone} size={variant === 'item' ? 36 : 32} />}
       <Body $gap="sm" $fill>
         <Texts $justify="space-between" $fill $wrap>
           <Titles>
-            <Text weight={detail ? 'semibold' : 'medium'} color={titleColor} numberOfLines={3}>
+            <Text
+              weight={variant === 'item' ? 'semibold' : 'medium'}
+              color={titleColor}
+              numberOfLines={3}
+            >
               {title}
             </Text>
             {detail ? (

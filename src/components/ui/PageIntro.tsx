@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { spacing } from '../../theme';
 import { Column } from './layout';
 import Text from './Text';
@@ -12,9 +13,11 @@ interface Props {
 
 /** The large title and lead paragraph of a screen whose header has no title. */
 export default function PageIntro({ title, children }: Props) {
+  const isShort = useIsShortWindow();
+
   return (
     <Container $gap="sm">
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={isShort ? 'heading' : 'title'}>
         {title}
       </Text>
       <Text color="labelSecondary">{children}</Text>

@@ -46,6 +46,8 @@ export default function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  // Without a footer the content scrolls under the home indicator, and ends above it.
+  const scrollInset = footer ? 0 : bottomInset;
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingRight: insets.right,
@@ -60,9 +62,10 @@ export default function Screen({
         {isScrollable ? (
           <KeyboardAwareScrollView
             bottomOffset={footerHeight + KEYBOARD_CLEARANCE}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + scrollInset }]}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
+            style={{ marginBottom: -scrollInset }}
           >
             {children}
           </KeyboardAwareScrollView>
@@ -94,5 +97,5 @@ const Footer = styled(Column)`
 `;
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingTop: 0 },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { ColorName, Tone } from '../../theme';
 import type { IconComponent } from './Icon';
 import IconTile from './IconTile';
@@ -25,9 +26,11 @@ export default function TileRow({
   detailColor = 'labelSecondary',
   trailing,
 }: Props) {
+  const showsTile = !useIsNarrowWindow() || !trailing;
+
   return (
     <Row $gap="md">
-      <IconTile icon={icon} tone={tone} size={36} />
+      {showsTile && <IconTile icon={icon} tone={tone} size={36} />}
       <Column $fill>
         <Text weight="semibold" selectable={isTitleSelectable}>
           {title}

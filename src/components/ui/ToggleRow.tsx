@@ -17,6 +17,7 @@ export default function ToggleRow({ isOn, onChange, isDisabled, ...rowProps }: P
   return (
     <ListRow
       {...rowProps}
+      variant="setting"
       titleColor={isDisabled ? 'labelTertiary' : 'label'}
       trailing={
         <Toggle label={rowProps.title} isOn={isOn} onChange={onChange} isDisabled={isDisabled} />

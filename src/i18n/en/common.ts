@@ -35,7 +35,7 @@ export const common = {
   tabs: { home: 'Home', day: 'Day', brief: 'Brief', insights: 'Insights' },
   offline: {
     title: 'You’re offline',
-    banner: 'Offline. Showing what was last saved.',
+    banner: 'Offline. This may be out of date.',
   },
   crash: {
     title: 'Something went wrong',

@@ -5,7 +5,7 @@ export const compose = {
   chooseAccount: 'Send from',
   to: 'To',
   cc: 'Cc',
-  recipientPlaceholder: 'Name or address',
+  recipientPlaceholder: 'Name or email',
   subject: 'Subject',
   body: 'Message',
   bodyPlaceholders: { new: 'Write your message', forward: 'Add a note' },
@@ -40,7 +40,8 @@ export const compose = {
   },
   resend: {
     title: 'Send it again?',
-    message: 'It may already have arrived. Check your Sent folder in Gmail or Outlook first.',
+    message:
+      'It may already have arrived. Check Sent in Gmail or Outlook first, or they could get it twice.',
   },
   drafts: {
     title: 'Drafts',

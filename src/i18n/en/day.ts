@@ -43,7 +43,7 @@ export const day = {
     allFree: 'all free',
     titles: {
       book: 'Book {{title}}, {{time}}',
-      move: 'Move {{title}} to {{time}}',
+      move: 'Move {{title}}\nto {{time}}',
       protect: 'Protect {{time}} for focus',
     },
     states: { pending: 'Proposed', queued: 'Queued', booking: 'Booking…', failed: 'Not booked' },

@@ -33,7 +33,7 @@ export const memory = {
     dueDate: 'Due',
     addDueDate: 'Add a due date',
     removeDueDate: 'Remove the due date',
-    deleteTitle: 'Forget this?',
+    deleteTitle: 'Delete this?',
     deleteMessage: 'Dayfold will forget “{{content}}” for good. The email itself stays.',
   },
   person: {

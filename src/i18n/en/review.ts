@@ -20,8 +20,8 @@ export const review = {
     label: 'Follow-up',
     dismissed: 'Follow-up dismissed',
     updateFailed: 'Couldn’t update the follow-up.',
-    overdue_commitment: '{{name}} promised: “{{content}}”. It was due on {{date}}.',
-    unanswered_question: 'You wrote on {{date}} and are still waiting for: “{{content}}”.',
+    overdue_commitment: '{{name}} promised “{{content}}”. It was due on {{date}}.',
+    unanswered_question: 'You wrote on {{date}} and are still waiting for “{{content}}”.',
   },
   proposal: {
     currentTime: 'Currently: {{time}}',

@@ -27,7 +27,7 @@ export const settings = {
       team_policy: 'Your team doesn’t allow this provider. Its mail is kept, read-only.',
     },
     importLabel: 'Sorting {{address}}',
-    importStarting: 'Fetching your newest mail…',
+    importStarting: 'Getting your newest mail…',
     importProgress: '{{importedCount}} of {{totalCount}} sorted. Your newest mail is ready.',
     reconnect: 'Reconnect',
     activate: 'Use this account instead',

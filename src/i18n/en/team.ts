@@ -42,8 +42,8 @@ export const team = {
     invitedYesterday: 'Invited yesterday',
     invitedOn: 'Invited {{date}}',
     resend: 'Send again',
-    revoke: 'Revoke invitation',
-    revoked: 'Invitation revoked',
+    revoke: 'Cancel invitation',
+    revoked: 'Invitation cancelled',
   },
   policies: {
     title: 'Policies',

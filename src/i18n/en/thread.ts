@@ -19,7 +19,7 @@ export const thread = {
   notices: {
     unparsable: 'Dayfold can’t read this message. Open it in Gmail or Outlook.',
     too_large: 'This message is too large to show here. Open it in Gmail or Outlook.',
-    too_complex: 'This message is too complex to show here. Open it in Gmail or Outlook.',
+    too_complex: 'This message can’t be shown here. Open it in Gmail or Outlook.',
     truncated: 'This message is very long. Open it in Gmail or Outlook to read the rest.',
   },
   envelope: { from: 'From', to: 'To', cc: 'Cc', replyAll: 'Reply to all' },
@@ -39,7 +39,7 @@ export const thread = {
     sendWithProposal: { move: 'Move and send', book: 'Book and send', protect: 'Book and send' },
     sendAgain: 'Send again',
     sending: 'Sending…',
-    queued: 'Queued. It will send when you’re back online.',
+    queued: 'Sends when you’re back online.',
   },
   regenerate: {
     title: 'Regenerate',
@@ -62,11 +62,11 @@ export const thread = {
       'This reply may already have arrived. Check Sent in Gmail or Outlook first, or they could get it twice.',
   },
   unsentReasons: {
-    thread_changed: 'New mail arrived before it went out',
+    thread_changed: 'New mail came in first',
     approval_expired: 'You approved it over a day ago',
     account_unavailable: 'The account is signed out or paused',
-    provider_unavailable: 'Your mail provider didn’t answer',
-    provider_rejected: 'Your mail provider refused it',
+    provider_unavailable: 'Your mailbox didn’t answer',
+    provider_rejected: 'Your mailbox refused it',
     message_too_large: 'It’s too large to send',
     original_missing: 'The original message is gone',
     unknown: 'Check your Sent folder',
