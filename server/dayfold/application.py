@@ -7,6 +7,7 @@ from contextlib import asynccontextmanager
 from asgi_correlation_id import CorrelationIdMiddleware
 from fastapi import FastAPI
 
+from dayfold.cache_control import NoStoreMiddleware
 from dayfold.context import Runtime
 from dayfold.error_handlers import register_error_handlers
 from dayfold.request_logging import RequestLoggingMiddleware
@@ -39,6 +40,7 @@ def define_api() -> FastAPI:
     for router in ROUTERS:
         app.include_router(router)
     register_error_handlers(app)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
     app.add_middleware(CorrelationIdMiddleware)
     return app

@@ -13,6 +13,12 @@ async def test_response_carries_a_request_id(anonymous_client):
     assert len(response.headers["X-Request-ID"]) == 32
 
 
+async def test_response_forbids_caching(client):
+    response = await client.get("/messages")
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
 async def test_unknown_path_gives_the_common_error_format(anonymous_client):
     response = await anonymous_client.get("/missing")
 

@@ -122,7 +122,6 @@ async def download_attachment(
         media_type=attachment.content_type if is_viewable else "application/octet-stream",
         headers={
             "Content-Disposition": f"{disposition}; filename*=UTF-8''{filename}",
-            "Cache-Control": "no-store",
             "X-Content-Type-Options": "nosniff",
         },
     )

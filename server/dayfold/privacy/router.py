@@ -87,7 +87,6 @@ async def download_export(
     except UnauthorizedError:
         return HTMLResponse(await render_page("expired_link"), status.HTTP_401_UNAUTHORIZED)
     headers = {
-        "Cache-Control": "no-store",
         "Content-Disposition": f'attachment; filename="dayfold-{context.get_now().date()}.json"',
         "Content-Length": str(await file.tell()),
         "Content-Type": "application/json",
