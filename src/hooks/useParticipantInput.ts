@@ -1,5 +1,6 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
 import { getErrorMessage, isUnansweredError } from '../api/errors';
 import {
   useParseRecipientsMutation,
@@ -62,9 +63,9 @@ export function useParticipantInput(
     if (value.trim() === '') {
       return participants;
     }
-    const { data: address } = emailAddressSchema.safeParse(value.replace(/[,;]$/, ''));
-    if (address) {
-      return addParticipants([{ name: '', address }]);
+    const address = v.safeParse(emailAddressSchema, value.replace(/[,;]$/, ''));
+    if (address.success) {
+      return addParticipants([{ name: '', address: address.output }]);
     }
     const result = await parseRecipients({ parseRecipientsRequest: { text: value } });
     if (result.data) {

@@ -1,23 +1,30 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { useUpdateMeMutation } from '../api/profile';
 import { i18n } from '../i18n';
 import { useCurrentUser } from '../store/currentUser';
 import { useToast } from './useToast';
 
-const schema = z
-  .object({
-    workStart: z.string(),
-    workEnd: z.string(),
-    workingDays: z.array(z.number()).min(1, { error: () => i18n.t('settings.workingHours.noDay') }),
-  })
-  .refine(({ workStart, workEnd }) => workStart < workEnd, {
-    path: ['workEnd'],
-    error: () => i18n.t('errors.invalid_working_hours'),
-  });
+const schema = v.pipe(
+  v.object({
+    workStart: v.string(),
+    workEnd: v.string(),
+    workingDays: v.pipe(
+      v.array(v.number()),
+      v.nonEmpty(() => i18n.t('settings.workingHours.noDay')),
+    ),
+  }),
+  v.forward(
+    v.check(
+      ({ workStart, workEnd }) => workStart < workEnd,
+      () => i18n.t('errors.invalid_working_hours'),
+    ),
+    ['workEnd'],
+  ),
+);
 
 export function useWorkingHoursForm(onSaved: () => void) {
   const { t } = useTranslation();
@@ -27,7 +34,7 @@ export function useWorkingHoursForm(onSaved: () => void) {
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { workStart, workEnd, workingDays },
     mode: 'onChange',
-    resolver: zodResolver(schema),
+    resolver: valibotResolver(schema),
   });
   const reportSaved = useEffectEvent(onSaved);
 

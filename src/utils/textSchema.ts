@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { i18n } from '../i18n';
 
 interface LengthLimits {
@@ -6,11 +6,15 @@ interface LengthLimits {
   maxLength: number;
 }
 
-export function buildTextSchema({ minLength = 1, maxLength }: LengthLimits): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .nonempty({ error: () => i18n.t('common.form.required') })
-    .min(minLength, { error: () => i18n.t('common.form.tooShort', { count: minLength }) })
-    .max(maxLength, { error: () => i18n.t('common.form.tooLong', { count: maxLength }) });
+export function buildTextSchema({
+  minLength = 1,
+  maxLength,
+}: LengthLimits): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.nonEmpty(() => i18n.t('common.form.required')),
+    v.minLength(minLength, () => i18n.t('common.form.tooShort', { count: minLength })),
+    v.maxLength(maxLength, () => i18n.t('common.form.tooLong', { count: maxLength })),
+  );
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { ListRow, TextFormSheet, type IconComponent } from '../ui';
 
 const MAX_TEXT_LENGTH = 500;
-const optionalTextSchema = z.string().trim();
+const optionalTextSchema = v.pipe(v.string(), v.trim());
 
 interface Props {
   icon: IconComponent;

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { getErrorMessage } from '../../api/errors';
 import type { MemoryItemResponse, UpdateMemoryItemRequest } from '../../api/generated';
 import { useUpdateMemoryItemMutation } from '../../api/memory';
@@ -12,9 +12,9 @@ import { Banner, Button, ControlledTextField, DateTimeField, Sheet, TextButton }
 const MAX_CONTENT_LENGTH = 500;
 const END_OF_DAY = '23:59';
 
-const formSchema = z.object({
-  content: z.string().trim().min(1, i18n.t('memory.item.contentRequired')),
-  dueDate: z.string().nullable(),
+const formSchema = v.object({
+  content: v.pipe(v.string(), v.trim(), v.nonEmpty(i18n.t('memory.item.contentRequired'))),
+  dueDate: v.nullable(v.string()),
 });
 
 interface Props {
@@ -28,7 +28,7 @@ export default function EditMemoryItemSheet({ item, onClose }: Props) {
   const [updateMemoryItem, { error }] = useUpdateMemoryItemMutation();
   const savedDueDate = item.dueAt && getLocalDate(item.dueAt);
   const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: valibotResolver(formSchema),
     defaultValues: { content: item.content, dueDate: savedDueDate },
   });
   const { field: dueDateField } = useController({ control, name: 'dueDate' });

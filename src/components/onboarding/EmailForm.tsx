@@ -1,15 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { getErrorMessage } from '../../api/errors';
 import { useRequestSignInCodeMutation } from '../../api/generated';
 import { EMAIL_INPUT_PROPS } from '../../constants/emailInput';
 import { emailAddressSchema } from '../../utils/emailAddress';
 import { Button, Column, ControlledTextField } from '../ui';
 
-const schema = z.object({ email: emailAddressSchema });
+const schema = v.object({ email: emailAddressSchema });
 
 export interface SentCode {
   email: string;
@@ -26,7 +26,7 @@ export default function EmailForm({ defaultEmail = '', onCodeSent }: Props) {
   const [requestCode] = useRequestSignInCodeMutation();
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { email: defaultEmail },
-    resolver: zodResolver(schema),
+    resolver: valibotResolver(schema),
   });
 
   const submitForm = handleSubmit(async ({ email }) => {

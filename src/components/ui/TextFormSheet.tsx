@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { getErrorMessage, isTierLimitError } from '../../api/errors';
 import Button from './Button';
 import ControlledTextField from './ControlledTextField';
@@ -10,7 +10,7 @@ import type { TextFieldProps } from './TextField';
 
 interface Props extends TextFieldProps {
   title: string;
-  schema: z.ZodType<string, string>;
+  schema: v.GenericSchema<string>;
   submitLabel?: string;
   onSubmit: (text: string) => Promise<unknown>;
   /** Called on dismissal, and after `onSubmit` has resolved. */
@@ -30,7 +30,7 @@ export default function TextFormSheet({
   const { t } = useTranslation();
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { text: defaultValue },
-    resolver: zodResolver(z.object({ text: schema })),
+    resolver: valibotResolver(v.object({ text: schema })),
   });
 
   const submitForm = handleSubmit(async ({ text }) => {

@@ -1,4 +1,6 @@
-import { z } from 'zod';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import * as v from 'valibot';
 import { useGetSubscriptionQuery } from '../../api/generated';
 import type { FindTimeDefaults } from '../../hooks/useFindTime';
 import DayScreen, { type DaySelection } from '../../screens/DayScreen';
@@ -7,7 +9,11 @@ import { SHEET_OPTIONS, Stack } from '../stack';
 import type { RouteProps, TabRouteProps } from '../types';
 
 // A deep link can carry any text as its date.
-const dateSchema = z.iso.date();
+const dateSchema = v.pipe(
+  v.string(),
+  v.isoDate(),
+  v.check(date => isValid(parseISO(date))),
+);
 
 export type DayTabParamList = {
   Day: DaySelection | undefined;
@@ -30,7 +36,7 @@ export function DayRoute({ navigation, route: { params } }: TabRouteProps<'Day'>
 
   return (
     <DayScreen
-      selection={{ ...params, date: dateSchema.safeParse(params?.date).data }}
+      selection={{ ...params, date: v.is(dateSchema, params?.date) ? params.date : undefined }}
       onSelect={navigation.setParams}
       onFindTime={handleFindTime}
       onOpenDraft={draftId => navigation.navigate('Compose', { draftId })}
