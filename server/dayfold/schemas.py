@@ -14,42 +14,32 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
-from dayfold.text import remove_unstorable_characters
+from dayfold.text import clean_json_strings
 
 Item = TypeVar("Item")
 
 
-def validate_year(value: datetime) -> datetime:
+def _validate_year(value: datetime) -> datetime:
     if not MINYEAR < value.year < MAXYEAR:
         raise ValueError(f"year must be between {MINYEAR + 1} and {MAXYEAR - 1}, got {value.year}")
     return value
 
 
-def truncate_to_minute(value: time) -> time:
+def _truncate_to_minute(value: time) -> time:
     return time(value.hour, value.minute)
 
 
-def format_clock_time(value: time) -> str:
+def _format_clock_time(value: time) -> str:
     return value.strftime("%H:%M")
 
 
 # PostgreSQL stores times that Python cannot load again, such as year 1 at a positive UTC offset.
-Timestamp = Annotated[AwareDatetime, AfterValidator(validate_year)]
+Timestamp = Annotated[AwareDatetime, AfterValidator(_validate_year)]
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
 # A local time of day, serialized as HH:mm.
 ClockTime = Annotated[
-    time, AfterValidator(truncate_to_minute), PlainSerializer(format_clock_time, when_used="json")
+    time, AfterValidator(_truncate_to_minute), PlainSerializer(_format_clock_time, when_used="json")
 ]
-
-
-def clean_json_strings(value: Any) -> Any:
-    if isinstance(value, str):
-        return remove_unstorable_characters(value)
-    if isinstance(value, list):
-        return [clean_json_strings(element) for element in value]
-    if isinstance(value, dict):
-        return {key: clean_json_strings(element) for key, element in value.items()}
-    return value
 
 
 class ApiModel(BaseModel):
@@ -65,7 +55,7 @@ class RequestModel(ApiModel):
         try:
             return clean_json_strings(data)
         except RecursionError:
-            raise ValueError("the JSON value is nested too deeply") from None
+            raise ValueError("The JSON value is nested too deeply") from None
 
 
 class Page(ApiModel, Generic[Item]):

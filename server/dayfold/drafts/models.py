@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dayfold.database import Base, PydanticJson, Record, define_foreign_key
-from dayfold.drafts.envelope import ReplyOptions
+from dayfold.drafts.reply_options import ReplyOptions
 from dayfold.integrations.mailbox import ProviderDraft
 from dayfold.mail.addresses import Participant
 from dayfold.mail.models import Attachment

@@ -4,7 +4,7 @@ import re
 from collections.abc import Collection, Iterable, Sequence
 
 from dayfold.accounts.models import MailAccount
-from dayfold.drafts.envelope import Recipients, ReplyOptions
+from dayfold.drafts.reply_options import Recipients, ReplyOptions
 from dayfold.drafts.schemas import ReplyDefaults
 from dayfold.mail.addresses import Participant
 from dayfold.mail.models import Message, MessageCategory

@@ -5,8 +5,8 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints, model_validator
 
-from dayfold.drafts.envelope import ReplyOptions
 from dayfold.drafts.models import DraftKind, DraftStatus, DraftTone, HoldReason, SendFailureReason
+from dayfold.drafts.reply_options import ReplyOptions
 from dayfold.mail.addresses import Participant
 from dayfold.mail.models import Attachment
 from dayfold.schemas import ApiModel, RequestModel, Timestamp
@@ -85,6 +85,10 @@ class DraftUsageResponse(ApiModel):
     resets_at: datetime
 
 
+def expand_bare_address(value: object) -> object:
+    return {"address": value} if isinstance(value, str) else value
+
+
 class RecipientInput(RequestModel):
     name: Annotated[str, Field(max_length=1_000)] = ""
     address: Annotated[str, StringConstraints(strip_whitespace=True, to_lower=True, max_length=998)]
@@ -92,7 +96,7 @@ class RecipientInput(RequestModel):
     @model_validator(mode="before")
     @classmethod
     def wrap_bare_address(cls, data: Any) -> Any:
-        return {"address": data} if isinstance(data, str) else data
+        return expand_bare_address(data)
 
 
 class MessageOrigin(RequestModel):

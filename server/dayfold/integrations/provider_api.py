@@ -28,7 +28,7 @@ from dayfold.integrations.transient_failures import (
     raise_for_transient_status,
     translate_transport_errors,
 )
-from dayfold.schemas import clean_json_strings
+from dayfold.text import clean_json_strings
 
 REQUEST_TIMEOUT = httpx2.Timeout(20, connect=5)
 MAX_RESPONSE_BYTES = 32 * 1024 * 1024

@@ -32,40 +32,40 @@ async def stream_changes(websocket: WebSocket, runtime: AppRuntime) -> None:
     with suppress(WebSocketDisconnect):
         try:
             async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
-                frame = AuthenticationFrame.model_validate_json(await receive_text(websocket))
-            await serve_connection(websocket, runtime, frame.token)
+                frame = AuthenticationFrame.model_validate_json(await _receive_text(websocket))
+            await _serve_connection(websocket, runtime, frame.token)
         except UnauthorizedError:
             await websocket.close(UNAUTHORIZED_CLOSE_CODE)
         except (TimeoutError, ValidationError):
             await websocket.close()
 
 
-async def serve_connection(websocket: WebSocket, runtime: Runtime, token: str) -> None:
+async def _serve_connection(websocket: WebSocket, runtime: Runtime, token: str) -> None:
     """Forward changes until the client disconnects or its session ends."""
-    user_id = await authenticate_user_id(runtime, token)
+    user_id = await _authenticate_user_id(runtime, token)
     try:
         async with asyncio.TaskGroup() as task_group:
-            task_group.create_task(forward_changes(websocket, runtime, user_id))
-            task_group.create_task(raise_on_disconnect(websocket))
-            task_group.create_task(raise_on_session_end(runtime, token))
+            task_group.create_task(_forward_changes(websocket, runtime, user_id))
+            task_group.create_task(_raise_on_disconnect(websocket))
+            task_group.create_task(_raise_on_session_end(runtime, token))
     except ExceptionGroup as errors:
         raise errors.exceptions[0] from None
 
 
-async def authenticate_user_id(runtime: Runtime, token: str) -> UUID:
+async def _authenticate_user_id(runtime: Runtime, token: str) -> UUID:
     async with runtime.open_context() as context:
         user = await authenticate_token(context, token)
         return user.id
 
 
-async def forward_changes(websocket: WebSocket, runtime: Runtime, user_id: UUID) -> None:
+async def _forward_changes(websocket: WebSocket, runtime: Runtime, user_id: UUID) -> None:
     async with runtime.redis.pubsub(ignore_subscribe_messages=True) as subscription:
         await subscription.subscribe(get_change_channel(runtime.settings.redis_key_prefix, user_id))
         async for message in subscription.listen():
             await websocket.send_text(message["data"])
 
 
-async def receive_text(websocket: WebSocket) -> str:
+async def _receive_text(websocket: WebSocket) -> str:
     """Return an empty string for a binary frame, on which Starlette's method raises KeyError."""
     try:
         return await websocket.receive_text()
@@ -73,12 +73,12 @@ async def receive_text(websocket: WebSocket) -> str:
         return ""
 
 
-async def raise_on_disconnect(websocket: WebSocket) -> None:
+async def _raise_on_disconnect(websocket: WebSocket) -> None:
     while True:
-        await receive_text(websocket)
+        await _receive_text(websocket)
 
 
-async def raise_on_session_end(runtime: Runtime, token: str) -> None:
+async def _raise_on_session_end(runtime: Runtime, token: str) -> None:
     while True:
         await asyncio.sleep(SESSION_CHECK_INTERVAL_SECONDS)
-        await authenticate_user_id(runtime, token)
+        await _authenticate_user_id(runtime, token)

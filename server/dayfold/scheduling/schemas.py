@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import AfterValidator, BeforeValidator, Field
 
 from dayfold.calendars.schemas import EventResponse
-from dayfold.drafts.schemas import ApproveDraftRequest
+from dayfold.drafts.schemas import ApproveDraftRequest, expand_bare_address
 from dayfold.mail.addresses import MAX_NAME_LENGTH, Participant
 from dayfold.scheduling.models import (
     ProposalFailureReason,
@@ -27,12 +27,8 @@ class Invitee(RequestModel):
     address: EmailAddress
 
 
-def _expand_bare_address(value: object) -> object:
-    return {"address": value} if isinstance(value, str) else value
-
-
 InviteeOrAddress = Annotated[
-    Invitee, BeforeValidator(_expand_bare_address, json_schema_input_type=Invitee | EmailAddress)
+    Invitee, BeforeValidator(expand_bare_address, json_schema_input_type=Invitee | EmailAddress)
 ]
 Title = Annotated[str, Field(max_length=MAX_TITLE_LENGTH), AfterValidator(collapse_whitespace)]
 

@@ -4,7 +4,7 @@ import pytest
 
 from dayfold.accounts.connections import open_mailbox
 from dayfold.integrations.providers import Provider
-from tests.teams.team_setup import assign_team_policies
+from tests.support.teams import assign_team_policies
 
 
 @pytest.fixture

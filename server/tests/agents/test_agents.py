@@ -1,6 +1,6 @@
 import pytest
 
-from tests.teams.team_setup import assign_team_policies
+from tests.support.teams import assign_team_policies
 
 AUTO_SEND_UPDATE = {"drafting": {"config": {"autoSend": True}}}
 

@@ -11,7 +11,7 @@ from dayfold.mail.models import Attachment
 from dayfold.routers import ROUTERS
 from tests.support.generated_rows import insert_row_in_every_table
 from tests.support.social_sign_in import RETURN_URL
-from tests.teams.team_setup import add_member, create_team, get_user_id
+from tests.support.teams import add_member, create_team, get_user_id
 
 ROUTES = sorted(
     f"{method} {route.path_format}"

@@ -5,8 +5,8 @@ from uuid import uuid4
 import pytest
 
 from dayfold.integrations.providers import Provider
-from tests.drafts.support import list_deliveries
-from tests.teams.team_setup import create_team
+from tests.support.drafts import list_deliveries
+from tests.support.teams import create_team
 
 HEADER_INJECTION = "Lee\r\nBcc: x@example.net"
 MARKUP = "<img src=x onerror=alert(1)>"

@@ -3,7 +3,7 @@ import pytest
 from dayfold.integrations.ai.client import AiClient
 from dayfold.integrations.providers import Provider
 from dev.user_flows import purchase_tier
-from tests.drafts.support import QUESTION, get_thread_draft
+from tests.support.drafts import QUESTION, get_thread_draft
 from tests.support.messages import build_message
 
 

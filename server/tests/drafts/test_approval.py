@@ -4,14 +4,14 @@ import pytest
 
 from dayfold.drafts.approval import cancel_reservation, release_draft, reserve_draft
 from dayfold.drafts.schemas import ApproveDraftRequest
-from tests.drafts.support import (
+from tests.support.api import get_error, get_saved_minutes, update_agent
+from tests.support.drafts import (
     approve_draft,
     count_home_rows,
     list_deliveries,
     reload_draft,
     save_draft,
 )
-from tests.support.api import get_error, get_saved_minutes, update_agent
 
 
 async def undo_send(client, draft):

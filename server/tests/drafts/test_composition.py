@@ -3,7 +3,9 @@ from uuid import uuid4
 import pytest
 
 from dayfold.integrations.providers import Provider
-from tests.drafts.support import (
+from tests.support.ai_requests import list_ai_inputs
+from tests.support.api import get_saved_minutes
+from tests.support.drafts import (
     add_sent_messages,
     approve_draft,
     for_each_provider,
@@ -15,8 +17,6 @@ from tests.drafts.support import (
     reload_draft,
     save_draft,
 )
-from tests.support.ai_requests import list_ai_inputs
-from tests.support.api import get_saved_minutes
 from tests.support.messages import build_message
 
 

@@ -1,8 +1,8 @@
 import pytest
 
 from dev.emulators.mailbox import Folder
-from tests.drafts.support import get_thread_draft
 from tests.support.api import update_agent
+from tests.support.drafts import get_thread_draft
 from tests.support.messages import build_message
 
 

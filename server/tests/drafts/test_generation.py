@@ -7,7 +7,9 @@ from dayfold.drafts.jobs import GENERATE_DRAFT
 from dayfold.mail.jobs import SYNC_MAILBOX
 from dev.emulators.faults import Failure
 from dev.emulators.mailbox import Folder
-from tests.drafts.support import (
+from tests.support.ai_requests import list_ai_inputs
+from tests.support.api import update_agent
+from tests.support.drafts import (
     QUESTION,
     build_thread_message,
     for_each_provider,
@@ -16,8 +18,6 @@ from tests.drafts.support import (
     get_used_draft_count,
     save_draft,
 )
-from tests.support.ai_requests import list_ai_inputs
-from tests.support.api import update_agent
 from tests.support.job_queue import WorkerKilled
 from tests.support.messages import build_message
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from dev.emulators.mailbox import Folder
-from tests.drafts.support import (
+from tests.support.drafts import (
     approve_draft,
     build_thread_message,
     for_each_provider,

@@ -3,7 +3,7 @@ import pytest
 from dayfold.integrations.google.mailbox import GmailClient
 from dayfold.integrations.microsoft.mailbox import GraphMailboxClient
 from dayfold.integrations.providers import Provider
-from tests.drafts.support import approve_draft, list_deliveries, reload_draft
+from tests.support.drafts import approve_draft, list_deliveries, reload_draft
 from tests.support.job_queue import WorkerKilled
 
 CLIENT_CLASSES = {Provider.GMAIL: GmailClient, Provider.OUTLOOK: GraphMailboxClient}

@@ -1,7 +1,9 @@
 import asyncio
 
 from dev.emulators.faults import Failure
-from tests.drafts.support import (
+from tests.support.ai_requests import list_ai_inputs
+from tests.support.api import get_error
+from tests.support.drafts import (
     approve_draft,
     generate_reply,
     get_thread_draft,
@@ -10,8 +12,6 @@ from tests.drafts.support import (
     reload_draft,
     save_draft,
 )
-from tests.support.ai_requests import list_ai_inputs
-from tests.support.api import get_error
 from tests.support.messages import build_message
 
 

@@ -4,7 +4,7 @@ from dayfold.drafts.recipients import parse_recipients
 from dayfold.drafts.reply_defaults import build_reply_subject
 from dayfold.integrations.providers import Provider
 from dev.emulators.mailbox import Folder
-from tests.drafts.support import (
+from tests.support.drafts import (
     QUESTION,
     approve_draft,
     for_each_provider,

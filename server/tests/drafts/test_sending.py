@@ -3,7 +3,8 @@ import asyncio
 import pytest
 
 from dev.emulators.faults import Failure, Faults
-from tests.drafts.support import (
+from tests.support.api import get_error, get_saved_minutes
+from tests.support.drafts import (
     approve_draft,
     count_home_rows,
     for_each_provider,
@@ -12,7 +13,6 @@ from tests.drafts.support import (
     reload_draft,
     save_draft,
 )
-from tests.support.api import get_error, get_saved_minutes
 
 
 @for_each_provider

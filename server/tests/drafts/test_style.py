@@ -7,14 +7,14 @@ from dayfold.drafts.style.profile_task import StyleAnswer
 from dayfold.drafts.style.summary import format_summary, shorten_sample
 from dev.emulators.faults import Failure
 from dev.emulators.mailbox import Folder
-from tests.drafts.support import (
+from tests.support.ai_requests import list_ai_inputs
+from tests.support.api import create_sender_rule
+from tests.support.drafts import (
     QUESTION,
     add_sent_messages,
     for_each_provider,
     regenerate_draft,
 )
-from tests.support.ai_requests import list_ai_inputs
-from tests.support.api import create_sender_rule
 from tests.support.messages import build_message
 
 SAMPLE = "Hey Lee,\n\nThat works, we’re all set.\n\nCheers,\nMia"

@@ -5,13 +5,13 @@ import pytest
 
 from dayfold.drafts.models import DraftGeneration
 from dev.emulators.faults import Failure
-from tests.drafts.support import (
+from tests.support.api import get_error
+from tests.support.drafts import (
     QUESTION,
     generate_reply,
     get_thread_draft,
     get_used_draft_count,
 )
-from tests.support.api import get_error
 from tests.support.messages import build_message
 
 

@@ -11,10 +11,7 @@ from dayfold.integrations.provider_errors import (
 from dayfold.outbox.handlers import RetryLaterError
 from dayfold.outbox.models import OutboxEntry
 from dayfold.outbox.processing import recover_entries
-
-
-class WorkerKilled(BaseException):
-    pass
+from tests.support.job_queue import WorkerKilled
 
 
 async def process_hourly(outbox, clock, run_count):

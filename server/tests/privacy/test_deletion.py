@@ -3,7 +3,7 @@ from dayfold.users.service import create_user
 from dev.emulators.faults import Failure
 from tests.support.generated_rows import insert_row_in_every_table, read_all_rows
 from tests.support.social_sign_in import sign_in_with_provider
-from tests.teams.team_setup import add_member, create_team, get_membership
+from tests.support.teams import add_member, create_team, get_membership
 
 ERASURE_SWEEP_NAME = "enqueue_pending_erasures"
 

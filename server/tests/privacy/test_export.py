@@ -2,7 +2,7 @@ import pytest
 
 from dayfold.users.service import create_user
 from tests.support.generated_rows import insert_row_in_every_table
-from tests.teams.team_setup import create_team
+from tests.support.teams import create_team
 
 FERNET_TOKEN_PREFIX = "gAAAAA"
 

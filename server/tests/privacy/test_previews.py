@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.generated_rows import insert_row_in_every_table
-from tests.teams.team_setup import add_member, create_team, invite_user
+from tests.support.teams import add_member, create_team, invite_user
 
 
 @pytest.fixture

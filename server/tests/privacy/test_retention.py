@@ -7,7 +7,7 @@ from sqlalchemy import insert
 from dayfold.mail.models import Message
 from dayfold.users.service import create_user
 from tests.support.generated_rows import insert_row_in_every_table, read_all_rows
-from tests.teams.team_setup import create_team
+from tests.support.teams import create_team
 
 PURGE_TASK_NAME = "enqueue_daily_purges"
 

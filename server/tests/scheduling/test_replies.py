@@ -1,7 +1,7 @@
 import pytest
 
-from tests.drafts.support import approve_draft, list_delivered_texts, reload_draft, save_draft
 from tests.support.api import get_error
+from tests.support.drafts import approve_draft, list_delivered_texts, reload_draft, save_draft
 from tests.support.meeting_requests import (
     MOVE_REQUEST,
     accept_with_reply,

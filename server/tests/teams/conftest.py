@@ -1,6 +1,6 @@
 import pytest
 
-from tests.teams.team_setup import add_member, create_team, get_user_id
+from tests.support.teams import add_member, create_team, get_user_id
 
 
 @pytest.fixture

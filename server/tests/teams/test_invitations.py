@@ -1,6 +1,6 @@
 import pytest
 
-from tests.teams.team_setup import accept_invitation, create_team, get_membership, invite_user
+from tests.support.teams import accept_invitation, create_team, get_membership, invite_user
 
 
 async def test_invitation_is_mailed_to_the_normalized_address(owner, emulators):

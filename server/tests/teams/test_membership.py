@@ -4,7 +4,7 @@ import pytest
 
 from dev.user_flows import purchase_tier
 from tests.support.api import get_error
-from tests.teams.team_setup import get_membership, get_user_id
+from tests.support.teams import get_membership, get_user_id
 
 UNKNOWN_ID = "00000000-0000-0000-0000-000000000000"
 

@@ -5,7 +5,7 @@ from sqlalchemy import update
 
 from dayfold.billing.models import Subscription
 from dayfold.changes import get_change_channel
-from tests.teams.team_setup import get_membership, get_user_id
+from tests.support.teams import get_membership, get_user_id
 
 DEFAULT_POLICIES = {
     "autoSendAllowed": True,
