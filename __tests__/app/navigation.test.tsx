@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 const BRIEF_NOTIFICATION = { id: 'brief', title: 'Brief', body: '', url: 'dayfold://brief' };
@@ -32,6 +33,21 @@ it('covers the tabs with the Paywall when a request hits a tier limit', async ()
 
 it('opens the tab that a deep link names', async () => {
   await renderApp({ url: 'dayfold://insights' });
+
+  expect(screen.getByRole('tab', { name: 'Insights' })).toBeSelected();
+});
+
+it('waits for a launch link that the system reports late', async () => {
+  await renderApp({
+    beforeLaunch: () =>
+      jest
+        .mocked(Linking.getInitialURL)
+        .mockReturnValue(
+          new Promise(resolve => setTimeout(() => resolve('dayfold://insights'), 1_000)),
+        ),
+  });
+
+  await advanceTime(1_000);
 
   expect(screen.getByRole('tab', { name: 'Insights' })).toBeSelected();
 });

@@ -1,10 +1,13 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import type { RootParamList } from './types';
 
 export const LINK_PREFIX = 'dayfold://';
 
 export const linking: LinkingOptions<RootParamList> = {
   prefixes: [LINK_PREFIX],
+  // The default drops the link after 150 ms, which a cold start can exceed.
+  getInitialURL: () => Linking.getInitialURL(),
   // The auth browser consumes OAuth returns.
   filter: url => !url.startsWith(`${LINK_PREFIX}oauth`),
   config: {
