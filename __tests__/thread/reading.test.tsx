@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { buildMessage, buildThread } from '../../dev/api-server/features/mail/builders';
+import {
+  buildAttachment,
+  buildMessage,
+  buildThread,
+} from '../../dev/api-server/features/mail/builders';
 import type { MessageResponse } from '../../src/api/generated';
 import { getButton } from '../support/queries';
 import { renderApp } from '../support/renderApp';
@@ -83,13 +87,7 @@ it('keeps the thread usable when one body fails to render', async () => {
 });
 
 it('opens an attachment by its download link', async () => {
-  const attachment = {
-    index: 1,
-    filename: 'Renewal.pdf',
-    contentType: 'application/pdf',
-    sizeBytes: 2_048,
-    isInline: false,
-  };
+  const attachment = buildAttachment('Renewal.pdf');
   const { user, services } = await renderMessages({ attachments: [attachment] });
 
   await user.press(getButton(/Renewal\.pdf/));

@@ -1,5 +1,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import type { DraftResponse, MessageResponse, ThreadResponse } from '../../../../src/api/generated';
+import type {
+  Attachment,
+  DraftResponse,
+  MessageResponse,
+  ThreadResponse,
+} from '../../../../src/api/generated';
 import { WORK_ACCOUNT_ID } from '../customer';
 
 const SUBJECT = 'Contract renewal: sign-off today?';
@@ -34,6 +39,10 @@ export function buildMessage(overrides: Partial<MessageResponse> = {}): MessageR
     notice: null,
     ...overrides,
   };
+}
+
+export function buildAttachment(filename: string): Attachment {
+  return { index: 1, filename, contentType: 'application/pdf', sizeBytes: 2_048, isInline: false };
 }
 
 export function buildDraft(overrides: Partial<DraftResponse> = {}): DraftResponse {

@@ -81,7 +81,10 @@ export const threadRoutes: Route[] = [
   defineRoute<ArchiveLowPriorityResponse>('POST /messages/archive-low-priority', ({ records }) => {
     const threads = records.threads.filter(thread => thread.isOnHome && thread.priority === 'low');
     threads.forEach(thread => Object.assign(thread, { isOnHome: false }));
-    return { threadCount: threads.length, messageIds: threads.flatMap(each => each.messageIds) };
+    return {
+      threadCount: threads.length,
+      messageIds: threads.flatMap(thread => thread.messageIds),
+    };
   }),
   defineRoute<AttachmentLinkResponse>(
     'POST /messages/{messageId}/attachments/{index}/link',
