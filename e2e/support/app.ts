@@ -5,7 +5,11 @@ import type { TestUser } from './users';
 type ConsentDecision = 'Allow' | 'Deny' | 'Allow calendar only' | 'Needs administrator approval';
 
 /** Opens the app with the session of `user`. `path` is a deep link without its scheme. */
-export async function openApp(page: Page, user: Pick<TestUser, 'token'>, path = '/'): Promise<void> {
+export async function openApp(
+  page: Page,
+  user: Pick<TestUser, 'token'>,
+  path = '/',
+): Promise<void> {
   // A static page gives access to the origin's storage without starting the app.
   await page.goto('/oauth.html');
   await page.evaluate(
