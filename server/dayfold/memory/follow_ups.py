@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Exists, Select, case, exists, select
+from sqlalchemy import ColumnElement, ColumnExpressionArgument, Exists, Select, case, exists, select
 from sqlalchemy.orm import aliased
 
 from dayfold.agents.configs import FollowUpConfig
@@ -76,7 +76,9 @@ def _match_still_waiting(item: type[MemoryItem], cutoff: datetime) -> ColumnElem
     )
 
 
-def _match_thread_message(item: type[MemoryItem], *conditions: ColumnElement[bool]) -> Exists:
+def _match_thread_message(
+    item: type[MemoryItem], *conditions: ColumnExpressionArgument[bool]
+) -> Exists:
     """Build the condition that the thread of `item` has such a message, written by a person."""
     return exists().where(
         Message.thread_id == item.thread_id,
