@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { ThreadResponse } from '../api/generated';
 import ReplyPanel from '../components/drafts/ReplyPanel';
@@ -9,6 +8,7 @@ import ThreadProposal from '../components/thread/ThreadProposal';
 import ThreadSkeleton from '../components/thread/ThreadSkeleton';
 import ThreadTitle from '../components/thread/ThreadTitle';
 import { QueryView, Screen, StackHeader } from '../components/ui';
+import { useIsFirstFrame } from '../hooks/useIsFirstFrame';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useProposalViews } from '../hooks/useProposalViews';
 import { useThread } from '../hooks/useThread';
@@ -39,7 +39,7 @@ export default function ThreadScreen({
   const proposalView = useProposalViews(proposal ? [proposal] : [], query).at(0);
 
   // A light first frame lets the push transition start before the messages are rendered.
-  const isFirstFrame = useDeferredValue(false, true);
+  const isFirstFrame = useIsFirstFrame();
 
   const actions = view && (
     <ThreadActions

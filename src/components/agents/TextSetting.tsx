@@ -21,6 +21,7 @@ export default function TextSetting({ icon, translationKey, value, onSubmit }: P
   return (
     <>
       <ListRow
+        variant="setting"
         icon={icon}
         title={title}
         detail={value || t(`${translationKey}.empty`)}

@@ -4,6 +4,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import { useSavedDraftActions } from '../../hooks/useSavedDraftActions';
 import type { SavedDraft, SendStatus } from '../../utils/savedDrafts';
 import { Button, Chip, Row, Separator, Text } from '../ui';
@@ -30,13 +31,11 @@ export default function SendStatusBar({ draft, status }: Props) {
   return (
     <>
       <Separator />
-      {draft.unsentReason ? (
-        <Text variant="detail" color={STATUS_CHIPS[status].tone}>
-          {draft.unsentReason}
-        </Text>
-      ) : null}
-      <Row $gap="sm" $justify="space-between" $wrap>
+      <Row $gap="sm" $justify="flex-end" $wrap>
         <Chip {...STATUS_CHIPS[status]} label={t(`compose.drafts.statuses.${status}`)} />
+        <Reason variant="detail" color="labelSecondary" $fillsLine={Boolean(draft.unsentReason)}>
+          {draft.unsentReason}
+        </Reason>
         {hasActions && <SendActions draft={draft} status={status} />}
       </Row>
     </>
@@ -87,3 +86,7 @@ function SendActions({ draft, status }: Props) {
     </Row>
   );
 }
+
+const Reason = styled(Text)<{ $fillsLine: boolean }>`
+  flex: 1 1 ${({ $fillsLine }) => ($fillsLine ? 45 : 0)}%;
+`;

@@ -1,4 +1,5 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import type { ThreadRow } from '../../api/generated';
 import { useDateFormat } from '../../hooks/useDateFormat';
@@ -11,6 +12,7 @@ interface Props {
 
 export default function RowHeading({ thread }: Props) {
   const { formatListTime } = useDateFormat();
+  const subjectLineCount = Math.round(useWindowDimensions().fontScale);
   const weight = thread.isRead ? 'regular' : 'semibold';
 
   return (
@@ -31,7 +33,7 @@ export default function RowHeading({ thread }: Props) {
           {formatListTime(thread.receivedAt)}
         </Text>
       </Row>
-      <Text weight={weight} align="left" numberOfLines={1}>
+      <Text weight={weight} align="left" numberOfLines={subjectLineCount}>
         {getSubjectLabel(thread)}
       </Text>
     </Column>

@@ -1,5 +1,7 @@
 import { memo } from 'react';
 import styled from 'styled-components/native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { spacing } from '../../theme';
 import type { ThreadItem } from '../../utils/inboxItems';
 import type { RowCommandHandler } from '../../utils/rowCommands';
 import { CardSlice, Separator } from '../ui';
@@ -15,11 +17,13 @@ interface Props extends Pick<
 }
 
 function ThreadCell({ startsCard, endsCard, ...rowProps }: Props) {
+  const separatorInset = useIsNarrowWindow() ? spacing.lg : TEXT_INSET;
+
   return (
     <CardSlice $isFirst={startsCard} $isLast={endsCard}>
       <CollapsingView isCollapsed={rowProps.isCollapsing}>
         <InboxRow {...rowProps} />
-        {!startsCard && <InsetSeparator />}
+        {!startsCard && <InsetSeparator style={{ left: separatorInset }} />}
       </CollapsingView>
     </CardSlice>
   );
@@ -31,5 +35,4 @@ const InsetSeparator = styled(Separator)`
   position: absolute;
   top: 0;
   right: 0;
-  left: ${TEXT_INSET}px;
 `;

@@ -27,9 +27,9 @@ export default function ReplyPreview({ reply, isNudge }: Props) {
           <Text variant="detail" weight="semibold" color="primary">
             {t(isNudge ? 'review.nudgeTo' : 'review.replyTo', { names })}
           </Text>
-          <Text variant="detail" color="labelSecondary">
+          <Addresses variant="detail" color="labelSecondary">
             {formatAddresses(reply.to)}
-          </Text>
+          </Addresses>
         </Heading>
         {reply.cc.length > 0 && (
           <Text variant="detail" color="labelSecondary">
@@ -41,6 +41,10 @@ export default function ReplyPreview({ reply, isNudge }: Props) {
     </Card>
   );
 }
+
+const Addresses = styled(Text)`
+  max-width: 100%;
+`;
 
 const Heading = styled(Row)`
   column-gap: ${spacing.sm}px;

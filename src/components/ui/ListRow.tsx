@@ -9,6 +9,8 @@ import { Row } from './layout';
 import Text from './Text';
 import Touchable from './Touchable';
 
+const EMAIL_ADDRESS = /^\S+@\S+$/;
+
 interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria-label'> {
   title: string;
   titleColor?: ColorName;
@@ -28,6 +30,11 @@ interface Props extends Pick<AccessibilityProps, 'role' | 'aria-checked' | 'aria
   indicator?: ReactNode;
   onPress?: () => void;
   isDisabled?: boolean;
+}
+
+/** An address has no word boundary to wrap at, so it is truncated instead. */
+function getLineLimit(text: string, defaultLimit?: number) {
+  return EMAIL_ADDRESS.test(text) ? 1 : defaultLimit;
 }
 
 export default function ListRow({
@@ -55,12 +62,12 @@ export default function ListRow({
             <Text
               weight={variant === 'item' ? 'semibold' : 'medium'}
               color={titleColor}
-              numberOfLines={3}
+              numberOfLines={getLineLimit(title, 3)}
             >
               {title}
             </Text>
             {detail ? (
-              <Text variant="detail" color={detailColor}>
+              <Text variant="detail" color={detailColor} numberOfLines={getLineLimit(detail)}>
                 {detail}
               </Text>
             ) : null}

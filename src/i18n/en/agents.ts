@@ -41,7 +41,7 @@ export const agents = {
           'Mail from or to them never reaches the AI service, so it gets no AI ranking, drafts or notes.',
       },
       patternLabel: 'Address or domain',
-      patternPlaceholder: 'name@example.com or example.com',
+      patternPlaceholder: 'name@example.com',
       domain: 'Everyone at {{pattern}}',
       submit: 'Add',
       remove: 'Remove {{pattern}}',
@@ -52,8 +52,8 @@ export const agents = {
     description: 'Writes replies that sound like you, ready to approve.',
     learned: 'Learned from {{count}} emails',
     learning: 'Still learning your voice',
-    autoSendOn: 'Auto-send on',
-    autoSendOff: 'Auto-send off',
+    autoSendOn: 'Auto-send\u00A0on',
+    autoSendOff: 'Auto-send\u00A0off',
     length: {
       title: 'Length of replies',
       short: 'Short',
@@ -62,7 +62,7 @@ export const agents = {
     },
     voice: 'Your voice',
     samples: 'Writing samples',
-    samplesDetail: 'The emails that drafts learn from',
+    samplesDetail: 'What drafts learn from',
     signature: {
       title: 'Signature',
       empty: 'Your usual sign-off',

@@ -13,7 +13,7 @@ export const compose = {
   sendAnyway: 'Send anyway',
   saved: 'Saved to Drafts',
   offline: 'Offline. Your text is saved on this phone.',
-  invalid: 'Not sent yet. See the note above.',
+  invalid: 'Not sent yet. Check the field marked in red.',
   tooLong: 'This message is too long to send. Shorten it or split it in two.',
   readOnlyAccount: 'This account can’t send right now. Check it under Settings › Accounts.',
   forward: {

@@ -139,7 +139,7 @@ export const settings = {
     },
     stored: {
       title: 'What Dayfold stores',
-      mail: { title: 'Mail and drafts', detail: 'Copies of your messages, without attachments' },
+      mail: { title: 'Mail and drafts', detail: 'Copies, without attachments' },
       calendar: { title: 'Calendar', detail: 'Your events and the times proposed to you' },
       memory: { title: 'What it has learned', detail: 'Promises, facts, briefs and your style' },
       access: { title: 'Access to your accounts', detail: 'Encrypted, and never your password' },
