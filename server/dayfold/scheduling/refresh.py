@@ -24,6 +24,7 @@ from dayfold.scheduling.models import (
     ProposalOrigin,
     ProposalStatus,
 )
+from dayfold.scheduling.offers import revalidate_offers
 from dayfold.scheduling.proposals import close_proposal, list_proposals, lock_proposal
 from dayfold.users.jobs import REFRESH_PROPOSALS
 from dayfold.users.models import User
@@ -69,6 +70,7 @@ async def refresh_proposals(context: Context, user_id: UUID) -> None:
         return
     for proposal in await list_proposals(context, user.id, Proposal.is_listed.expression):
         await _revalidate_proposal(context, user, proposal.id)
+    await revalidate_offers(context, user)
     await propose_conflict_moves(context, user)
     await propose_focus_blocks(context, user)
 

@@ -42,7 +42,9 @@ def describe_agreement(slot: Slot, zone: ZoneInfo) -> str:
     return f"{format_zoned_period(slot.period, zone)} works for me."
 
 
-def describe_offer(slots: Sequence[Slot], zone: ZoneInfo, *, is_counteroffer: bool = False) -> str:
+def describe_offer(
+    slots: Sequence[Slot | Proposal], zone: ZoneInfo, *, is_counteroffer: bool = False
+) -> str:
     periods = sorted((slot.period for slot in slots), key=lambda period: period.start)
     if len(periods) == 1:
         offer = f"Would {format_zoned_period(periods[0], zone)} work?"

@@ -60,6 +60,16 @@ async def test_request_without_a_time_gives_a_draft_with_three_slots_and_the_zon
     ) in thread["draft"]["body"]
 
 
+async def test_unsent_offer_omits_a_slot_that_is_taken_later(client, gmail):
+    thread = await receive_thread(gmail, OPEN_REQUEST)
+
+    add_event(gmail, "09:00", "10:00")
+    await gmail.sync()
+
+    draft = (await get_thread(client, thread["threadId"]))["draft"]
+    assert "1. Tuesday 12 January, 16:00–17:00\n2. Thursday 14 January" in draft["body"]
+
+
 @pytest.mark.parametrize("requested_time", ["14:00", "19:00"])
 async def test_request_for_an_unavailable_time_gives_a_counteroffer(gmail, requested_time):
     add_event(gmail, "14:00", "15:00")
