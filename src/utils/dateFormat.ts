@@ -1,6 +1,7 @@
-import { tz } from '@date-fns/tz';
+import { tz, tzOffset } from '@date-fns/tz';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
-import { daysInWeek } from 'date-fns/constants';
+import { daysInWeek, millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
@@ -9,6 +10,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { i18n } from '../i18n';
 
 const MONTH_FIRST_LOCALE = /-(US|CA|PH)\b/;
+const UTC_OFFSET_SUFFIX = /(Z|[+-]\d\d:\d\d)$/;
 const RELATIVE_DAY_KEYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
   [-1, 'yesterday'],
   [0, 'today'],
@@ -36,8 +38,20 @@ export function createDateFormat({ timeZone, locale, uses24HourClock }: DateForm
     return typeof value === 'string' ? parseISO(value, { in: inTimeZone }) : inTimeZone(value);
   }
 
+  /**
+   * A UTC date with the user's wall-clock fields, for formatting only. It costs at most one call
+   * of Hermes's slow Intl polyfill, which a zoned date calls on every copy and setter.
+   */
+  function getWallClock(value: DateInput): Date {
+    if (typeof value === 'string' && !UTC_OFFSET_SUFFIX.test(value)) {
+      return parseISO(value, { in: time => new UTCDateMini(time) });
+    }
+    const instant = typeof value === 'string' ? parseISO(value) : new Date(value);
+    return new UTCDateMini(instant.getTime() + tzOffset(timeZone, instant) * millisecondsInMinute);
+  }
+
   function formatPattern(value: DateInput, pattern: string): string {
-    return format(getZonedDate(value), pattern);
+    return format(getWallClock(value), pattern);
   }
 
   /** "2027-01-12" */
@@ -47,7 +61,7 @@ export function createDateFormat({ timeZone, locale, uses24HourClock }: DateForm
 
   /** Calendar days from today; negative in the past. */
   function getDayOffset(value: DateInput): number {
-    return differenceInCalendarDays(getZonedDate(value), getZonedDate(Date.now()));
+    return differenceInCalendarDays(getWallClock(value), getWallClock(Date.now()));
   }
 
   /** "09:12" */
@@ -71,7 +85,7 @@ export function createDateFormat({ timeZone, locale, uses24HourClock }: DateForm
 
   /** "3 Nov", with the year unless it is the current one. */
   function formatDayMonth(value: DateInput): string {
-    if (isSameYear(getZonedDate(value), getZonedDate(Date.now()))) {
+    if (isSameYear(getWallClock(value), getWallClock(Date.now()))) {
       return formatPattern(value, isMonthFirst ? 'MMM d' : 'd MMM');
     }
     return formatPattern(value, isMonthFirst ? 'MMM d, yyyy' : 'd MMM yyyy');
@@ -89,7 +103,7 @@ export function createDateFormat({ timeZone, locale, uses24HourClock }: DateForm
 
   /** "11–17 January" or "28 December – 3 January" */
   function formatWeek(weekStart: DateInput): string {
-    const start = getZonedDate(weekStart);
+    const start = getWallClock(weekStart);
     const end = addDays(start, daysInWeek - 1);
     const pattern = isMonthFirst ? 'MMMM d' : 'd MMMM';
     if (!isSameMonth(start, end)) {
