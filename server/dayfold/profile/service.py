@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import cache
 from zoneinfo import ZoneInfo
 
 from dayfold.changes import Topic
@@ -52,7 +53,7 @@ def list_time_zones(context: Context) -> list[TimeZoneResponse]:
     now = context.get_now()
     time_zones = []
     for name, country_name in sorted(index_country_names_by_time_zone().items()):
-        utc_offset = now.astimezone(ZoneInfo(name)).utcoffset() or timedelta()
+        utc_offset = now.astimezone(_load_zone(name)).utcoffset() or timedelta()
         offset_minutes = utc_offset // timedelta(minutes=1)
         time_zones.append(
             TimeZoneResponse(
@@ -60,3 +61,9 @@ def list_time_zones(context: Context) -> list[TimeZoneResponse]:
             )
         )
     return time_zones
+
+
+@cache
+def _load_zone(name: str) -> ZoneInfo:
+    # ZoneInfo's own cache keeps only a few unreferenced zones, and reads the others from disk.
+    return ZoneInfo(name)
