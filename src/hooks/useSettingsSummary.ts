@@ -8,6 +8,7 @@ import {
   type MembershipResponse,
 } from '../api/generated';
 import { useCurrentUser } from '../store/currentUser';
+import { formatRetention } from '../utils/duration';
 import { getTimeZoneCity } from '../utils/timeZones';
 import { useDateFormat } from './useDateFormat';
 
@@ -44,7 +45,6 @@ export function useSettingsSummary() {
       : t('settings.holidays.none'),
     subscription: subscription && t(`billing.tiers.${subscription.tier}`),
     team: membership && describeMembership(membership),
-    retention:
-      membership && t('settings.retention.days', { count: membership.policies.retentionDays }),
+    retention: membership && formatRetention(membership.policies.retentionDays),
   };
 }

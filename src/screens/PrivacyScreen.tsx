@@ -8,6 +8,7 @@ import { useGetPrivacyDetailsQuery, useGetTeamMembershipQuery } from '../api/gen
 import AiServiceRows from '../components/settings/AiServiceRows';
 import LegalRows from '../components/settings/LegalRows';
 import { ListCard, ListRow, QueryView, Screen, Section, StackHeader } from '../components/ui';
+import { formatRetention } from '../utils/duration';
 
 const STORED_DATA = [
   { key: 'mail', icon: Mail },
@@ -60,9 +61,7 @@ export default function PrivacyScreen({ onOpenTeam, onBack }: Props) {
                 <ListCard>
                   <ListRow
                     icon={Timer}
-                    title={t('settings.retention.days', {
-                      count: membership.policies.retentionDays,
-                    })}
+                    title={formatRetention(membership.policies.retentionDays)}
                     detail={
                       teamName && t('settings.privacy.retention.setByTeam', { team: teamName })
                     }

@@ -52,6 +52,14 @@ export default function ThreadScreen({
 
   const header = <StackHeader actions={actions} onBack={onBack} />;
 
+  function renderMemory({ memory }: ThreadResponse) {
+    return <MemoryPanel memory={memory} onOpenPerson={onOpenPerson} />;
+  }
+
+  function renderMessages({ messages }: ThreadResponse) {
+    return <MessageList messages={messages} />;
+  }
+
   if (isFirstFrame) {
     return <Screen isScrollable={false} header={header} />;
   }
@@ -70,8 +78,7 @@ export default function ThreadScreen({
           {thread => (
             <>
               <ThreadTitle thread={thread} />
-              {isShort && <MessageList messages={thread.messages} />}
-              <MemoryPanel memory={thread.memory} onOpenPerson={onOpenPerson} />
+              {isShort ? renderMessages(thread) : renderMemory(thread)}
               {proposalView && (
                 <View>
                   <ThreadProposal
@@ -80,7 +87,7 @@ export default function ThreadScreen({
                   />
                 </View>
               )}
-              {!isShort && <MessageList messages={thread.messages} />}
+              {isShort ? renderMemory(thread) : renderMessages(thread)}
             </>
           )}
         </QueryView>

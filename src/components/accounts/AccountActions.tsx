@@ -7,8 +7,7 @@ import {
 } from '../../api/generated';
 import { useToast } from '../../hooks/useToast';
 import { buildTextSchema } from '../../utils/textSchema';
-import { PROVIDER_MARKS } from '../onboarding/providerMarks';
-import { AsyncConfirmDialog, Button, Icon, Row, Separator, Text, TextFormSheet } from '../ui';
+import { AsyncConfirmDialog, Button, Row, TextFormSheet } from '../ui';
 
 const labelSchema = buildTextSchema({ maxLength: 24 });
 
@@ -31,28 +30,23 @@ export default function AccountActions({ account }: Props) {
 
   return (
     <>
-      <Separator />
-      <Row $gap="md" $justify="space-between" $wrap>
-        <Row $gap="sm">
-          <Icon icon={PROVIDER_MARKS[account.provider]} size={18} />
-          <Text color="labelSecondary">{label}</Text>
-        </Row>
-        <Row $gap="sm" $wrap>
-          <Button
-            label={t('settings.accounts.rename')}
-            accessibilityLabel={`${t('settings.accounts.rename')} ${label}`}
-            variant="neutral"
-            size="small"
-            onPress={() => setOverlay('rename')}
-          />
-          <Button
-            label={t('settings.accounts.disconnect')}
-            accessibilityLabel={`${t('settings.accounts.disconnect')} ${label}`}
-            variant="destructive"
-            size="small"
-            onPress={() => setOverlay('disconnect')}
-          />
-        </Row>
+      <Row $gap="sm" $wrap>
+        <Button
+          label={t('settings.accounts.rename')}
+          accessibilityLabel={`${t('settings.accounts.rename')} ${label}`}
+          variant="neutral"
+          size="small"
+          fillsRow
+          onPress={() => setOverlay('rename')}
+        />
+        <Button
+          label={t('settings.accounts.disconnect')}
+          accessibilityLabel={`${t('settings.accounts.disconnect')} ${label}`}
+          variant="destructive"
+          size="small"
+          fillsRow
+          onPress={() => setOverlay('disconnect')}
+        />
       </Row>
       {overlay === 'rename' && (
         <TextFormSheet

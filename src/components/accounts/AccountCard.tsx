@@ -9,7 +9,8 @@ import { useActivateAccountMutation, type AccountResponse } from '../../api/gene
 import type { AccountConnection } from '../../hooks/useAccountConnection';
 import { useToast } from '../../hooks/useToast';
 import { getAccountTone } from '../../theme';
-import { Button, Card, Chip, Dot, Row, Text } from '../ui';
+import { PROVIDER_MARKS } from '../onboarding/providerMarks';
+import { Button, Card, Chip, Column, Dot, Icon, Row, Text } from '../ui';
 import ImportStatus from './ImportStatus';
 
 const STATE_CHIPS = {
@@ -51,13 +52,19 @@ export default function AccountCard({ account, connection, footer }: Props) {
 
   return (
     <Card $gap="md">
-      <Row $gap="sm" $justify="space-between" $wrap>
-        <Identity $gap="sm">
-          <Dot $tone={getAccountTone(account.colorIndex)} />
-          <Address weight="semibold">{account.address}</Address>
-        </Identity>
-        <Chip label={t(`settings.accounts.status.${state}`)} {...STATE_CHIPS[state]} />
-      </Row>
+      <Column $gap="xs">
+        <Row $gap="sm">
+          <Icon icon={PROVIDER_MARKS[account.provider]} />
+          <Row $gap="sm" $fill>
+            <Label variant="cardTitle" numberOfLines={2}>
+              {account.label}
+            </Label>
+            <Dot $tone={getAccountTone(account.colorIndex)} />
+          </Row>
+          <Chip label={t(`settings.accounts.status.${state}`)} {...STATE_CHIPS[state]} />
+        </Row>
+        <Text color="labelSecondary">{account.address}</Text>
+      </Column>
       {state === 'syncing' && account.importProgress && (
         <ImportStatus address={account.address} progress={account.importProgress} />
       )}
@@ -86,11 +93,6 @@ export default function AccountCard({ account, connection, footer }: Props) {
   );
 }
 
-const Identity = styled(Row)`
-  max-width: 100%;
-`;
-
-const Address = styled(Text)`
+const Label = styled(Text)`
   flex-shrink: 1;
-  min-width: 0;
 `;

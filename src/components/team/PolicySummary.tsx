@@ -4,6 +4,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import type { Policies } from '../../api/generated';
 import { MAIL_PROVIDERS } from '../../constants/providers';
+import { formatRetention } from '../../utils/duration';
 import { ListCard, ListRow, Section } from '../ui';
 
 interface Props {
@@ -37,7 +38,7 @@ export default function PolicySummary({ policies, footnote }: Props) {
         <ListRow
           icon={Timer}
           title={t('settings.retention.title')}
-          value={t('settings.retention.days', { count: policies.retentionDays })}
+          value={formatRetention(policies.retentionDays)}
         />
       </ListCard>
     </Section>

@@ -5,6 +5,7 @@ import { useLazyGetRetentionPreviewQuery, type PurgePreviewResponse } from '../.
 import { useUpdateTeamPoliciesMutation } from '../../api/team';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useToast } from '../../hooks/useToast';
+import { formatRetention } from '../../utils/duration';
 import { formatPurgedRecords } from '../../utils/purgeSummary';
 import { AsyncConfirmDialog, ChoiceSheet, ListRow } from '../ui';
 
@@ -53,7 +54,7 @@ export default function RetentionPolicyRow({ retentionDays }: Props) {
       <ListRow
         icon={Timer}
         title={t('settings.retention.title')}
-        value={t('settings.retention.days', { count: retentionDays })}
+        value={formatRetention(retentionDays)}
         isDisabled={isFetching}
         onPress={() => setIsSheetOpen(true)}
       />
@@ -62,7 +63,7 @@ export default function RetentionPolicyRow({ retentionDays }: Props) {
           title={t('settings.retention.title')}
           options={RETENTION_OPTIONS_DAYS.map(value => ({
             value,
-            label: t('settings.retention.days', { count: value }),
+            label: formatRetention(value),
           }))}
           value={retentionDays}
           onChange={days => selectRetention(days).catch(showError)}
@@ -71,7 +72,7 @@ export default function RetentionPolicyRow({ retentionDays }: Props) {
       )}
       {unconfirmed && (
         <AsyncConfirmDialog
-          title={t('team.policies.shortenTitle', { count: unconfirmed.days })}
+          title={t('team.policies.shortenTitle', { period: formatRetention(unconfirmed.days) })}
           message={describePurge(unconfirmed.purge)}
           confirmLabel={t('team.policies.shortenConfirm')}
           isDestructive

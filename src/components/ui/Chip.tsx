@@ -14,7 +14,7 @@ export default function Chip({ label, tone = 'neutral', icon }: Props) {
   return (
     <Container $gap="xs" $tone={tone}>
       {icon && <Icon icon={icon} size={12} color={tone} strokeWidth={2.4} />}
-      <Text variant="caption" color={tone} numberOfLines={1}>
+      <Text variant="caption" color={tone} numberOfLines={1} maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </Container>

@@ -88,5 +88,6 @@ const Dialog = styled(Card)`
   max-width: 330px;
   max-height: 85%;
   padding: ${spacing.xxl}px ${spacing.xl}px ${spacing.xl}px;
+  border: 1px solid ${getColor('separator')};
   border-radius: ${radius.sheet}px;
 `;

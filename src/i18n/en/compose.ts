@@ -29,7 +29,7 @@ export const compose = {
   assistant: {
     title: 'Write it for me',
     label: 'What should it say?',
-    example: 'Ask for the signed contract by Friday',
+    example: 'Ask for the contract by Friday',
     submit: 'Write it',
     replaced: 'Your text was replaced',
   },

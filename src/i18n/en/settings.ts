@@ -103,6 +103,8 @@ export const settings = {
   retention: {
     title: 'Keep data for',
     days: '{{count}} days',
+    years_one: '1 year',
+    years_other: '{{count}} years',
   },
   export: {
     title: 'Export data',

@@ -58,7 +58,7 @@ export const team = {
     disallowMessage:
       'Every member’s {{provider}} accounts are paused, yours too. Nothing is deleted, and you can turn it back on.',
     disallowConfirm: 'Pause accounts',
-    shortenTitle: 'Keep data for {{count}} days?',
+    shortenTitle: 'Keep data for {{period}}?',
     shortenMessage:
       'Dayfold’s copies from before {{date}} are deleted for every member, for good. Mailboxes aren’t touched.',
     ownPurge: 'For you, that is {{records}}.',
