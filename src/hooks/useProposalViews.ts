@@ -1,6 +1,6 @@
 import type { ProposalResponse } from '../api/generated';
 import { useAppSelector } from '../store/hooks';
-import { selectIsQueueBlocked } from '../store/queue/selectors';
+import { selectIsQueueBlocked, selectProposalActions } from '../store/queue/selectors';
 import { buildProposalViews, type ProposalView } from '../utils/proposalViews';
 import { useUnconfirmedActions } from './useUnconfirmedActions';
 
@@ -9,7 +9,7 @@ export function useProposalViews(
   proposals: ProposalResponse[],
   query: Parameters<typeof useUnconfirmedActions>[0],
 ): ProposalView[] {
-  const actions = useUnconfirmedActions(query);
+  const actions = useUnconfirmedActions(query, selectProposalActions);
   const isQueueBlocked = useAppSelector(selectIsQueueBlocked);
 
   return buildProposalViews(proposals, actions, isQueueBlocked);

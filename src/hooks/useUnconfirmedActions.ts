@@ -3,6 +3,7 @@ import { REQUEST_TIMEOUT_MS } from '../api/httpClient';
 import { useAppSelector } from '../store/hooks';
 import { selectQueuedActions } from '../store/queue/selectors';
 import type { QueuedAction } from '../store/queue/types';
+import type { RootState } from '../store/store';
 
 interface QueryTimes {
   isFetching: boolean;
@@ -15,9 +16,12 @@ interface QueryTimes {
  * The queued actions that the data of `query` may not reflect, oldest first: pending and failed
  * ones, and those that completed after the data was requested. Screens apply them to that data.
  */
-export function useUnconfirmedActions(query: QueryTimes): QueuedAction[] {
+export function useUnconfirmedActions(
+  query: QueryTimes,
+  selectActions: (state: RootState) => QueuedAction[] = selectQueuedActions,
+): QueuedAction[] {
   const { isFetching, isError, startedTimeStamp = 0, fulfilledTimeStamp = 0 } = query;
-  const actions = useAppSelector(selectQueuedActions);
+  const actions = useAppSelector(selectActions);
 
   // A refetch overwrites `startedTimeStamp` while the previous data is still shown.
   const [lastStartTime, setLastStartTime] = useState(fulfilledTimeStamp - REQUEST_TIMEOUT_MS);

@@ -1,4 +1,5 @@
 import styled from 'styled-components/native';
+import useLatestCallback from 'use-latest-callback';
 import AllDayRow from '../components/day/AllDayRow';
 import DayHeader from '../components/day/DayHeader';
 import DayNotice from '../components/day/DayNotice';
@@ -6,6 +7,7 @@ import DaySkeleton from '../components/day/DaySkeleton';
 import EventSheet from '../components/day/EventSheet';
 import SwipePager from '../components/day/SwipePager';
 import Timeline from '../components/day/Timeline';
+import type { TimelineItem } from '../components/day/timelineItems';
 import TodayButton from '../components/day/TodayButton';
 import WeekStrip from '../components/day/WeekStrip';
 import ProposalCarousel from '../components/proposals/ProposalCarousel';
@@ -52,13 +54,16 @@ export default function DayScreen({
   const events = [...(query.currentData?.events ?? []), ...(query.currentData?.allDayEvents ?? [])];
   const selectedEvent = events.find(event => event.id === selection.eventId);
 
-  function handleSelectDate(selectedDate: string) {
+  const handleSelectDate = useLatestCallback((selectedDate: string) =>
     onSelect({
       date: selectedDate === today ? undefined : selectedDate,
       eventId: undefined,
       proposalId: undefined,
-    });
-  }
+    }),
+  );
+  const handlePressItem = useLatestCallback(({ id, isProposal }: TimelineItem) =>
+    onSelect(isProposal ? { proposalId: id } : { eventId: id }),
+  );
 
   function handleFindTime() {
     onFindTime(date > today ? date : undefined);
@@ -109,9 +114,7 @@ export default function DayScreen({
                   proposalViews={proposalViews}
                   now={now}
                   selectedProposalId={selection.proposalId}
-                  onPressItem={({ id, isProposal }) =>
-                    onSelect(isProposal ? { proposalId: id } : { eventId: id })
-                  }
+                  onPressItem={handlePressItem}
                   onRefresh={refreshDay}
                 />
               </TimelineCard>

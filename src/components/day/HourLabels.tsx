@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import type { DayResponse } from '../../api/generated';
 import { useDateFormat } from '../../hooks/useDateFormat';
@@ -16,7 +17,7 @@ function shortenHour(time: string): string {
   return time.replace(':00 ', ' ');
 }
 
-export default function HourLabels({ day, geometry: { gutterWidth, scale, getY } }: Props) {
+function HourLabels({ day, geometry: { gutterWidth, scale, getY } }: Props) {
   const { formatTime } = useDateFormat();
   const labelHeight = textStyles.caption.lineHeight * scale;
 
@@ -39,6 +40,8 @@ export default function HourLabels({ day, geometry: { gutterWidth, scale, getY }
     </Gutter>
   );
 }
+
+export default memo(HourLabels);
 
 const Gutter = styled.View`
   position: absolute;

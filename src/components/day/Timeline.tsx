@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { DayResponse } from '../../api/generated';
@@ -25,20 +26,15 @@ interface Props {
   onRefresh: () => PromiseLike<unknown>;
 }
 
-export default function Timeline({
-  day,
-  proposalViews,
-  now,
-  selectedProposalId,
-  onPressItem,
-  onRefresh,
-}: Props) {
+function Timeline({ day, proposalViews, now, selectedProposalId, onPressItem, onRefresh }: Props) {
   const { workStart } = useCurrentUser();
   const dateFormat = useDateFormat();
   const isMotionReduced = useReducedMotion();
   const refreshControl = useRefreshControl(onRefresh);
   const scrollViewRef = useRef<ScrollView>(null);
-  const geometry = createTimelineGeometry(useContentWidth(), useWindowDimensions().fontScale);
+  const width = useContentWidth();
+  const { fontScale } = useWindowDimensions();
+  const geometry = useMemo(() => createTimelineGeometry(width, fontScale), [fontScale, width]);
   const items = buildTimelineItems(day, proposalViews, dateFormat);
   const selectedProposal = proposalViews.find(
     view => view.proposal.id === selectedProposalId,
@@ -81,12 +77,14 @@ export default function Timeline({
           key={block.item.id}
           block={block}
           scale={geometry.scale}
-          onPress={() => onPressItem(block.item)}
+          onPress={onPressItem}
         />
       ))}
     </ScrollView>
   );
 }
+
+export default memo(Timeline, isEqual);
 
 const styles = StyleSheet.create({
   content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },

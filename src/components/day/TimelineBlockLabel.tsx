@@ -1,8 +1,10 @@
+import isEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import { getHitSlop, spacing, textStyles } from '../../theme';
 import { Text, Touchable } from '../ui';
 import { MAX_TIMELINE_FONT_SCALE } from './timelineGeometry';
-import type { TimelineBlock } from './timelineItems';
+import type { TimelineBlock, TimelineItem } from './timelineItems';
 
 const VERTICAL_PADDING = 6;
 const MIN_HEIGHT_WITH_DETAIL = 36;
@@ -12,10 +14,10 @@ const MAX_TITLE_LINE_COUNT = 3;
 interface Props {
   block: TimelineBlock;
   scale: number;
-  onPress: () => void;
+  onPress: (item: TimelineItem) => void;
 }
 
-export default function TimelineBlockLabel({ block: { item, frame }, scale, onPress }: Props) {
+function TimelineBlockLabel({ block: { item, frame }, scale, onPress }: Props) {
   const unscaledHeight = frame.height / scale;
   const isNarrow = frame.width / scale < MIN_WIDTH_WITH_DETAIL;
   const showsDetail = !isNarrow && unscaledHeight >= MIN_HEIGHT_WITH_DETAIL;
@@ -28,7 +30,7 @@ export default function TimelineBlockLabel({ block: { item, frame }, scale, onPr
       aria-label={`${item.title}, ${item.detail}`}
       hitSlop={{ top: verticalHitSlop, bottom: verticalHitSlop }}
       style={{ top: frame.y, left: frame.x, width: frame.width, height: frame.height }}
-      onPress={() => onPress()}
+      onPress={() => onPress(item)}
       $isNarrow={isNarrow}
     >
       <Padding />
@@ -49,6 +51,8 @@ export default function TimelineBlockLabel({ block: { item, frame }, scale, onPr
     </Container>
   );
 }
+
+export default memo(TimelineBlockLabel, isEqual);
 
 const Container = styled(Touchable)<{ $isNarrow: boolean }>`
   position: absolute;

@@ -113,13 +113,20 @@ export default function TimelineCanvas({ day, blocks, geometry, now }: Props) {
   const tileCount = Math.ceil(height / MAX_TILE_HEIGHT);
   const tileSize = { width: geometry.width, height: Math.ceil(height / tileCount) };
 
+  function listTileBlocks(tileIndex: number): TimelineBlock[] {
+    const top = tileIndex * tileSize.height;
+    return blocks.filter(
+      ({ frame }) => frame.y <= top + tileSize.height && frame.y + frame.height >= top,
+    );
+  }
+
   return (
     <Tiles aria-hidden>
       {Array.from({ length: tileCount }, (_value, index) => (
         <Canvas key={index} style={tileSize}>
           <Group transform={[{ translateY: -index * tileSize.height }]}>
             {drawGrid(day, geometry, colors)}
-            {blocks.map(block => drawBlock(block, colors))}
+            {listTileBlocks(index).map(block => drawBlock(block, colors))}
             {containsInstant(day, now) &&
               drawNowLine(getElapsedMinutes(day, now), geometry, colors)}
           </Group>

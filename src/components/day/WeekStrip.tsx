@@ -1,4 +1,5 @@
 import { daysInWeek } from 'date-fns/constants';
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import { useCurrentUser } from '../../store/currentUser';
 import { spacing } from '../../theme';
@@ -14,7 +15,7 @@ interface Props {
   onSelectDate: (date: string) => void;
 }
 
-export default function WeekStrip({ selectedDate, today, proposalDates, onSelectDate }: Props) {
+function WeekStrip({ selectedDate, today, proposalDates, onSelectDate }: Props) {
   const { workingDays } = useCurrentUser();
 
   return (
@@ -35,6 +36,8 @@ export default function WeekStrip({ selectedDate, today, proposalDates, onSelect
     </SwipePager>
   );
 }
+
+export default memo(WeekStrip);
 
 const Days = styled(Row)`
   padding: 0 ${spacing.md}px ${spacing.xs}px;

@@ -1,12 +1,11 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, type NativeScrollEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import { useContentWidth } from '../../hooks/useContentWidth';
-import { radius, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import type { ProposalView } from '../../utils/proposalViews';
-import CarouselPosition from './CarouselPosition';
-import MailProposalCard from './MailProposalCard';
-import ProposalCard from './ProposalCard';
+import CarouselPage from './CarouselPage';
 
 const CARD_GAP = spacing.sm;
 
@@ -31,29 +30,13 @@ export default function ProposalCarousel({ views, selectedId, onSelect, onOpenTh
     }
   }, [isMotionReduced, pageWidth, selectedIndex]);
 
-  function selectIndex(index: number) {
-    onSelect(views[index % views.length].proposal.id);
-  }
+  const selectIndex = useLatestCallback((index: number) =>
+    onSelect(views[index % views.length].proposal.id),
+  );
+  const handleOpenThread = useLatestCallback(onOpenThread);
 
   function handleScrollEnd({ contentOffset }: NativeScrollEvent) {
     selectIndex(Math.max(0, Math.round(contentOffset.x / pageWidth)));
-  }
-
-  function renderCard(view: ProposalView, index: number) {
-    const { threadId } = view.proposal;
-    const position = views.length > 1 && (
-      <CarouselPosition index={index} count={views.length} onPress={() => selectIndex(index + 1)} />
-    );
-    return threadId ? (
-      <MailProposalCard
-        view={view}
-        threadId={threadId}
-        trailing={position}
-        onOpenThread={onOpenThread}
-      />
-    ) : (
-      <ProposalCard view={view} trailing={position} />
-    );
   }
 
   return (
@@ -69,14 +52,15 @@ export default function ProposalCarousel({ views, selectedId, onSelect, onOpenTh
       onMomentumScrollEnd={event => handleScrollEnd(event.nativeEvent)}
     >
       {views.map((view, index) => (
-        <ScrollView
+        <CarouselPage
           key={view.proposal.id}
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.pageContent}
-          style={[styles.page, { width: cardWidth }]}
-        >
-          {renderCard(view, index)}
-        </ScrollView>
+          view={view}
+          index={index}
+          count={views.length}
+          width={cardWidth}
+          onSelectIndex={selectIndex}
+          onOpenThread={handleOpenThread}
+        />
       ))}
     </ScrollView>
   );
@@ -86,6 +70,4 @@ const styles = StyleSheet.create({
   // At large text sizes a card scrolls within this height.
   carousel: { flexGrow: 0, maxHeight: '60%', marginHorizontal: -spacing.lg },
   pages: { gap: CARD_GAP, paddingHorizontal: spacing.lg },
-  page: { flexGrow: 0, flexShrink: 0, borderRadius: radius.card },
-  pageContent: { flexGrow: 1 },
 });

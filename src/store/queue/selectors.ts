@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { selectIsOffline } from '../connectivitySlice';
 import { selectCurrentUser } from '../currentUser';
 import type { RootState } from '../store';
@@ -8,6 +9,13 @@ import type { QueuedAction } from './types';
 export const selectQueuedActions = createSelector(
   [(state: RootState) => state.queue.actions, (state: RootState) => selectCurrentUser(state)?.id],
   (actions, userId) => actions.filter(action => action.userId === userId),
+);
+
+/** Keeps its identity while only other actions change. */
+export const selectProposalActions = createSelector(
+  [selectQueuedActions],
+  actions => actions.filter(({ payload }) => 'proposalId' in payload),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 export function selectNextAction(state: RootState): QueuedAction | undefined {
