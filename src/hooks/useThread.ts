@@ -3,6 +3,7 @@ import { useGetThreadQuery, type ThreadResponse } from '../api/generated';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectIsQueueBlocked } from '../store/queue/selectors';
 import { enqueueAction } from '../store/queue/thunks';
+import { TRANSITION_DURATION_MS } from '../theme';
 import { getReplyState, type ReplyState } from '../utils/replyState';
 import { buildThreadView, type ThreadView } from '../utils/threadView';
 import { useUnconfirmedActions } from './useUnconfirmedActions';
@@ -29,9 +30,12 @@ export function useThread(threadId: string) {
 
   const latestMessageId = thread?.latestMessageId;
   useEffect(() => {
-    if (latestMessageId) {
-      markAsRead(latestMessageId);
+    if (!latestMessageId) {
+      return;
     }
+    // A queued action renders Home again, which would delay the thread's first frames.
+    const timer = setTimeout(() => markAsRead(latestMessageId), TRANSITION_DURATION_MS);
+    return () => clearTimeout(timer);
   }, [latestMessageId]);
 
   if (!thread) {

@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import type { Inbox } from '../../hooks/useInbox';
@@ -41,9 +42,8 @@ function useInboxStatus({ threads, query, counts, isImporting }: Inbox): string 
     : t('inbox.status.upToDate');
 }
 
-export default function InboxHeader({ inbox, onOpen }: Props) {
+function HeaderContent({ status, onOpen }: Pick<Props, 'onOpen'> & { status?: string }) {
   const { t } = useTranslation();
-  const status = useInboxStatus(inbox);
 
   return (
     <TabHeader
@@ -63,4 +63,10 @@ export default function InboxHeader({ inbox, onOpen }: Props) {
       onOpenSettings={() => onOpen('Settings')}
     />
   );
+}
+
+const MemoizedContent = memo(HeaderContent);
+
+export default function InboxHeader({ inbox, onOpen }: Props) {
+  return <MemoizedContent status={useInboxStatus(inbox)} onOpen={onOpen} />;
 }

@@ -1,4 +1,7 @@
-import { memo, useCallback, useMemo } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, useMemo, type RefObject } from 'react';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import useLatestCallback from 'use-latest-callback';
 import type { ThreadRow } from '../../api/generated';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsQueueBlocked } from '../../store/queue/selectors';
@@ -10,11 +13,11 @@ import SwipeActions from './SwipeActions';
 interface Props {
   thread: ThreadRow;
   replyAction?: ReplyAction;
-  isCollapsing: boolean;
+  swipeableRef: RefObject<SwipeableMethods | null>;
   onCommand: RowCommandHandler;
 }
 
-function InboxRow({ thread, replyAction, isCollapsing, onCommand }: Props) {
+function InboxRow({ thread, replyAction, swipeableRef, onCommand }: Props) {
   const isBlocked = useAppSelector(state => Boolean(replyAction) && selectIsQueueBlocked(state));
   const reply = useMemo(
     () => getReplyState(thread, replyAction, isBlocked),
@@ -23,21 +26,17 @@ function InboxRow({ thread, replyAction, isCollapsing, onCommand }: Props) {
   // An unsent reply keeps its row on Home until the user resolves it.
   const canDismiss = !thread.isReadOnly && reply.unsentReason === null;
 
-  const handleCommand = useCallback(
-    (command: RowCommand) => onCommand(command, thread, reply),
-    [onCommand, reply, thread],
+  // A new callback would reconfigure the row's native gestures.
+  const handleCommand = useLatestCallback((command: RowCommand) =>
+    onCommand(command, thread, reply),
   );
 
   return (
-    <SwipeActions
-      threadId={thread.threadId}
-      isEnabled={canDismiss}
-      isCollapsing={isCollapsing}
-      onSwipe={handleCommand}
-    >
+    <SwipeActions isEnabled={canDismiss} swipeableRef={swipeableRef} onSwipe={handleCommand}>
       <RowContent thread={thread} reply={reply} canDismiss={canDismiss} onCommand={handleCommand} />
     </SwipeActions>
   );
 }
 
-export default memo(InboxRow);
+// A refetch gives a new identity to every thread whose index has changed.
+export default memo(InboxRow, isEqual);

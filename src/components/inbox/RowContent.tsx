@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
@@ -24,11 +24,12 @@ interface Props {
   onCommand: (command: RowCommand) => void;
 }
 
-function RowContent({ thread, reply, canDismiss, onCommand }: Props) {
+export default function RowContent({ thread, reply, canDismiss, onCommand }: Props) {
   const { t } = useTranslation();
   // In a narrow window the preview and the footer also use the space below the avatar.
   const indent = useIsNarrowWindow() ? 0 : TEXT_INSET - spacing.lg;
   const commands = canDismiss ? SWIPE_COMMANDS : [];
+  const handlePress = useCallback(() => onCommand('open'), [onCommand]);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     onCommand(commands.find(name => name === nativeEvent.actionName) ?? 'open');
@@ -42,7 +43,7 @@ function RowContent({ thread, reply, canDismiss, onCommand }: Props) {
         accessibilityActions={commands.map(name => ({ name, label: t(`inbox.actions.${name}`) }))}
         style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={() => onCommand('open')}
+        onPress={handlePress}
       >
         <Row $gap="md" $align="flex-start">
           <ThreadAvatar participant={thread.correspondent} accountId={thread.accountId} />
@@ -56,8 +57,6 @@ function RowContent({ thread, reply, canDismiss, onCommand }: Props) {
     </Surface>
   );
 }
-
-export default memo(RowContent);
 
 const Surface = styled.View`
   background-color: ${getColor('card')};

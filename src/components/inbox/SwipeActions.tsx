@@ -1,6 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Archive from 'lucide-react-native/icons/archive';
-import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Swipeable, {
@@ -20,10 +20,8 @@ const PANELS = {
 } as const;
 
 interface Props {
-  /** The row closes when its cell is recycled for another thread. */
-  threadId: string;
+  swipeableRef: RefObject<SwipeableMethods | null>;
   isEnabled: boolean;
-  isCollapsing: boolean;
   onSwipe: (action: keyof typeof PANELS) => void;
   children: ReactNode;
 }
@@ -53,36 +51,22 @@ function ActionPanel({ action, progress }: PanelProps) {
 
 const MemoizedPanel = memo(ActionPanel);
 
-export default function SwipeActions({
-  threadId,
-  isEnabled,
-  isCollapsing,
-  onSwipe,
-  children,
-}: Props) {
-  const swipeable = useRef<SwipeableMethods>(null);
-
-  useEffect(() => {
-    if (!isCollapsing) {
-      swipeable.current?.reset();
-    }
-  }, [isCollapsing, threadId]);
-
+export default function SwipeActions({ swipeableRef, isEnabled, onSwipe, children }: Props) {
   const handleSwipe = useCallback(
     (direction: SwipeDirection) => {
       if (direction === SwipeDirection.LEFT) {
         onSwipe('archive');
       } else {
-        swipeable.current?.close();
+        swipeableRef.current?.close();
         onSwipe('snooze');
       }
     },
-    [onSwipe],
+    [onSwipe, swipeableRef],
   );
 
   return (
     <Swipeable
-      ref={swipeable}
+      ref={swipeableRef}
       enabled={isEnabled}
       leftThreshold={TRIGGER_DISTANCE}
       rightThreshold={TRIGGER_DISTANCE}

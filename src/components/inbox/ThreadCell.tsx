@@ -1,4 +1,5 @@
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import styled from 'styled-components/native';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme';
@@ -16,13 +17,21 @@ interface Props extends Pick<
   onCommand: RowCommandHandler;
 }
 
-function ThreadCell({ startsCard, endsCard, ...rowProps }: Props) {
+function ThreadCell({ startsCard, endsCard, isCollapsing, ...rowProps }: Props) {
+  const swipeableRef = useRef<SwipeableMethods>(null);
   const separatorInset = useIsNarrowWindow() ? spacing.lg : TEXT_INSET;
+
+  // A swiped row closes after an Undo, and when its cell is recycled for another thread.
+  useEffect(() => {
+    if (!isCollapsing) {
+      swipeableRef.current?.reset();
+    }
+  }, [isCollapsing, rowProps.thread.threadId]);
 
   return (
     <CardSlice $isFirst={startsCard} $isLast={endsCard}>
-      <CollapsingView isCollapsed={rowProps.isCollapsing}>
-        <InboxRow {...rowProps} />
+      <CollapsingView isCollapsed={isCollapsing}>
+        <InboxRow {...rowProps} swipeableRef={swipeableRef} />
         {!startsCard && <InsetSeparator style={{ left: separatorInset }} />}
       </CollapsingView>
     </CardSlice>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { getColor, radius, spacing } from '../../theme';
@@ -35,9 +36,9 @@ const Track = styled.View<{ $gap: number }>`
   margin: 0 ${spacing.lg}px ${spacing.md}px;
 `;
 
-const Segment = styled.View<{ $isReached: boolean }>`
+const Segment = memo(styled.View<{ $isReached: boolean }>`
   flex: 1;
   height: 4px;
   border-radius: ${radius.full}px;
   background-color: ${({ $isReached }) => getColor($isReached ? 'primary' : 'separator')};
-`;
+`);
