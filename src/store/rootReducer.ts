@@ -10,7 +10,8 @@ import { queueSlice } from './queue/queueSlice';
 import { sessionSlice } from './sessionSlice';
 import { toastSlice } from './toastSlice';
 
-const CACHE_WRITE_INTERVAL_MS = 1_000;
+// Serialising the cache blocks taps. The store also flushes it when the app leaves the foreground.
+const CACHE_WRITE_INTERVAL_MS = 10_000;
 
 // By default, a read that takes over five seconds counts as empty and is then overwritten.
 const STORAGE_CONFIG = { storage: AsyncStorage, timeout: 0 };
