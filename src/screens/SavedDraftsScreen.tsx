@@ -2,7 +2,15 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useTranslation } from 'react-i18next';
 import SavedDraftCard from '../components/compose/SavedDraftCard';
-import { EmptyState, IconButton, QueryView, Screen, Section, StackHeader } from '../components/ui';
+import {
+  DeferredRows,
+  EmptyState,
+  IconButton,
+  QueryView,
+  Screen,
+  Section,
+  StackHeader,
+} from '../components/ui';
 import { useSavedDrafts } from '../hooks/useSavedDrafts';
 import type { SavedDraft } from '../utils/savedDrafts';
 
@@ -42,13 +50,15 @@ export default function SavedDraftsScreen({ onBack, onCompose, onOpenThread }: P
     return (
       groupDrafts.length > 0 && (
         <Section key={group} title={t(`compose.drafts.${group}`)}>
-          {groupDrafts.map(draft => (
-            <SavedDraftCard
-              key={draft.content.draftId}
-              draft={draft}
-              onOpen={group === 'outgoing' ? undefined : () => handleOpen(draft)}
-            />
-          ))}
+          <DeferredRows>
+            {groupDrafts.map(draft => (
+              <SavedDraftCard
+                key={draft.content.draftId}
+                draft={draft}
+                onOpen={group === 'outgoing' ? undefined : () => handleOpen(draft)}
+              />
+            ))}
+          </DeferredRows>
         </Section>
       )
     );

@@ -4,6 +4,7 @@ import { useListSnoozedThreadsQuery, type ThreadRow } from '../api/generated';
 import ThreadListRow from '../components/inbox/ThreadListRow';
 import {
   Button,
+  DeferredRows,
   EmptyState,
   ListCard,
   QueryView,
@@ -52,22 +53,24 @@ export default function SnoozedScreen({ onBack, onOpenThread }: Props) {
     return (
       <>
         <ListCard>
-          {threads.map(thread => (
-            <ThreadListRow
-              key={thread.threadId}
-              thread={thread}
-              detail={getDetail(thread)}
-              trailing={
-                <Button
-                  size="small"
-                  variant="neutral"
-                  label={t('inbox.snoozed.unsnooze')}
-                  onPress={() => unsnoozeThread(thread)}
-                />
-              }
-              onPress={() => onOpenThread(thread.threadId)}
-            />
-          ))}
+          <DeferredRows>
+            {threads.map(thread => (
+              <ThreadListRow
+                key={thread.threadId}
+                thread={thread}
+                detail={getDetail(thread)}
+                trailing={
+                  <Button
+                    size="small"
+                    variant="neutral"
+                    label={t('inbox.snoozed.unsnooze')}
+                    onPress={() => unsnoozeThread(thread)}
+                  />
+                }
+                onPress={() => onOpenThread(thread.threadId)}
+              />
+            ))}
+          </DeferredRows>
         </ListCard>
         <Text variant="detail" color="labelTertiary" align="center">
           {t('inbox.snoozed.footnote')}

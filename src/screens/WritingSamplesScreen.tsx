@@ -10,6 +10,7 @@ import {
 import SampleCard from '../components/settings/SampleCard';
 import StyleProfileCard from '../components/settings/StyleProfileCard';
 import {
+  DeferredRows,
   EmptyState,
   IconButton,
   QueryView,
@@ -54,9 +55,11 @@ export default function WritingSamplesScreen({ onBack }: Props) {
           })}
           footnote={t('settings.samples.footnote')}
         >
-          {profile.samples.map(sample => (
-            <SampleCard key={sample.id} sample={sample} />
-          ))}
+          <DeferredRows>
+            {profile.samples.map(sample => (
+              <SampleCard key={sample.id} sample={sample} />
+            ))}
+          </DeferredRows>
         </Section>
       </>
     );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Policies, TeamResponse } from '../../api/generated';
-import { ListCard, Section } from '../ui';
+import { DeferredRows, ListCard, Section } from '../ui';
 import InviteButton from './InviteButton';
 import MemberRow from './MemberRow';
 import PolicyEditor from './PolicyEditor';
@@ -24,9 +24,11 @@ export default function TeamAdminView({ team, policies }: Props) {
       </TeamSummaryCard>
       <Section title={t('team.members.title')}>
         <ListCard>
-          {team.members.map(member => (
-            <MemberRow key={member.id} member={member} viewerRole={team.role} />
-          ))}
+          <DeferredRows>
+            {team.members.map(member => (
+              <MemberRow key={member.id} member={member} viewerRole={team.role} />
+            ))}
+          </DeferredRows>
           {team.invitations.map(invitation => (
             <SentInvitationRow key={invitation.id} invitation={invitation} />
           ))}

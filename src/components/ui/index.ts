@@ -13,6 +13,7 @@ export { default as ChoiceSheet } from './ChoiceSheet';
 export { default as ConfirmDialog } from './ConfirmDialog';
 export { default as ControlledTextField } from './ControlledTextField';
 export { default as DateTimeField } from './DateTimeField';
+export { default as DeferredRows } from './DeferredRows';
 export { default as Divider } from './Divider';
 export { default as Dot } from './Dot';
 export { default as EmptyCard } from './EmptyCard';
