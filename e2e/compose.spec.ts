@@ -1,4 +1,4 @@
-import { createUser, expect, openApp, test, type TestUser } from './support';
+import { control, createUser, expect, openApp, test, type TestUser } from './support';
 
 const ATTACHMENT_BASE64 = Buffer.from('%PDF-1.7 floor plan').toString('base64');
 const MULTIPART_BODY = [
@@ -89,4 +89,19 @@ test('a forward carries the note, the original text and its attachment', async (
   expect(delivery).toMatch(/For your records\..*The plan is attached\./s);
   expect(delivery).toContain('filename="plan.pdf"');
   expect(delivery).toContain(ATTACHMENT_BASE64);
+});
+
+test('Home reports a new message that the provider refused', async ({ page }) => {
+  const user = await createUser();
+  const failures = [{ operation: 'mail.send', kind: 'rejected' }];
+  await control.put('/faults', { failures }, { params: { mailbox: user.mailbox.address } });
+  await openApp(page, user);
+  await page.getByRole('button', { name: 'Compose' }).click();
+  await page.getByRole('textbox', { name: 'To' }).fill('kim@example.org');
+  await page.getByRole('textbox', { name: 'Subject' }).fill('Plan');
+  await page.getByRole('textbox', { name: 'Message' }).fill('Here is the plan.');
+
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+
+  await expect(page.getByText('One message needs your attention.')).toBeVisible();
 });
