@@ -13,6 +13,7 @@ from dayfold.context import Context
 from dayfold.drafts.style.profile import request_profile_refresh
 from dayfold.integrations.provider_errors import ProviderError
 from dayfold.scheduling.proposals import close_account_proposals
+from dayfold.users.jobs import REFRESH_PROPOSALS
 from dayfold.users.service import lock_user
 
 logger = structlog.get_logger()
@@ -30,5 +31,6 @@ async def disconnect_account(context: Context, user_id: UUID, account_id: UUID) 
     await close_account_proposals(context, user_id, account_id)
     await context.session.execute(delete(MailAccount).where(MailAccount.id == account_id))
     await request_profile_refresh(context, user_id)
+    context.enqueue_job(REFRESH_PROPOSALS, user_id)
     for topic in Topic:
         context.publish_change(user_id, topic)

@@ -58,6 +58,16 @@ async def test_declined_move_does_not_come_back(client, gmail):
     assert (await get_day(client))["proposals"] == []
 
 
+async def test_disconnecting_the_other_calendar_withdraws_the_move(client, gmail, outlook, jobs):
+    add_conflict(outlook, gmail)
+    await gmail.sync()
+
+    await client.delete(f"/accounts/{gmail.account.id}")
+    await jobs.run_due()
+
+    assert (await get_day(client))["proposals"] == []
+
+
 async def test_resolved_conflict_withdraws_its_move(client, gmail):
     appointment = add_conflict(gmail, gmail)
     await gmail.sync()
