@@ -76,7 +76,7 @@ it('reports a calendar change that failed after Accept', async () => {
 
   await renderApp({ threads: [], proposals: [buildProposal({ title: 'Demo', ...failure })] });
 
-  expect(screen.getByText('Demo: Your calendar couldn’t be reached.')).toBeVisible();
+  expect(screen.getByText('“Demo” wasn’t booked.')).toBeVisible();
 });
 
 describe('Archive', () => {

@@ -19,12 +19,10 @@ export default function FailedProposalBanner({ inbox: { summaryQuery }, onOpenPr
   if (!proposal) {
     return null;
   }
+  const messageKey = proposal.type === 'move' ? 'failedMove' : 'failedBooking';
   return (
     <Banner
-      message={t('inbox.banners.failedProposal', {
-        title: proposal.title,
-        reason: t(`day.proposal.failures.${proposal.failureReason ?? 'slot_taken'}`),
-      })}
+      message={t(`inbox.banners.${messageKey}`, { title: proposal.title })}
       action={{
         label: t('inbox.banners.openProposal'),
         onPress: () => onOpenProposal(getLocalDate(proposal.newStart), proposal.id),
