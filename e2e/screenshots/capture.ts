@@ -14,6 +14,7 @@ async function saveScreenshots(page: Page, sceneName: string): Promise<void> {
   for (const { viewport, insets } of PHONES) {
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
+    await page.waitForTimeout(RENDER_DELAY_MS);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(RENDER_DELAY_MS);

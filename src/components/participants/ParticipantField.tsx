@@ -99,7 +99,7 @@ const Entries = styled(Row)`
 
 // The negative margin extends the touch target over the field's padding.
 const AddressInput = styled(Input)`
-  flex: 1 1 ${({ value }) => (value ? 140 : 24)}px;
+  flex: 1 1 ${({ value }) => (value ? 140 : 40)}px;
   min-height: ${CHIP_HEIGHT + 2 * VERTICAL_PADDING}px;
   margin: -${VERTICAL_PADDING}px 0;
 `;
