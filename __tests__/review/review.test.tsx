@@ -184,6 +184,12 @@ describe('follow-ups', () => {
     followUps: [FOLLOW_UP],
   });
 
+  it('asks the server for missing nudges when it opens', async () => {
+    const { server } = await openReview(buildRecords());
+
+    expect(server.getRequests('POST /follow-ups/drafts')).toHaveLength(1);
+  });
+
   it('shows a requested nudge for approval', async () => {
     const { pressButton } = await openReview(buildRecords());
 

@@ -1,6 +1,6 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import { useTranslation } from 'react-i18next';
-import { useListSnoozedThreadsQuery, type ThreadRow } from '../api/generated';
+import type { ThreadRow } from '../api/generated';
 import ThreadListRow from '../components/inbox/ThreadListRow';
 import {
   Button,
@@ -14,7 +14,7 @@ import {
 } from '../components/ui';
 import { useDateFormat } from '../hooks/useDateFormat';
 import { useMailActions } from '../hooks/useMailActions';
-import { useUnconfirmedActions } from '../hooks/useUnconfirmedActions';
+import { useSnoozedThreads } from '../hooks/useSnoozedThreads';
 import { getCorrespondentLabel } from '../utils/threadText';
 
 interface Props {
@@ -26,20 +26,14 @@ export default function SnoozedScreen({ onBack, onOpenThread }: Props) {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormat();
   const { unsnoozeThread } = useMailActions();
-  const query = useListSnoozedThreadsQuery();
-  const removedThreadIds = useUnconfirmedActions(query).flatMap(({ type, payload }) =>
-    type === 'unsnoozeThread' || type === 'archiveThread' ? payload.threadId : [],
-  );
-  const threads = (query.currentData?.items ?? []).filter(
-    ({ threadId }) => !removedThreadIds.includes(threadId),
-  );
+  const query = useSnoozedThreads();
 
   function getDetail(thread: ThreadRow): string {
     const name = getCorrespondentLabel(thread);
     return thread.snoozedUntil ? `${name}\n${formatDateTime(thread.snoozedUntil)}` : name;
   }
 
-  function renderThreads() {
+  function renderThreads(threads: ThreadRow[]) {
     if (threads.length === 0) {
       return (
         <EmptyState

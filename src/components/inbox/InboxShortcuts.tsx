@@ -1,6 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useTranslation } from 'react-i18next';
+import { api } from '../../api/generated';
 import type { InboxCounts } from '../../utils/inboxCounts';
 import { Row } from '../ui';
 import InboxLink from './InboxLink';
@@ -14,6 +15,8 @@ interface Props {
 export default function InboxShortcuts({ counts, onShowOlder, onOpenSnoozed }: Props) {
   const { t } = useTranslation();
   const { olderHighPriorityCount, snoozedCount } = counts;
+  // Keeps the list behind the link available offline.
+  api.endpoints.listSnoozedThreads.useQuerySubscription(undefined, { skip: snoozedCount === 0 });
 
   if (olderHighPriorityCount === 0 && snoozedCount === 0) {
     return null;
