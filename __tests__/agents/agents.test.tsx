@@ -39,6 +39,22 @@ describe('the gallery', () => {
     expect(isSwitchOn('Triage')).toBe(false);
   });
 
+  it('keeps a moved switch when an earlier refetch answers', async () => {
+    const { server } = await renderApp({ url });
+    let answerRefetch = (_agents: object) => {};
+    server.overrideRoute('GET /agents', () => new Promise(resolve => (answerRefetch = resolve)));
+    server.publishChange('agents');
+    await advanceTime();
+    server.setFaults(['slow']);
+
+    fireEvent(screen.getByLabelText('Triage'), 'valueChange', false);
+    await advanceTime();
+    answerRefetch({ ...buildAgents(), isAutoSendAllowed: true });
+    await advanceTime();
+
+    expect(isSwitchOn('Triage')).toBe(false);
+  });
+
   it('restores the switch and shows the error when saving fails', async () => {
     const { server } = await renderApp({ url });
     server.setFaults(['unreachable']);

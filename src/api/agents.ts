@@ -19,7 +19,11 @@ export const { useUpdateAgentsMutation } = api.enhanceEndpoints({
         const update = api.util.updateQueryData('listAgents', undefined, agents => {
           AGENT_KEYS.forEach(key => Object.assign(agents[key], updateAgentsRequest[key]));
         });
-        undoOnFailure(queryFulfilled, [dispatch(update)]);
+        const applyUpdate = () => undoOnFailure(queryFulfilled, [dispatch(update)]);
+
+        applyUpdate();
+        // The response to a refetch that is already pending overwrites the update.
+        dispatch(api.util.getRunningQueryThunk('listAgents', undefined))?.then(applyUpdate);
       },
     },
   },
