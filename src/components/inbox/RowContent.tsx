@@ -1,7 +1,6 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type AccessibilityActionEvent } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { Touchable } from 'react-native-gesture-handler';
 import styled from 'styled-components/native';
 import type { ThreadRow } from '../../api/generated';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
@@ -29,7 +28,6 @@ export default function RowContent({ thread, reply, canDismiss, onCommand }: Pro
   // In a narrow window the preview and the footer also use the space below the avatar.
   const indent = useIsNarrowWindow() ? 0 : TEXT_INSET - spacing.lg;
   const commands = canDismiss ? SWIPE_COMMANDS : [];
-  const handlePress = useCallback(() => onCommand('open'), [onCommand]);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     onCommand(commands.find(name => name === nativeEvent.actionName) ?? 'open');
@@ -37,13 +35,15 @@ export default function RowContent({ thread, reply, canDismiss, onCommand }: Pro
 
   return (
     <Surface>
-      <Pressable
+      <Touchable
+        accessible
         accessibilityRole="button"
         accessibilityHint={thread.isRead ? undefined : t('inbox.unread')}
         accessibilityActions={commands.map(name => ({ name, label: t(`inbox.actions.${name}`) }))}
-        style={({ pressed }) => [styles.summary, pressed && styles.pressed]}
+        activeOpacity={0.6}
+        style={styles.summary}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={handlePress}
+        onPress={() => onCommand('open')}
       >
         <Row $gap="md" $align="flex-start">
           <ThreadAvatar participant={thread.correspondent} accountId={thread.accountId} />
@@ -52,7 +52,7 @@ export default function RowContent({ thread, reply, canDismiss, onCommand }: Pro
           </Column>
         </Row>
         <RowPreview thread={thread} reply={reply} indent={indent} />
-      </Pressable>
+      </Touchable>
       <RowFooter thread={thread} reply={reply} indent={indent} onCommand={onCommand} />
     </Surface>
   );
@@ -69,5 +69,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: FOOTER_OVERLAP,
   },
-  pressed: { opacity: 0.6 },
 });
