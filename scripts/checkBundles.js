@@ -1,4 +1,4 @@
-// Builds both release bundles as Xcode and Gradle do, then checks their content and size.
+// Builds both minified release bundles, then checks their content and the size of their bytecode.
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
@@ -6,8 +6,8 @@ const path = require('node:path');
 const BYTES_PER_MB = 1_000_000;
 const MAX_BYTECODE_MB = 8;
 const OUTPUT_DIRECTORY = 'build/bundles';
-// Both release builds write a source map, which keeps debug information out of the bytecode.
-const HERMESC_FLAGS = ['-O', '-w', '-emit-binary', '-output-source-map'];
+// This keeps the debug information, which Xcode and Gradle move to a source map.
+const HERMESC_FLAGS = ['-O', '-w', '-emit-binary'];
 const HERMESC_PATHS = {
   'darwin-arm64': 'osx-bin/hermesc',
   'darwin-x64': 'osx-bin/hermesc',
@@ -25,7 +25,7 @@ function buildBundle(platform) {
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
-    '--minify=false',
+    '--minify=true',
     `--assets-dest=${OUTPUT_DIRECTORY}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
@@ -55,7 +55,7 @@ function checkBytecodeSize(bundlePath) {
   runCommand(hermesc, [...HERMESC_FLAGS, '-out', bytecodePath, bundlePath]);
 
   const sizeMb = fs.statSync(bytecodePath).size / BYTES_PER_MB;
-  const summary = `${bytecodePath} is ${sizeMb.toFixed(2)} MB; the limit is ${MAX_BYTECODE_MB} MB`;
+  const summary = `${bytecodePath} is ${sizeMb.toFixed(2)} MB with debug information; the limit is ${MAX_BYTECODE_MB} MB`;
   if (sizeMb > MAX_BYTECODE_MB) {
     throw new Error(summary);
   }

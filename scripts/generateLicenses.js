@@ -26,13 +26,16 @@ function readJson(filePath) {
   return JSON.parse(fs.readFileSync(filePath, 'utf8'));
 }
 
-/** Joins hard-wrapped lines, so that the text reflows on a narrow screen. */
+/**
+ * Joins hard-wrapped lines, so that the text reflows on a narrow screen. Paragraphs stay separate,
+ * because Hermes stores the strings that licences share only once.
+ */
 function readParagraphs(filePath) {
   const paragraphs = fs
     .readFileSync(filePath, 'utf8')
     .trim()
     .split(/\n\s*\n/);
-  return paragraphs.map(paragraph => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
+  return paragraphs.map(paragraph => paragraph.trim().replace(/\s+/g, ' '));
 }
 
 function listPackageDirectories() {
@@ -48,21 +51,21 @@ function listPackageDirectories() {
 function readLicense(packageDirectory) {
   const { name, license: type, author } = readJson(path.join(packageDirectory, 'package.json'));
   const fileName = fs.readdirSync(packageDirectory).find(entry => LICENSE_FILE_NAME.test(entry));
-  const text = fileName
+  const paragraphs = fileName
     ? readParagraphs(path.join(packageDirectory, fileName))
-    : formatNotice(type, author?.name ?? author ?? `the authors of ${name}`);
-  return { name, type, text };
+    : [formatNotice(type, author?.name ?? author ?? `the authors of ${name}`)];
+  return { name, type, paragraphs };
 }
 
 const fontLicense = {
   name: 'Inter',
   type: 'OFL-1.1',
-  text: readParagraphs('assets/Inter-LICENSE.txt'),
+  paragraphs: readParagraphs('assets/Inter-LICENSE.txt'),
 };
 const nativeLicenses = NATIVE_LIBRARIES.map(([name, type, copyrightHolder]) => ({
   name,
   type,
-  text: formatNotice(type, copyrightHolder),
+  paragraphs: [formatNotice(type, copyrightHolder)],
 }));
 const licenses = [fontLicense, ...nativeLicenses, ...listPackageDirectories().map(readLicense)]
   .sort((a, b) => a.name.localeCompare(b.name, 'en'))

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import * as v from 'valibot';
 import { useUpdateMeMutation } from '../api/profile';
 import { i18n } from '../i18n';
 import { useCurrentUser } from '../store/currentUser';
+import { createFormResolver } from '../utils/formResolver';
 import { useToast } from './useToast';
 
 const schema = v.pipe(
@@ -34,7 +34,7 @@ export function useWorkingHoursForm(onSaved: () => void) {
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { workStart, workEnd, workingDays },
     mode: 'onChange',
-    resolver: valibotResolver(schema),
+    resolver: createFormResolver(schema),
   });
   const reportSaved = useEffectEvent(onSaved);
 

@@ -30,7 +30,7 @@ export default function LicensesScreen({ onBack }: Props) {
       {openLicense && (
         <Sheet title={openLicense.name} onClose={() => setOpenLicense(null)}>
           <Text selectable variant="detail" color="labelSecondary">
-            {openLicense.text}
+            {openLicense.paragraphs.join('\n\n')}
           </Text>
         </Sheet>
       )}

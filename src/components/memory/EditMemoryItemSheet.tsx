@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
@@ -7,6 +6,7 @@ import type { MemoryItemResponse, UpdateMemoryItemRequest } from '../../api/gene
 import { useUpdateMemoryItemMutation } from '../../api/memory';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { i18n } from '../../i18n';
+import { createFormResolver } from '../../utils/formResolver';
 import { Banner, Button, ControlledTextField, DateTimeField, Sheet, TextButton } from '../ui';
 
 const MAX_CONTENT_LENGTH = 500;
@@ -28,7 +28,7 @@ export default function EditMemoryItemSheet({ item, onClose }: Props) {
   const [updateMemoryItem, { error }] = useUpdateMemoryItemMutation();
   const savedDueDate = item.dueAt && getLocalDate(item.dueAt);
   const { control, formState, handleSubmit } = useForm({
-    resolver: valibotResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { content: item.content, dueDate: savedDueDate },
   });
   const { field: dueDateField } = useController({ control, name: 'dueDate' });

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { getErrorMessage } from '../../api/errors';
 import { useRequestSignInCodeMutation } from '../../api/generated';
 import { EMAIL_INPUT_PROPS } from '../../constants/emailInput';
 import { emailAddressSchema } from '../../utils/emailAddress';
+import { createFormResolver } from '../../utils/formResolver';
 import { Button, Column, ControlledTextField } from '../ui';
 
 const schema = v.object({ email: emailAddressSchema });
@@ -26,7 +26,7 @@ export default function EmailForm({ defaultEmail = '', onCodeSent }: Props) {
   const [requestCode] = useRequestSignInCodeMutation();
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { email: defaultEmail },
-    resolver: valibotResolver(schema),
+    resolver: createFormResolver(schema),
   });
 
   const submitForm = handleSubmit(async ({ email }) => {

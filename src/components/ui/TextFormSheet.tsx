@@ -1,8 +1,8 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { getErrorMessage, isTierLimitError } from '../../api/errors';
+import { createFormResolver } from '../../utils/formResolver';
 import Button from './Button';
 import ControlledTextField from './ControlledTextField';
 import Sheet from './Sheet';
@@ -30,7 +30,7 @@ export default function TextFormSheet({
   const { t } = useTranslation();
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { text: defaultValue },
-    resolver: valibotResolver(v.object({ text: schema })),
+    resolver: createFormResolver(v.object({ text: schema })),
   });
 
   const submitForm = handleSubmit(async ({ text }) => {
