@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { buildAccount } from '../../dev/api-server/features/customer';
 import { buildEvent, buildProposal } from '../../dev/api-server/features/day';
-import { buildThread } from '../../dev/api-server/features/mail/builders';
+import { buildDraft, buildThread } from '../../dev/api-server/features/mail/builders';
 import { getButton } from '../support/queries';
 import { advanceTime, renderApp } from '../support/renderApp';
 
@@ -69,6 +69,14 @@ it('requests a sync on pull to refresh', async () => {
   await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
   expect(server.getRequests('POST /sync')).toHaveLength(1);
+});
+
+it('reports an unsent message that has no row', async () => {
+  const failure = { status: 'failed', failureReason: 'provider_rejected' } as const;
+
+  await renderApp({ drafts: [buildDraft({ id: 'new', kind: 'new', threadId: null, ...failure })] });
+
+  expect(screen.getByText('One message needs your attention.')).toBeVisible();
 });
 
 it('reports a calendar change that failed after Accept', async () => {

@@ -2053,8 +2053,6 @@ export type InboxSummary = {
   conflictProposals: ProposalResponse[];
   /** Proposals that could not be applied, and replacements for taken slots */
   failedProposals: ProposalResponse[];
-  /** Unsent new messages and forwards, which have no row */
-  unsentDraftCount: number;
 };
 export type ReviewCardKind = "draft" | "proposal" | "follow_up";
 export type FollowUpKind = "overdue_commitment" | "unanswered_question";

@@ -8,7 +8,7 @@ from sqlalchemy.exc import IntegrityError
 from dayfold.changes import Topic
 from dayfold.context import Context
 from dayfold.drafts.errors import DraftNotFoundError
-from dayfold.drafts.models import ACTIVE_STATUSES, UNSENT_STATUSES, Draft, DraftKind, DraftStatus
+from dayfold.drafts.models import ACTIVE_STATUSES, Draft, DraftKind, DraftStatus
 
 
 async def get_draft(context: Context, user_id: UUID, draft_id: UUID) -> Draft:
@@ -68,9 +68,6 @@ async def insert_draft(context: Context, draft: Draft) -> bool:
 
 def set_draft_status(context: Context, draft: Draft, status: DraftStatus) -> None:
     """Set `status`, void any running AI call and clear the previous status's reason."""
-    # Home counts unsent messages, also those without a thread.
-    if draft.status in UNSENT_STATUSES or status in UNSENT_STATUSES:
-        context.publish_change(draft.user_id, Topic.INBOX)
     draft.status = status
     draft.generation_id = None
     draft.generation_expires_at = None

@@ -88,9 +88,6 @@ class InboxSummary(ApiModel):
     failed_proposals: list[ProposalResponse] = Field(
         description="Proposals that could not be applied, and replacements for taken slots"
     )
-    unsent_draft_count: int = Field(
-        description="Unsent new messages and forwards, which have no row"
-    )
 
 
 class ReviewCardKind(StrEnum):

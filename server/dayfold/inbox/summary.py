@@ -7,7 +7,6 @@ from sqlalchemy import ColumnElement, ScalarSelect, func, select
 
 from dayfold.accounts.models import MailAccount
 from dayfold.context import Context
-from dayfold.drafts.models import UNSENT_STATUSES, Draft
 from dayfold.inbox.rows import InboxScope
 from dayfold.inbox.schemas import InboxSummary
 from dayfold.mail.models import Priority, Thread
@@ -42,11 +41,6 @@ async def get_summary(context: Context, scope: InboxScope, account_id: UUID | No
             _count_rows(Thread.user_id == scope.user.id, Thread.snoozed_until.is_not(None)).label(
                 "snoozed_count"
             ),
-            _count_rows(
-                Draft.user_id == scope.user.id,
-                Draft.status.in_(UNSENT_STATUSES),
-                Draft.thread_id.is_(None),
-            ).label("unsent_draft_count"),
         )
     )
     proposals = await list_visible_proposals(

@@ -136,7 +136,6 @@ async def test_summary_counts_each_kind_of_thread(client, gmail):
         "snoozedCount": 1,
         "conflictProposals": [],
         "failedProposals": [],
-        "unsentDraftCount": 0,
     }
 
 

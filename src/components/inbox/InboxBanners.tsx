@@ -3,9 +3,11 @@ import { isUnansweredError } from '../../api/errors';
 import { useAccountConnection } from '../../hooks/useAccountConnection';
 import { useAccounts } from '../../hooks/useAccounts';
 import type { Inbox } from '../../hooks/useInbox';
+import { useSavedDrafts } from '../../hooks/useSavedDrafts';
 import { useAppSelector } from '../../store/hooks';
 import { selectQueuedActions } from '../../store/queue/selectors';
 import type { QueuedAction } from '../../store/queue/types';
+import type { SavedDraft } from '../../utils/savedDrafts';
 import AccountConnectionView from '../accounts/AccountConnectionView';
 import { Banner, OfflineBanner } from '../ui';
 import AccountNotice from './AccountNotice';
@@ -21,14 +23,11 @@ function isPendingReply({ type, status, payload }: QueuedAction): boolean {
 }
 
 /** Unsent messages that have no row on Home. */
-function countUnsentMessages({ threads, summaryQuery }: Inbox, actions: QueuedAction[]): number {
-  const failedSends = actions.filter(
-    ({ type, status, payload }) =>
-      type === 'sendDraft' &&
-      status === 'failed' &&
-      !threads?.some(({ thread }) => thread.threadId === payload.threadId),
-  );
-  return failedSends.length + (summaryQuery.data?.unsentDraftCount ?? 0);
+function countUnsentMessages({ threads }: Inbox, drafts: SavedDraft[]): number {
+  return drafts.filter(
+    ({ unsentReason, content }) =>
+      unsentReason && threads?.every(({ thread }) => thread.threadId !== content.threadId),
+  ).length;
 }
 
 export default function InboxBanners({ inbox, onOpen }: Props) {
@@ -37,7 +36,7 @@ export default function InboxBanners({ inbox, onOpen }: Props) {
   const connection = useAccountConnection();
   const actions = useAppSelector(selectQueuedActions);
   const replyCount = actions.filter(isPendingReply).length;
-  const unsentCount = countUnsentMessages(inbox, actions);
+  const unsentCount = countUnsentMessages(inbox, useSavedDrafts().drafts);
   const { isError, error, refetch } = inbox.query;
 
   return (

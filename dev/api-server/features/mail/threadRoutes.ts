@@ -72,7 +72,6 @@ export const threadRoutes: Route[] = [
       snoozedCount: context.records.threads.filter(thread => thread.snoozedUntil).length,
       conflictProposals: [],
       failedProposals: context.records.proposals.filter(({ status }) => status === 'failed'),
-      unsentDraftCount: context.records.drafts.filter(draft => draft.status === 'failed').length,
     };
   }),
   defineUpdateRoute('POST /messages/archive', { isOnHome: false }),
