@@ -1,3 +1,4 @@
+import type { AxiosInstance } from 'axios';
 import { randomUUID } from 'node:crypto';
 import type { Provider, Tier } from '../../src/api/generated';
 import { control, createApiClient } from './clients';
@@ -11,6 +12,8 @@ interface UserOptions {
 }
 
 export type TestUser = Awaited<ReturnType<typeof createUser>>;
+
+const createdUserClients: AxiosInstance[] = [];
 
 export function createEmailAddress(): string {
   return `mia@${randomUUID().slice(0, 8)}.example`;
@@ -27,6 +30,7 @@ export async function createUser({
   const token: string = response.data.token;
   const api = createApiClient(token);
   const mailbox = getMailbox(email);
+  createdUserClients.push(api);
 
   return {
     email,
@@ -46,4 +50,11 @@ export async function createUser({
       return getMailbox(address);
     },
   };
+}
+
+/** Skips a user who is already deleted (401) or who owns a team (409). */
+export async function deleteCreatedUsers(): Promise<void> {
+  for (const api of createdUserClients.splice(0)) {
+    await api.delete('/account', { validateStatus: status => [204, 401, 409].includes(status) });
+  }
 }
