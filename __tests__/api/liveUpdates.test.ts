@@ -7,7 +7,7 @@ async function connectClient() {
   jest.useFakeTimers();
   const serverEvents = createEmitter<SocketEvent>();
   const createSocket = jest.fn(() => createFakeSocket(serverEvents));
-  const handlers = { onChange: jest.fn(), onReconnect: jest.fn(), onUnauthorized: jest.fn() };
+  const handlers = { onChange: jest.fn(), onReady: jest.fn(), onUnauthorized: jest.fn() };
   const unsubscribe = subscribeToLiveUpdates(
     { apiUrl: 'https://api.dayfold.test', createSocket, tokenStorage: createTokenStorage('token') },
     handlers,
@@ -34,12 +34,20 @@ it('reports a burst of changes once, with each topic once', async () => {
 });
 
 it('reconnects after the connection drops', async () => {
-  const { serverEvents, onReconnect } = await connectClient();
+  const { serverEvents, createSocket } = await connectClient();
 
   serverEvents.emit({ type: 'close', code: 1006 });
   await jest.advanceTimersByTimeAsync(1_000);
 
-  expect(onReconnect).toHaveBeenCalledTimes(1);
+  expect(createSocket).toHaveBeenCalledTimes(2);
+});
+
+it('reports when the server has subscribed, so that earlier changes can be fetched', async () => {
+  const { serverEvents, onReady } = await connectClient();
+
+  serverEvents.emit({ type: 'message', data: JSON.stringify({ ready: true }) });
+
+  expect(onReady).toHaveBeenCalledTimes(1);
 });
 
 it('reports close code 4401 instead of reconnecting', async () => {

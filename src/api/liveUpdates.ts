@@ -6,10 +6,12 @@ const COALESCING_INTERVAL_MS = 250;
 const INITIAL_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
+type ServerFrame = { ready: true } | { topic: string };
+
 interface LiveUpdateHandlers {
   onChange: (topics: string[]) => void;
-  /** Changes made while the socket was closed are not replayed. */
-  onReconnect: () => void;
+  /** Called on every connection. Changes made before this call are not replayed. */
+  onReady: () => void;
   onUnauthorized: () => void;
 }
 
@@ -19,7 +21,7 @@ export function subscribeToLiveUpdates(
     createSocket,
     tokenStorage,
   }: Pick<Services, 'apiUrl' | 'createSocket' | 'tokenStorage'>,
-  { onChange, onReconnect, onUnauthorized }: LiveUpdateHandlers,
+  { onChange, onReady, onUnauthorized }: LiveUpdateHandlers,
 ): Unsubscribe {
   const changedTopics = new Set<string>();
   let socket: LiveSocket | undefined;
@@ -34,20 +36,21 @@ export function subscribeToLiveUpdates(
       return;
     }
     socket = createSocket(`${apiUrl.replace(/^http/, 'ws')}/events`);
-    socket.addEventListener('open', () => handleOpen(token));
-    socket.addEventListener('message', ({ data }) => handleChange(JSON.parse(String(data))));
+    socket.addEventListener('open', () => socket?.send(JSON.stringify({ token })));
+    socket.addEventListener('message', ({ data }) => handleFrame(JSON.parse(String(data))));
     socket.addEventListener('close', ({ code }) => handleClose(code));
   }
 
-  function handleOpen(token: string | null) {
-    socket?.send(JSON.stringify({ token }));
-    if (failureCount > 0) {
-      onReconnect();
+  function handleFrame(frame: ServerFrame) {
+    if ('topic' in frame) {
+      handleChange(frame.topic);
+    } else {
+      failureCount = 0;
+      onReady();
     }
-    failureCount = 0;
   }
 
-  function handleChange({ topic }: { topic: string }) {
+  function handleChange(topic: string) {
     if (changedTopics.size === 0) {
       flushTimer = setTimeout(flushChanges, COALESCING_INTERVAL_MS);
     }

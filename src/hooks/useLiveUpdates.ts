@@ -19,7 +19,7 @@ export function useLiveUpdates(): void {
     return subscribeToLiveUpdates(services, {
       onChange: topics =>
         dispatch(api.util.invalidateTags(addTagTypes.filter(tag => topics.includes(tag)))),
-      onReconnect: () => dispatch(refetchActiveQueries()),
+      onReady: () => dispatch(refetchActiveQueries()),
       onUnauthorized: () => dispatch(sessionRejected()),
     });
   }, [canSync, dispatch, services]);

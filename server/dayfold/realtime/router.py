@@ -59,10 +59,14 @@ async def _authenticate_user_id(runtime: Runtime, token: str) -> UUID:
 
 
 async def _forward_changes(websocket: WebSocket, runtime: Runtime, user_id: UUID) -> None:
-    async with runtime.redis.pubsub(ignore_subscribe_messages=True) as subscription:
+    """Send a `ready` frame, on which the app fetches what it missed, and then each change."""
+    async with runtime.redis.pubsub() as subscription:
         await subscription.subscribe(get_change_channel(runtime.settings.redis_key_prefix, user_id))
         async for message in subscription.listen():
-            await websocket.send_text(message["data"])
+            if message["type"] == "subscribe":
+                await websocket.send_json({"ready": True})
+            else:
+                await websocket.send_text(message["data"])
 
 
 async def _receive_text(websocket: WebSocket) -> str:

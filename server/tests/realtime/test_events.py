@@ -1,10 +1,7 @@
-import asyncio
 import json
 
 import pytest
 from websockets.asyncio.client import connect
-
-from dayfold.changes import get_change_channel
 
 
 @pytest.fixture
@@ -14,13 +11,10 @@ async def websocket(api_address):
 
 
 @pytest.fixture
-async def subscribed_websocket(websocket, client, user, redis, settings):
+async def subscribed_websocket(websocket, client):
     token = client.headers["Authorization"].removeprefix("Bearer ")
     await websocket.send(json.dumps({"token": token}))
-    channel = get_change_channel(settings.redis_key_prefix, user.id)
-    async with asyncio.timeout(10):
-        while not await redis.pubsub_channels(channel):
-            pass
+    assert json.loads(await websocket.recv()) == {"ready": True}
     return websocket
 
 
