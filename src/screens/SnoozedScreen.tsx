@@ -1,4 +1,5 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import AlarmClockOff from 'lucide-react-native/icons/alarm-clock-off';
 import { useTranslation } from 'react-i18next';
 import type { ThreadRow } from '../api/generated';
 import ThreadListRow from '../components/inbox/ThreadListRow';
@@ -6,6 +7,7 @@ import {
   Button,
   DeferredRows,
   EmptyState,
+  IconButton,
   ListCard,
   QueryView,
   Screen,
@@ -13,6 +15,7 @@ import {
   Text,
 } from '../components/ui';
 import { useDateFormat } from '../hooks/useDateFormat';
+import { useIsNarrowWindow } from '../hooks/useIsNarrowWindow';
 import { useMailActions } from '../hooks/useMailActions';
 import { useSnoozedThreads } from '../hooks/useSnoozedThreads';
 import { getCorrespondentLabel } from '../utils/threadText';
@@ -26,11 +29,21 @@ export default function SnoozedScreen({ onBack, onOpenThread }: Props) {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormat();
   const { unsnoozeThread } = useMailActions();
+  const isNarrow = useIsNarrowWindow();
   const query = useSnoozedThreads();
 
   function getDetail(thread: ThreadRow): string {
     const name = getCorrespondentLabel(thread);
     return thread.snoozedUntil ? `${name}\n${formatDateTime(thread.snoozedUntil)}` : name;
+  }
+
+  function renderUnsnoozeButton(thread: ThreadRow) {
+    const action = { label: t('inbox.snoozed.unsnooze'), onPress: () => unsnoozeThread(thread) };
+    return isNarrow ? (
+      <IconButton {...action} icon={AlarmClockOff} variant="fill" />
+    ) : (
+      <Button {...action} size="small" variant="neutral" />
+    );
   }
 
   function renderThreads(threads: ThreadRow[]) {
@@ -53,14 +66,7 @@ export default function SnoozedScreen({ onBack, onOpenThread }: Props) {
                 key={thread.threadId}
                 thread={thread}
                 detail={getDetail(thread)}
-                trailing={
-                  <Button
-                    size="small"
-                    variant="neutral"
-                    label={t('inbox.snoozed.unsnooze')}
-                    onPress={() => unsnoozeThread(thread)}
-                  />
-                }
+                trailing={renderUnsnoozeButton(thread)}
                 onPress={() => onOpenThread(thread.threadId)}
               />
             ))}
