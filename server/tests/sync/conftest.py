@@ -22,11 +22,11 @@ async def synced_mailbox(connect_mailbox, mailbox):
 
 @pytest.fixture
 def add_newsletters(mailbox, clock):
-    """Return a function that adds "Issue 1" to "Issue <count>", a minute apart."""
+    """Return a function that adds "Edition 1" to "Edition <count>", a minute apart."""
 
     def add_numbered_messages(count):
         for number in range(1, count + 1):
-            raw = build_message(subject=f"Issue {number}", headers={"Precedence": "bulk"})
+            raw = build_message(subject=f"Edition {number}", headers={"Precedence": "bulk"})
             mailbox.add_message(
                 raw, received_at=clock.get_now() - timedelta(minutes=count - number)
             )

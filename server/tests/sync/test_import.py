@@ -16,7 +16,7 @@ async def test_newest_rows_are_ranked_before_the_import_queue_runs(
     await jobs.run_due(excluding=[SYNC_BACKLOG])
 
     rows = await list_items(client)
-    assert rows[0]["subject"] == "Issue 17"
+    assert rows[0]["subject"] == "Edition 17"
     assert [row["rankingStatus"] for row in rows] == ["ranked"] * 15
 
 
