@@ -7,6 +7,7 @@ module.exports = {
   exportName: 'api',
   encodePathParams: true,
   hooks: { queries: true, lazyQueries: true, mutations: true },
+  prettierConfigFile: './.prettierrc.js',
   tag: true,
   useUnknown: true,
 };

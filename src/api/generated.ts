@@ -1,720 +1,563 @@
-import { baseApi as api } from "./baseApi";
+import { baseApi as api } from './baseApi';
 export const addTagTypes = [
-  "health",
-  "auth",
-  "me",
-  "reference",
-  "subscription",
-  "team",
-  "accounts",
-  "inbox",
-  "thread",
-  "day",
-  "drafts",
-  "memory",
-  "brief",
-  "agents",
-  "insights",
-  "attachments",
-  "senderRules",
-  "style",
-  "recipients",
-  "proposals",
-  "offline",
-  "search",
-  "privacy",
+  'health',
+  'auth',
+  'me',
+  'reference',
+  'subscription',
+  'team',
+  'accounts',
+  'inbox',
+  'thread',
+  'day',
+  'drafts',
+  'memory',
+  'brief',
+  'agents',
+  'insights',
+  'attachments',
+  'senderRules',
+  'style',
+  'recipients',
+  'proposals',
+  'offline',
+  'search',
+  'privacy',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
-    endpoints: (build) => ({
+    endpoints: build => ({
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ["health"],
+        providesTags: ['health'],
       }),
-      requestSignInCode: build.mutation<
-        RequestSignInCodeApiResponse,
-        RequestSignInCodeApiArg
-      >({
-        query: (queryArg) => ({
+      requestSignInCode: build.mutation<RequestSignInCodeApiResponse, RequestSignInCodeApiArg>({
+        query: queryArg => ({
           url: `/auth/code`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.requestCodeRequest,
         }),
-        invalidatesTags: ["auth"],
+        invalidatesTags: ['auth'],
       }),
-      verifySignInCode: build.mutation<
-        VerifySignInCodeApiResponse,
-        VerifySignInCodeApiArg
-      >({
-        query: (queryArg) => ({
+      verifySignInCode: build.mutation<VerifySignInCodeApiResponse, VerifySignInCodeApiArg>({
+        query: queryArg => ({
           url: `/auth/verify`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.verifyCodeRequest,
         }),
-        invalidatesTags: ["auth"],
+        invalidatesTags: ['auth'],
       }),
       listIdentityProviders: build.query<
         ListIdentityProvidersApiResponse,
         ListIdentityProvidersApiArg
       >({
         query: () => ({ url: `/auth/providers` }),
-        providesTags: ["auth"],
+        providesTags: ['auth'],
       }),
-      beginSocialSignIn: build.mutation<
-        BeginSocialSignInApiResponse,
-        BeginSocialSignInApiArg
-      >({
-        query: (queryArg) => ({
+      beginSocialSignIn: build.mutation<BeginSocialSignInApiResponse, BeginSocialSignInApiArg>({
+        query: queryArg => ({
           url: `/auth/social/authorizations`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.socialAuthorizationRequest,
         }),
-        invalidatesTags: ["auth"],
+        invalidatesTags: ['auth'],
       }),
       completeSocialSignIn: build.mutation<
         CompleteSocialSignInApiResponse,
         CompleteSocialSignInApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/auth/social/verify`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.socialSignInRequest,
         }),
-        invalidatesTags: ["auth"],
+        invalidatesTags: ['auth'],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-        query: () => ({ url: `/auth/sign-out`, method: "POST" }),
-        invalidatesTags: ["auth"],
+        query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
+        invalidatesTags: ['auth'],
       }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ["me"],
+        providesTags: ['me'],
       }),
       updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
-        query: (queryArg) => ({
-          url: `/me`,
-          method: "PATCH",
-          body: queryArg.updateUserRequest,
-        }),
-        invalidatesTags: ["me"],
+        query: queryArg => ({ url: `/me`, method: 'PATCH', body: queryArg.updateUserRequest }),
+        invalidatesTags: ['me'],
       }),
-      listHolidayRegions: build.query<
-        ListHolidayRegionsApiResponse,
-        ListHolidayRegionsApiArg
-      >({
+      listHolidayRegions: build.query<ListHolidayRegionsApiResponse, ListHolidayRegionsApiArg>({
         query: () => ({ url: `/holiday-regions` }),
-        providesTags: ["reference"],
+        providesTags: ['reference'],
       }),
-      listTimeZones: build.query<ListTimeZonesApiResponse, ListTimeZonesApiArg>(
-        {
-          query: () => ({ url: `/time-zones` }),
-          providesTags: ["reference"],
-        },
-      ),
-      getSubscription: build.query<
-        GetSubscriptionApiResponse,
-        GetSubscriptionApiArg
-      >({
+      listTimeZones: build.query<ListTimeZonesApiResponse, ListTimeZonesApiArg>({
+        query: () => ({ url: `/time-zones` }),
+        providesTags: ['reference'],
+      }),
+      getSubscription: build.query<GetSubscriptionApiResponse, GetSubscriptionApiArg>({
         query: () => ({ url: `/subscription` }),
-        providesTags: ["subscription"],
+        providesTags: ['subscription'],
       }),
-      submitReceipt: build.mutation<
-        SubmitReceiptApiResponse,
-        SubmitReceiptApiArg
-      >({
-        query: (queryArg) => ({
+      submitReceipt: build.mutation<SubmitReceiptApiResponse, SubmitReceiptApiArg>({
+        query: queryArg => ({
           url: `/subscription/receipts`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.receiptRequest,
         }),
-        invalidatesTags: ["subscription"],
+        invalidatesTags: ['subscription'],
       }),
-      getTeamMembership: build.query<
-        GetTeamMembershipApiResponse,
-        GetTeamMembershipApiArg
-      >({
+      getTeamMembership: build.query<GetTeamMembershipApiResponse, GetTeamMembershipApiArg>({
         query: () => ({ url: `/team` }),
-        providesTags: ["team"],
+        providesTags: ['team'],
       }),
       createTeam: build.mutation<CreateTeamApiResponse, CreateTeamApiArg>({
-        query: (queryArg) => ({
-          url: `/team`,
-          method: "POST",
-          body: queryArg.teamNameRequest,
-        }),
-        invalidatesTags: ["team"],
+        query: queryArg => ({ url: `/team`, method: 'POST', body: queryArg.teamNameRequest }),
+        invalidatesTags: ['team'],
       }),
-      dissolveTeam: build.mutation<DissolveTeamApiResponse, DissolveTeamApiArg>(
-        {
-          query: () => ({ url: `/team`, method: "DELETE" }),
-          invalidatesTags: ["team"],
-        },
-      ),
+      dissolveTeam: build.mutation<DissolveTeamApiResponse, DissolveTeamApiArg>({
+        query: () => ({ url: `/team`, method: 'DELETE' }),
+        invalidatesTags: ['team'],
+      }),
       renameTeam: build.mutation<RenameTeamApiResponse, RenameTeamApiArg>({
-        query: (queryArg) => ({
-          url: `/team`,
-          method: "PATCH",
-          body: queryArg.teamNameRequest,
-        }),
-        invalidatesTags: ["team"],
+        query: queryArg => ({ url: `/team`, method: 'PATCH', body: queryArg.teamNameRequest }),
+        invalidatesTags: ['team'],
       }),
-      updateTeamPolicies: build.mutation<
-        UpdateTeamPoliciesApiResponse,
-        UpdateTeamPoliciesApiArg
-      >({
-        query: (queryArg) => ({
+      updateTeamPolicies: build.mutation<UpdateTeamPoliciesApiResponse, UpdateTeamPoliciesApiArg>({
+        query: queryArg => ({
           url: `/team/policies`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.updatePoliciesRequest,
         }),
-        invalidatesTags: ["team"],
+        invalidatesTags: ['team'],
       }),
       leaveTeam: build.mutation<LeaveTeamApiResponse, LeaveTeamApiArg>({
-        query: () => ({ url: `/team/leave`, method: "POST" }),
-        invalidatesTags: ["team"],
+        query: () => ({ url: `/team/leave`, method: 'POST' }),
+        invalidatesTags: ['team'],
       }),
       changeTeamMemberRole: build.mutation<
         ChangeTeamMemberRoleApiResponse,
         ChangeTeamMemberRoleApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/team/members/${encodeURIComponent(String(queryArg.memberId))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.updateMemberRequest,
         }),
-        invalidatesTags: ["team"],
+        invalidatesTags: ['team'],
       }),
-      removeTeamMember: build.mutation<
-        RemoveTeamMemberApiResponse,
-        RemoveTeamMemberApiArg
-      >({
-        query: (queryArg) => ({
+      removeTeamMember: build.mutation<RemoveTeamMemberApiResponse, RemoveTeamMemberApiArg>({
+        query: queryArg => ({
           url: `/team/members/${encodeURIComponent(String(queryArg.memberId))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["team"],
+        invalidatesTags: ['team'],
       }),
       transferTeamOwnership: build.mutation<
         TransferTeamOwnershipApiResponse,
         TransferTeamOwnershipApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/team/members/${encodeURIComponent(String(queryArg.memberId))}/ownership`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["team"],
+        invalidatesTags: ['team'],
       }),
-      inviteTeamMember: build.mutation<
-        InviteTeamMemberApiResponse,
-        InviteTeamMemberApiArg
-      >({
-        query: (queryArg) => ({
+      inviteTeamMember: build.mutation<InviteTeamMemberApiResponse, InviteTeamMemberApiArg>({
+        query: queryArg => ({
           url: `/team/invitations`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.inviteRequest,
         }),
-        invalidatesTags: ["team"],
+        invalidatesTags: ['team'],
       }),
       revokeTeamInvitation: build.mutation<
         RevokeTeamInvitationApiResponse,
         RevokeTeamInvitationApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/team/invitations/${encodeURIComponent(String(queryArg.invitationId))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["team"],
+        invalidatesTags: ['team'],
       }),
       acceptTeamInvitation: build.mutation<
         AcceptTeamInvitationApiResponse,
         AcceptTeamInvitationApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/invitations/${encodeURIComponent(String(queryArg.invitationId))}/accept`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.acceptInvitationRequest,
         }),
-        invalidatesTags: ["team"],
+        invalidatesTags: ['team'],
       }),
       declineTeamInvitation: build.mutation<
         DeclineTeamInvitationApiResponse,
         DeclineTeamInvitationApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/invitations/${encodeURIComponent(String(queryArg.invitationId))}/decline`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["team"],
+        invalidatesTags: ['team'],
       }),
       listAccounts: build.query<ListAccountsApiResponse, ListAccountsApiArg>({
         query: () => ({ url: `/accounts` }),
-        providesTags: ["accounts"],
+        providesTags: ['accounts'],
       }),
-      connectAccount: build.mutation<
-        ConnectAccountApiResponse,
-        ConnectAccountApiArg
-      >({
-        query: (queryArg) => ({
+      connectAccount: build.mutation<ConnectAccountApiResponse, ConnectAccountApiArg>({
+        query: queryArg => ({
           url: `/accounts`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.connectAccountRequest,
         }),
-        invalidatesTags: ["accounts", "me", "inbox", "thread", "day"],
+        invalidatesTags: ['accounts', 'me', 'inbox', 'thread', 'day'],
       }),
       beginAccountAuthorization: build.mutation<
         BeginAccountAuthorizationApiResponse,
         BeginAccountAuthorizationApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/accounts/authorizations`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.beginAccountAuthorizationRequest,
         }),
-        invalidatesTags: ["accounts"],
+        invalidatesTags: ['accounts'],
       }),
-      renameAccount: build.mutation<
-        RenameAccountApiResponse,
-        RenameAccountApiArg
-      >({
-        query: (queryArg) => ({
+      renameAccount: build.mutation<RenameAccountApiResponse, RenameAccountApiArg>({
+        query: queryArg => ({
           url: `/accounts/${encodeURIComponent(String(queryArg.accountId))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.renameAccountRequest,
         }),
-        invalidatesTags: ["accounts"],
+        invalidatesTags: ['accounts'],
       }),
-      disconnectAccount: build.mutation<
-        DisconnectAccountApiResponse,
-        DisconnectAccountApiArg
-      >({
-        query: (queryArg) => ({
+      disconnectAccount: build.mutation<DisconnectAccountApiResponse, DisconnectAccountApiArg>({
+        query: queryArg => ({
           url: `/accounts/${encodeURIComponent(String(queryArg.accountId))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: [
-          "accounts",
-          "inbox",
-          "thread",
-          "drafts",
-          "day",
-          "memory",
-          "brief",
-        ],
+        invalidatesTags: ['accounts', 'inbox', 'thread', 'drafts', 'day', 'memory', 'brief'],
       }),
-      activateAccount: build.mutation<
-        ActivateAccountApiResponse,
-        ActivateAccountApiArg
-      >({
-        query: (queryArg) => ({
+      activateAccount: build.mutation<ActivateAccountApiResponse, ActivateAccountApiArg>({
+        query: queryArg => ({
           url: `/accounts/${encodeURIComponent(String(queryArg.accountId))}/activate`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["accounts", "inbox", "thread", "day"],
+        invalidatesTags: ['accounts', 'inbox', 'thread', 'day'],
       }),
       listAgents: build.query<ListAgentsApiResponse, ListAgentsApiArg>({
         query: () => ({ url: `/agents` }),
-        providesTags: ["agents"],
+        providesTags: ['agents'],
       }),
-      updateAgents: build.mutation<UpdateAgentsApiResponse, UpdateAgentsApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/agents`,
-            method: "PATCH",
-            body: queryArg.updateAgentsRequest,
-          }),
-          invalidatesTags: ["agents"],
-        },
-      ),
+      updateAgents: build.mutation<UpdateAgentsApiResponse, UpdateAgentsApiArg>({
+        query: queryArg => ({
+          url: `/agents`,
+          method: 'PATCH',
+          body: queryArg.updateAgentsRequest,
+        }),
+        invalidatesTags: ['agents'],
+      }),
       getInsights: build.query<GetInsightsApiResponse, GetInsightsApiArg>({
         query: () => ({ url: `/insights` }),
-        providesTags: ["insights"],
+        providesTags: ['insights'],
       }),
-      getTeamTimeSaved: build.query<
-        GetTeamTimeSavedApiResponse,
-        GetTeamTimeSavedApiArg
-      >({
+      getTeamTimeSaved: build.query<GetTeamTimeSavedApiResponse, GetTeamTimeSavedApiArg>({
         query: () => ({ url: `/team/time-saved` }),
-        providesTags: ["team"],
+        providesTags: ['team'],
       }),
-      archiveMessages: build.mutation<
-        ArchiveMessagesApiResponse,
-        ArchiveMessagesApiArg
-      >({
-        query: (queryArg) => ({
+      archiveMessages: build.mutation<ArchiveMessagesApiResponse, ArchiveMessagesApiArg>({
+        query: queryArg => ({
           url: `/messages/archive`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.messageIdsRequest,
           headers: {
-            "Idempotency-Key": queryArg["Idempotency-Key"],
+            'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ["inbox"],
+        invalidatesTags: ['inbox'],
       }),
-      unarchiveMessages: build.mutation<
-        UnarchiveMessagesApiResponse,
-        UnarchiveMessagesApiArg
-      >({
-        query: (queryArg) => ({
+      unarchiveMessages: build.mutation<UnarchiveMessagesApiResponse, UnarchiveMessagesApiArg>({
+        query: queryArg => ({
           url: `/messages/unarchive`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.messageIdsRequest,
           headers: {
-            "Idempotency-Key": queryArg["Idempotency-Key"],
+            'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ["inbox"],
+        invalidatesTags: ['inbox'],
       }),
-      archiveLowPriority: build.mutation<
-        ArchiveLowPriorityApiResponse,
-        ArchiveLowPriorityApiArg
-      >({
-        query: (queryArg) => ({
+      archiveLowPriority: build.mutation<ArchiveLowPriorityApiResponse, ArchiveLowPriorityApiArg>({
+        query: queryArg => ({
           url: `/messages/archive-low-priority`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.archiveLowPriorityRequest,
         }),
-        invalidatesTags: ["inbox"],
+        invalidatesTags: ['inbox'],
       }),
-      setReadState: build.mutation<SetReadStateApiResponse, SetReadStateApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/messages/read-state`,
-            method: "POST",
-            body: queryArg.readStateRequest,
-          }),
-          invalidatesTags: ["inbox"],
-        },
-      ),
-      snoozeThread: build.mutation<SnoozeThreadApiResponse, SnoozeThreadApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/threads/${encodeURIComponent(String(queryArg.threadId))}/snooze`,
-            method: "PUT",
-            body: queryArg.snoozeRequest,
-            headers: {
-              "Idempotency-Key": queryArg["Idempotency-Key"],
-            },
-          }),
-          invalidatesTags: ["inbox"],
-        },
-      ),
-      unsnoozeThread: build.mutation<
-        UnsnoozeThreadApiResponse,
-        UnsnoozeThreadApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/threads/${encodeURIComponent(String(queryArg.threadId))}/snooze`,
-          method: "DELETE",
+      setReadState: build.mutation<SetReadStateApiResponse, SetReadStateApiArg>({
+        query: queryArg => ({
+          url: `/messages/read-state`,
+          method: 'POST',
+          body: queryArg.readStateRequest,
         }),
-        invalidatesTags: ["inbox"],
+        invalidatesTags: ['inbox'],
+      }),
+      snoozeThread: build.mutation<SnoozeThreadApiResponse, SnoozeThreadApiArg>({
+        query: queryArg => ({
+          url: `/threads/${encodeURIComponent(String(queryArg.threadId))}/snooze`,
+          method: 'PUT',
+          body: queryArg.snoozeRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['inbox'],
+      }),
+      unsnoozeThread: build.mutation<UnsnoozeThreadApiResponse, UnsnoozeThreadApiArg>({
+        query: queryArg => ({
+          url: `/threads/${encodeURIComponent(String(queryArg.threadId))}/snooze`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['inbox'],
       }),
       createAttachmentLink: build.mutation<
         CreateAttachmentLinkApiResponse,
         CreateAttachmentLinkApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/messages/${encodeURIComponent(String(queryArg.messageId))}/attachments/${encodeURIComponent(String(queryArg.index))}/link`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["attachments"],
+        invalidatesTags: ['attachments'],
       }),
-      listSenderRules: build.query<
-        ListSenderRulesApiResponse,
-        ListSenderRulesApiArg
-      >({
+      listSenderRules: build.query<ListSenderRulesApiResponse, ListSenderRulesApiArg>({
         query: () => ({ url: `/sender-rules` }),
-        providesTags: ["senderRules"],
+        providesTags: ['senderRules'],
       }),
-      createSenderRule: build.mutation<
-        CreateSenderRuleApiResponse,
-        CreateSenderRuleApiArg
-      >({
-        query: (queryArg) => ({
+      createSenderRule: build.mutation<CreateSenderRuleApiResponse, CreateSenderRuleApiArg>({
+        query: queryArg => ({
           url: `/sender-rules`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.createSenderRuleRequest,
         }),
-        invalidatesTags: ["senderRules", "inbox", "thread"],
+        invalidatesTags: ['senderRules', 'inbox', 'thread'],
       }),
-      deleteSenderRule: build.mutation<
-        DeleteSenderRuleApiResponse,
-        DeleteSenderRuleApiArg
-      >({
-        query: (queryArg) => ({
+      deleteSenderRule: build.mutation<DeleteSenderRuleApiResponse, DeleteSenderRuleApiArg>({
+        query: queryArg => ({
           url: `/sender-rules/${encodeURIComponent(String(queryArg.ruleId))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["senderRules", "inbox", "thread"],
+        invalidatesTags: ['senderRules', 'inbox', 'thread'],
       }),
       getPerson: build.query<GetPersonApiResponse, GetPersonApiArg>({
-        query: (queryArg) => ({
-          url: `/people/${encodeURIComponent(String(queryArg.address))}`,
-        }),
-        providesTags: ["memory", "senderRules"],
+        query: queryArg => ({ url: `/people/${encodeURIComponent(String(queryArg.address))}` }),
+        providesTags: ['memory', 'senderRules'],
       }),
-      listOpenCommitments: build.query<
-        ListOpenCommitmentsApiResponse,
-        ListOpenCommitmentsApiArg
-      >({
+      listOpenCommitments: build.query<ListOpenCommitmentsApiResponse, ListOpenCommitmentsApiArg>({
         query: () => ({ url: `/commitments` }),
-        providesTags: ["memory"],
+        providesTags: ['memory'],
       }),
       getCommitmentSummary: build.query<
         GetCommitmentSummaryApiResponse,
         GetCommitmentSummaryApiArg
       >({
         query: () => ({ url: `/commitments/summary` }),
-        providesTags: ["memory"],
+        providesTags: ['memory'],
       }),
-      updateMemoryItem: build.mutation<
-        UpdateMemoryItemApiResponse,
-        UpdateMemoryItemApiArg
-      >({
-        query: (queryArg) => ({
+      updateMemoryItem: build.mutation<UpdateMemoryItemApiResponse, UpdateMemoryItemApiArg>({
+        query: queryArg => ({
           url: `/memory/${encodeURIComponent(String(queryArg.itemId))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.updateMemoryItemRequest,
         }),
-        invalidatesTags: ["memory", "inbox", "thread"],
+        invalidatesTags: ['memory', 'inbox', 'thread'],
       }),
-      deleteMemoryItem: build.mutation<
-        DeleteMemoryItemApiResponse,
-        DeleteMemoryItemApiArg
-      >({
-        query: (queryArg) => ({
+      deleteMemoryItem: build.mutation<DeleteMemoryItemApiResponse, DeleteMemoryItemApiArg>({
+        query: queryArg => ({
           url: `/memory/${encodeURIComponent(String(queryArg.itemId))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["memory", "inbox", "thread"],
+        invalidatesTags: ['memory', 'inbox', 'thread'],
       }),
-      getStyleProfile: build.query<
-        GetStyleProfileApiResponse,
-        GetStyleProfileApiArg
-      >({
+      getStyleProfile: build.query<GetStyleProfileApiResponse, GetStyleProfileApiArg>({
         query: () => ({ url: `/style` }),
-        providesTags: ["style"],
+        providesTags: ['style'],
       }),
-      addStyleSample: build.mutation<
-        AddStyleSampleApiResponse,
-        AddStyleSampleApiArg
-      >({
-        query: (queryArg) => ({
+      addStyleSample: build.mutation<AddStyleSampleApiResponse, AddStyleSampleApiArg>({
+        query: queryArg => ({
           url: `/style/samples`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.addStyleSampleRequest,
         }),
-        invalidatesTags: ["style"],
+        invalidatesTags: ['style'],
       }),
-      removeStyleSample: build.mutation<
-        RemoveStyleSampleApiResponse,
-        RemoveStyleSampleApiArg
-      >({
-        query: (queryArg) => ({
+      removeStyleSample: build.mutation<RemoveStyleSampleApiResponse, RemoveStyleSampleApiArg>({
+        query: queryArg => ({
           url: `/style/samples/${encodeURIComponent(String(queryArg.sampleId))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["style"],
+        invalidatesTags: ['style'],
       }),
-      listSavedDrafts: build.query<
-        ListSavedDraftsApiResponse,
-        ListSavedDraftsApiArg
-      >({
+      listSavedDrafts: build.query<ListSavedDraftsApiResponse, ListSavedDraftsApiArg>({
         query: () => ({ url: `/drafts` }),
-        providesTags: ["drafts"],
+        providesTags: ['drafts'],
       }),
-      getDraftUsage: build.query<GetDraftUsageApiResponse, GetDraftUsageApiArg>(
-        {
-          query: () => ({ url: `/drafts/usage` }),
-          providesTags: ["drafts", "subscription"],
-        },
-      ),
+      getDraftUsage: build.query<GetDraftUsageApiResponse, GetDraftUsageApiArg>({
+        query: () => ({ url: `/drafts/usage` }),
+        providesTags: ['drafts', 'subscription'],
+      }),
       getDraft: build.query<GetDraftApiResponse, GetDraftApiArg>({
-        query: (queryArg) => ({
-          url: `/drafts/${encodeURIComponent(String(queryArg.draftId))}`,
-        }),
-        providesTags: ["drafts"],
+        query: queryArg => ({ url: `/drafts/${encodeURIComponent(String(queryArg.draftId))}` }),
+        providesTags: ['drafts'],
       }),
       saveDraft: build.mutation<SaveDraftApiResponse, SaveDraftApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/drafts/${encodeURIComponent(String(queryArg.draftId))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.saveDraftRequest,
         }),
-        invalidatesTags: ["drafts"],
+        invalidatesTags: ['drafts'],
       }),
-      discardDraft: build.mutation<DiscardDraftApiResponse, DiscardDraftApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/drafts/${encodeURIComponent(String(queryArg.draftId))}`,
-            method: "DELETE",
-          }),
-          invalidatesTags: ["drafts", "inbox", "thread"],
-        },
-      ),
-      generateReply: build.mutation<
-        GenerateReplyApiResponse,
-        GenerateReplyApiArg
-      >({
-        query: (queryArg) => ({
+      discardDraft: build.mutation<DiscardDraftApiResponse, DiscardDraftApiArg>({
+        query: queryArg => ({
+          url: `/drafts/${encodeURIComponent(String(queryArg.draftId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['drafts', 'inbox', 'thread'],
+      }),
+      generateReply: build.mutation<GenerateReplyApiResponse, GenerateReplyApiArg>({
+        query: queryArg => ({
           url: `/threads/${encodeURIComponent(String(queryArg.threadId))}/draft`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.generateReplyRequest,
         }),
-        invalidatesTags: ["drafts", "inbox", "thread"],
+        invalidatesTags: ['drafts', 'inbox', 'thread'],
       }),
       requestFollowUpDrafts: build.mutation<
         RequestFollowUpDraftsApiResponse,
         RequestFollowUpDraftsApiArg
       >({
-        query: () => ({ url: `/follow-ups/drafts`, method: "POST" }),
-        invalidatesTags: ["drafts"],
+        query: () => ({ url: `/follow-ups/drafts`, method: 'POST' }),
+        invalidatesTags: ['drafts'],
       }),
-      regenerateDraft: build.mutation<
-        RegenerateDraftApiResponse,
-        RegenerateDraftApiArg
-      >({
-        query: (queryArg) => ({
+      regenerateDraft: build.mutation<RegenerateDraftApiResponse, RegenerateDraftApiArg>({
+        query: queryArg => ({
           url: `/drafts/${encodeURIComponent(String(queryArg.draftId))}/regenerate`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.regenerateDraftRequest,
         }),
-        invalidatesTags: ["drafts", "inbox", "thread"],
+        invalidatesTags: ['drafts', 'inbox', 'thread'],
       }),
       undoSend: build.mutation<UndoSendApiResponse, UndoSendApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/drafts/${encodeURIComponent(String(queryArg.draftId))}/undo`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["drafts", "inbox", "thread"],
+        invalidatesTags: ['drafts', 'inbox', 'thread'],
       }),
-      parseRecipients: build.mutation<
-        ParseRecipientsApiResponse,
-        ParseRecipientsApiArg
-      >({
-        query: (queryArg) => ({
+      parseRecipients: build.mutation<ParseRecipientsApiResponse, ParseRecipientsApiArg>({
+        query: queryArg => ({
           url: `/recipients/parse`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.parseRecipientsRequest,
         }),
-        invalidatesTags: ["recipients"],
+        invalidatesTags: ['recipients'],
       }),
-      approveDraft: build.mutation<ApproveDraftApiResponse, ApproveDraftApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/drafts/${encodeURIComponent(String(queryArg.draftId))}/approve`,
-            method: "POST",
-            body: queryArg.approveDraftRequest,
-            headers: {
-              "Idempotency-Key": queryArg["Idempotency-Key"],
-            },
-          }),
-          invalidatesTags: ["drafts", "inbox", "thread"],
-        },
-      ),
+      approveDraft: build.mutation<ApproveDraftApiResponse, ApproveDraftApiArg>({
+        query: queryArg => ({
+          url: `/drafts/${encodeURIComponent(String(queryArg.draftId))}/approve`,
+          method: 'POST',
+          body: queryArg.approveDraftRequest,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['drafts', 'inbox', 'thread'],
+      }),
       getDay: build.query<GetDayApiResponse, GetDayApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/day`,
           params: {
             date: queryArg.date,
           },
         }),
-        providesTags: ["day"],
+        providesTags: ['day'],
       }),
       findTimes: build.mutation<FindTimesApiResponse, FindTimesApiArg>({
-        query: (queryArg) => ({
-          url: `/proposals`,
-          method: "POST",
-          body: queryArg.findTimesRequest,
-        }),
-        invalidatesTags: ["proposals"],
+        query: queryArg => ({ url: `/proposals`, method: 'POST', body: queryArg.findTimesRequest }),
+        invalidatesTags: ['proposals'],
       }),
-      acceptProposal: build.mutation<
-        AcceptProposalApiResponse,
-        AcceptProposalApiArg
-      >({
-        query: (queryArg) => ({
+      acceptProposal: build.mutation<AcceptProposalApiResponse, AcceptProposalApiArg>({
+        query: queryArg => ({
           url: `/proposals/${encodeURIComponent(String(queryArg.proposalId))}/accept`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.request,
           headers: {
-            "Idempotency-Key": queryArg["Idempotency-Key"],
+            'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ["day", "inbox", "thread", "brief"],
+        invalidatesTags: ['day', 'inbox', 'thread', 'brief'],
       }),
       undoAccept: build.mutation<UndoAcceptApiResponse, UndoAcceptApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/proposals/${encodeURIComponent(String(queryArg.proposalId))}/undo`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["day", "inbox", "thread", "brief"],
+        invalidatesTags: ['day', 'inbox', 'thread', 'brief'],
       }),
-      declineProposal: build.mutation<
-        DeclineProposalApiResponse,
-        DeclineProposalApiArg
-      >({
-        query: (queryArg) => ({
+      declineProposal: build.mutation<DeclineProposalApiResponse, DeclineProposalApiArg>({
+        query: queryArg => ({
           url: `/proposals/${encodeURIComponent(String(queryArg.proposalId))}/decline`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["day", "inbox", "thread", "brief"],
+        invalidatesTags: ['day', 'inbox', 'thread', 'brief'],
       }),
-      restoreProposal: build.mutation<
-        RestoreProposalApiResponse,
-        RestoreProposalApiArg
-      >({
-        query: (queryArg) => ({
+      restoreProposal: build.mutation<RestoreProposalApiResponse, RestoreProposalApiArg>({
+        query: queryArg => ({
           url: `/proposals/${encodeURIComponent(String(queryArg.proposalId))}/restore`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["day", "inbox", "thread", "brief"],
+        invalidatesTags: ['day', 'inbox', 'thread', 'brief'],
       }),
-      askOrganizer: build.mutation<AskOrganizerApiResponse, AskOrganizerApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/events/${encodeURIComponent(String(queryArg.eventId))}/reschedule-request`,
-            method: "POST",
-          }),
-          invalidatesTags: ["drafts"],
-        },
-      ),
-      blockTime: build.mutation<BlockTimeApiResponse, BlockTimeApiArg>({
-        query: (queryArg) => ({
-          url: `/commitments/${encodeURIComponent(String(queryArg.commitmentId))}/block-time`,
-          method: "POST",
+      askOrganizer: build.mutation<AskOrganizerApiResponse, AskOrganizerApiArg>({
+        query: queryArg => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/reschedule-request`,
+          method: 'POST',
         }),
-        invalidatesTags: ["day", "inbox"],
+        invalidatesTags: ['drafts'],
+      }),
+      blockTime: build.mutation<BlockTimeApiResponse, BlockTimeApiArg>({
+        query: queryArg => ({
+          url: `/commitments/${encodeURIComponent(String(queryArg.commitmentId))}/block-time`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['day', 'inbox'],
       }),
       getBrief: build.query<GetBriefApiResponse, GetBriefApiArg>({
         query: () => ({ url: `/brief` }),
-        providesTags: ["brief", "inbox", "memory", "day"],
+        providesTags: ['brief', 'inbox', 'memory', 'day'],
       }),
-      generateBrief: build.mutation<
-        GenerateBriefApiResponse,
-        GenerateBriefApiArg
-      >({
-        query: () => ({ url: `/brief`, method: "POST" }),
-        invalidatesTags: ["brief"],
+      generateBrief: build.mutation<GenerateBriefApiResponse, GenerateBriefApiArg>({
+        query: () => ({ url: `/brief`, method: 'POST' }),
+        invalidatesTags: ['brief'],
       }),
-      recordBriefOpened: build.mutation<
-        RecordBriefOpenedApiResponse,
-        RecordBriefOpenedApiArg
-      >({
-        query: (queryArg) => ({
+      recordBriefOpened: build.mutation<RecordBriefOpenedApiResponse, RecordBriefOpenedApiArg>({
+        query: queryArg => ({
           url: `/brief/${encodeURIComponent(String(queryArg.briefId))}/opened`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["insights"],
+        invalidatesTags: ['insights'],
       }),
       requestSync: build.mutation<RequestSyncApiResponse, RequestSyncApiArg>({
-        query: () => ({ url: `/sync`, method: "POST" }),
-        invalidatesTags: ["inbox", "accounts"],
+        query: () => ({ url: `/sync`, method: 'POST' }),
+        invalidatesTags: ['inbox', 'accounts'],
       }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/messages`,
           params: {
             accountId: queryArg.accountId,
@@ -722,134 +565,97 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["inbox"],
+        providesTags: ['inbox'],
       }),
-      getInboxSummary: build.query<
-        GetInboxSummaryApiResponse,
-        GetInboxSummaryApiArg
-      >({
-        query: (queryArg) => ({
+      getInboxSummary: build.query<GetInboxSummaryApiResponse, GetInboxSummaryApiArg>({
+        query: queryArg => ({
           url: `/messages/summary`,
           params: {
             accountId: queryArg.accountId,
           },
         }),
-        providesTags: ["inbox"],
+        providesTags: ['inbox'],
       }),
-      listReviewCards: build.query<
-        ListReviewCardsApiResponse,
-        ListReviewCardsApiArg
-      >({
+      listReviewCards: build.query<ListReviewCardsApiResponse, ListReviewCardsApiArg>({
         query: () => ({ url: `/review` }),
-        providesTags: ["inbox"],
+        providesTags: ['inbox'],
       }),
-      listSnoozedThreads: build.query<
-        ListSnoozedThreadsApiResponse,
-        ListSnoozedThreadsApiArg
-      >({
+      listSnoozedThreads: build.query<ListSnoozedThreadsApiResponse, ListSnoozedThreadsApiArg>({
         query: () => ({ url: `/threads/snoozed` }),
-        providesTags: ["inbox"],
+        providesTags: ['inbox'],
       }),
-      listOfflineThreads: build.query<
-        ListOfflineThreadsApiResponse,
-        ListOfflineThreadsApiArg
-      >({
+      listOfflineThreads: build.query<ListOfflineThreadsApiResponse, ListOfflineThreadsApiArg>({
         query: () => ({ url: `/threads/offline` }),
-        providesTags: ["offline"],
+        providesTags: ['offline'],
       }),
       getThread: build.query<GetThreadApiResponse, GetThreadApiArg>({
-        query: (queryArg) => ({
-          url: `/threads/${encodeURIComponent(String(queryArg.threadId))}`,
-        }),
-        providesTags: ["thread"],
+        query: queryArg => ({ url: `/threads/${encodeURIComponent(String(queryArg.threadId))}` }),
+        providesTags: ['thread'],
       }),
-      listPersonThreads: build.query<
-        ListPersonThreadsApiResponse,
-        ListPersonThreadsApiArg
-      >({
-        query: (queryArg) => ({
+      listPersonThreads: build.query<ListPersonThreadsApiResponse, ListPersonThreadsApiArg>({
+        query: queryArg => ({
           url: `/people/${encodeURIComponent(String(queryArg.address))}/threads`,
         }),
-        providesTags: ["inbox"],
+        providesTags: ['inbox'],
       }),
       searchMail: build.query<SearchMailApiResponse, SearchMailApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/search`,
           params: {
             q: queryArg.q,
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["search"],
+        providesTags: ['search'],
       }),
-      suggestRecipients: build.query<
-        SuggestRecipientsApiResponse,
-        SuggestRecipientsApiArg
-      >({
-        query: (queryArg) => ({
+      suggestRecipients: build.query<SuggestRecipientsApiResponse, SuggestRecipientsApiArg>({
+        query: queryArg => ({
           url: `/recipients/suggestions`,
           params: {
             q: queryArg.q,
           },
         }),
-        providesTags: ["search"],
+        providesTags: ['search'],
       }),
-      getPrivacyDetails: build.query<
-        GetPrivacyDetailsApiResponse,
-        GetPrivacyDetailsApiArg
-      >({
+      getPrivacyDetails: build.query<GetPrivacyDetailsApiResponse, GetPrivacyDetailsApiArg>({
         query: () => ({ url: `/privacy` }),
-        providesTags: ["privacy"],
+        providesTags: ['privacy'],
       }),
-      getRetentionPreview: build.query<
-        GetRetentionPreviewApiResponse,
-        GetRetentionPreviewApiArg
-      >({
-        query: (queryArg) => ({
+      getRetentionPreview: build.query<GetRetentionPreviewApiResponse, GetRetentionPreviewApiArg>({
+        query: queryArg => ({
           url: `/privacy/retention-preview`,
           params: {
             retentionDays: queryArg.retentionDays,
           },
         }),
-        providesTags: ["privacy"],
+        providesTags: ['privacy'],
       }),
-      getInvitationEffect: build.query<
-        GetInvitationEffectApiResponse,
-        GetInvitationEffectApiArg
-      >({
-        query: (queryArg) => ({
+      getInvitationEffect: build.query<GetInvitationEffectApiResponse, GetInvitationEffectApiArg>({
+        query: queryArg => ({
           url: `/invitations/${encodeURIComponent(String(queryArg.invitationId))}/effect`,
         }),
-        providesTags: ["team"],
+        providesTags: ['team'],
       }),
-      createExportLink: build.mutation<
-        CreateExportLinkApiResponse,
-        CreateExportLinkApiArg
-      >({
-        query: () => ({ url: `/exports`, method: "POST" }),
-        invalidatesTags: ["privacy"],
+      createExportLink: build.mutation<CreateExportLinkApiResponse, CreateExportLinkApiArg>({
+        query: () => ({ url: `/exports`, method: 'POST' }),
+        invalidatesTags: ['privacy'],
       }),
-      deleteAccount: build.mutation<
-        DeleteAccountApiResponse,
-        DeleteAccountApiArg
-      >({
-        query: () => ({ url: `/account`, method: "DELETE" }),
-        invalidatesTags: ["privacy"],
+      deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+        query: () => ({ url: `/account`, method: 'DELETE' }),
+        invalidatesTags: ['privacy'],
       }),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
-export type GetHealthApiResponse =
-  /** status 200 Successful Response */ HealthResponse;
+export type GetHealthApiResponse = /** status 200 Successful Response */ HealthResponse;
 export type GetHealthApiArg = void;
 export type RequestSignInCodeApiResponse =
   /** status 200 Successful Response */ RequestCodeResponse;
 export type RequestSignInCodeApiArg = {
   requestCodeRequest: RequestCodeRequest;
 };
-export type VerifySignInCodeApiResponse =
-  /** status 200 Successful Response */ SessionResponse;
+export type VerifySignInCodeApiResponse = /** status 200 Successful Response */ SessionResponse;
 export type VerifySignInCodeApiArg = {
   verifyCodeRequest: VerifyCodeRequest;
 };
@@ -868,30 +674,24 @@ export type CompleteSocialSignInApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
-export type GetMeApiResponse =
-  /** status 200 Successful Response */ UserResponse;
+export type GetMeApiResponse = /** status 200 Successful Response */ UserResponse;
 export type GetMeApiArg = void;
-export type UpdateMeApiResponse =
-  /** status 200 Successful Response */ UserResponse;
+export type UpdateMeApiResponse = /** status 200 Successful Response */ UserResponse;
 export type UpdateMeApiArg = {
   updateUserRequest: UpdateUserRequest;
 };
 export type ListHolidayRegionsApiResponse =
   /** status 200 Successful Response */ HolidayRegionResponse[];
 export type ListHolidayRegionsApiArg = void;
-export type ListTimeZonesApiResponse =
-  /** status 200 Successful Response */ TimeZoneResponse[];
+export type ListTimeZonesApiResponse = /** status 200 Successful Response */ TimeZoneResponse[];
 export type ListTimeZonesApiArg = void;
-export type GetSubscriptionApiResponse =
-  /** status 200 Successful Response */ SubscriptionResponse;
+export type GetSubscriptionApiResponse = /** status 200 Successful Response */ SubscriptionResponse;
 export type GetSubscriptionApiArg = void;
-export type SubmitReceiptApiResponse =
-  /** status 200 Successful Response */ SubscriptionResponse;
+export type SubmitReceiptApiResponse = /** status 200 Successful Response */ SubscriptionResponse;
 export type SubmitReceiptApiArg = {
   receiptRequest: ReceiptRequest;
 };
-export type GetTeamMembershipApiResponse =
-  /** status 200 Successful Response */ MembershipResponse;
+export type GetTeamMembershipApiResponse = /** status 200 Successful Response */ MembershipResponse;
 export type GetTeamMembershipApiArg = void;
 export type CreateTeamApiResponse = unknown;
 export type CreateTeamApiArg = {
@@ -939,11 +739,9 @@ export type DeclineTeamInvitationApiResponse = unknown;
 export type DeclineTeamInvitationApiArg = {
   invitationId: string;
 };
-export type ListAccountsApiResponse =
-  /** status 200 Successful Response */ PageAccountResponse;
+export type ListAccountsApiResponse = /** status 200 Successful Response */ PageAccountResponse;
 export type ListAccountsApiArg = void;
-export type ConnectAccountApiResponse =
-  /** status 200 Successful Response */ AccountResponse;
+export type ConnectAccountApiResponse = /** status 200 Successful Response */ AccountResponse;
 export type ConnectAccountApiArg = {
   connectAccountRequest: ConnectAccountRequest;
 };
@@ -952,8 +750,7 @@ export type BeginAccountAuthorizationApiResponse =
 export type BeginAccountAuthorizationApiArg = {
   beginAccountAuthorizationRequest: BeginAccountAuthorizationRequest;
 };
-export type RenameAccountApiResponse =
-  /** status 200 Successful Response */ AccountResponse;
+export type RenameAccountApiResponse = /** status 200 Successful Response */ AccountResponse;
 export type RenameAccountApiArg = {
   accountId: string;
   renameAccountRequest: RenameAccountRequest;
@@ -962,33 +759,29 @@ export type DisconnectAccountApiResponse = unknown;
 export type DisconnectAccountApiArg = {
   accountId: string;
 };
-export type ActivateAccountApiResponse =
-  /** status 200 Successful Response */ AccountResponse;
+export type ActivateAccountApiResponse = /** status 200 Successful Response */ AccountResponse;
 export type ActivateAccountApiArg = {
   accountId: string;
 };
-export type ListAgentsApiResponse =
-  /** status 200 Successful Response */ AgentsResponse;
+export type ListAgentsApiResponse = /** status 200 Successful Response */ AgentsResponse;
 export type ListAgentsApiArg = void;
-export type UpdateAgentsApiResponse =
-  /** status 200 Successful Response */ AgentsResponse;
+export type UpdateAgentsApiResponse = /** status 200 Successful Response */ AgentsResponse;
 export type UpdateAgentsApiArg = {
   updateAgentsRequest: UpdateAgentsRequest;
 };
-export type GetInsightsApiResponse =
-  /** status 200 Successful Response */ InsightsResponse;
+export type GetInsightsApiResponse = /** status 200 Successful Response */ InsightsResponse;
 export type GetInsightsApiArg = void;
 export type GetTeamTimeSavedApiResponse =
   /** status 200 Successful Response */ TeamTimeSavedResponse;
 export type GetTeamTimeSavedApiArg = void;
 export type ArchiveMessagesApiResponse = unknown;
 export type ArchiveMessagesApiArg = {
-  "Idempotency-Key"?: string | null;
+  'Idempotency-Key'?: string | null;
   messageIdsRequest: MessageIdsRequest;
 };
 export type UnarchiveMessagesApiResponse = unknown;
 export type UnarchiveMessagesApiArg = {
-  "Idempotency-Key"?: string | null;
+  'Idempotency-Key'?: string | null;
   messageIdsRequest: MessageIdsRequest;
 };
 export type ArchiveLowPriorityApiResponse =
@@ -1003,7 +796,7 @@ export type SetReadStateApiArg = {
 export type SnoozeThreadApiResponse = unknown;
 export type SnoozeThreadApiArg = {
   threadId: string;
-  "Idempotency-Key"?: string | null;
+  'Idempotency-Key'?: string | null;
   snoozeRequest: SnoozeRequest;
 };
 export type UnsnoozeThreadApiResponse = unknown;
@@ -1016,11 +809,9 @@ export type CreateAttachmentLinkApiArg = {
   messageId: string;
   index: number;
 };
-export type ListSenderRulesApiResponse =
-  /** status 200 Successful Response */ SenderRuleResponse[];
+export type ListSenderRulesApiResponse = /** status 200 Successful Response */ SenderRuleResponse[];
 export type ListSenderRulesApiArg = void;
-export type CreateSenderRuleApiResponse =
-  /** status 201 Successful Response */ SenderRuleResponse;
+export type CreateSenderRuleApiResponse = /** status 201 Successful Response */ SenderRuleResponse;
 export type CreateSenderRuleApiArg = {
   createSenderRuleRequest: CreateSenderRuleRequest;
 };
@@ -1028,8 +819,7 @@ export type DeleteSenderRuleApiResponse = unknown;
 export type DeleteSenderRuleApiArg = {
   ruleId: string;
 };
-export type GetPersonApiResponse =
-  /** status 200 Successful Response */ PersonResponse;
+export type GetPersonApiResponse = /** status 200 Successful Response */ PersonResponse;
 export type GetPersonApiArg = {
   address: string;
 };
@@ -1039,8 +829,7 @@ export type ListOpenCommitmentsApiArg = void;
 export type GetCommitmentSummaryApiResponse =
   /** status 200 Successful Response */ CommitmentSummaryResponse;
 export type GetCommitmentSummaryApiArg = void;
-export type UpdateMemoryItemApiResponse =
-  /** status 200 Successful Response */ MemoryItemResponse;
+export type UpdateMemoryItemApiResponse = /** status 200 Successful Response */ MemoryItemResponse;
 export type UpdateMemoryItemApiArg = {
   itemId: string;
   updateMemoryItemRequest: UpdateMemoryItemRequest;
@@ -1049,11 +838,9 @@ export type DeleteMemoryItemApiResponse = unknown;
 export type DeleteMemoryItemApiArg = {
   itemId: string;
 };
-export type GetStyleProfileApiResponse =
-  /** status 200 Successful Response */ StyleProfileResponse;
+export type GetStyleProfileApiResponse = /** status 200 Successful Response */ StyleProfileResponse;
 export type GetStyleProfileApiArg = void;
-export type AddStyleSampleApiResponse =
-  /** status 201 Successful Response */ StyleSampleResponse;
+export type AddStyleSampleApiResponse = /** status 201 Successful Response */ StyleSampleResponse;
 export type AddStyleSampleApiArg = {
   addStyleSampleRequest: AddStyleSampleRequest;
 };
@@ -1061,19 +848,15 @@ export type RemoveStyleSampleApiResponse = unknown;
 export type RemoveStyleSampleApiArg = {
   sampleId: string;
 };
-export type ListSavedDraftsApiResponse =
-  /** status 200 Successful Response */ DraftResponse[];
+export type ListSavedDraftsApiResponse = /** status 200 Successful Response */ DraftResponse[];
 export type ListSavedDraftsApiArg = void;
-export type GetDraftUsageApiResponse =
-  /** status 200 Successful Response */ DraftUsageResponse;
+export type GetDraftUsageApiResponse = /** status 200 Successful Response */ DraftUsageResponse;
 export type GetDraftUsageApiArg = void;
-export type GetDraftApiResponse =
-  /** status 200 Successful Response */ DraftResponse;
+export type GetDraftApiResponse = /** status 200 Successful Response */ DraftResponse;
 export type GetDraftApiArg = {
   draftId: string;
 };
-export type SaveDraftApiResponse =
-  /** status 200 Successful Response */ DraftResponse;
+export type SaveDraftApiResponse = /** status 200 Successful Response */ DraftResponse;
 export type SaveDraftApiArg = {
   draftId: string;
   saveDraftRequest: SaveDraftRequest;
@@ -1082,22 +865,19 @@ export type DiscardDraftApiResponse = unknown;
 export type DiscardDraftApiArg = {
   draftId: string;
 };
-export type GenerateReplyApiResponse =
-  /** status 200 Successful Response */ DraftResponse;
+export type GenerateReplyApiResponse = /** status 200 Successful Response */ DraftResponse;
 export type GenerateReplyApiArg = {
   threadId: string;
   generateReplyRequest: GenerateReplyRequest;
 };
 export type RequestFollowUpDraftsApiResponse = unknown;
 export type RequestFollowUpDraftsApiArg = void;
-export type RegenerateDraftApiResponse =
-  /** status 200 Successful Response */ DraftResponse;
+export type RegenerateDraftApiResponse = /** status 200 Successful Response */ DraftResponse;
 export type RegenerateDraftApiArg = {
   draftId: string;
   regenerateDraftRequest: RegenerateDraftRequest;
 };
-export type UndoSendApiResponse =
-  /** status 200 Successful Response */ DraftResponse;
+export type UndoSendApiResponse = /** status 200 Successful Response */ DraftResponse;
 export type UndoSendApiArg = {
   draftId: string;
 };
@@ -1106,20 +886,17 @@ export type ParseRecipientsApiResponse =
 export type ParseRecipientsApiArg = {
   parseRecipientsRequest: ParseRecipientsRequest;
 };
-export type ApproveDraftApiResponse =
-  /** status 200 Successful Response */ DraftResponse;
+export type ApproveDraftApiResponse = /** status 200 Successful Response */ DraftResponse;
 export type ApproveDraftApiArg = {
   draftId: string;
-  "Idempotency-Key"?: string | null;
+  'Idempotency-Key'?: string | null;
   approveDraftRequest: ApproveDraftRequest;
 };
-export type GetDayApiResponse =
-  /** status 200 Successful Response */ DayResponse;
+export type GetDayApiResponse = /** status 200 Successful Response */ DayResponse;
 export type GetDayApiArg = {
   date?: string | null;
 };
-export type FindTimesApiResponse =
-  /** status 200 Successful Response */ FindTimesResponse;
+export type FindTimesApiResponse = /** status 200 Successful Response */ FindTimesResponse;
 export type FindTimesApiArg = {
   findTimesRequest: FindTimesRequest;
 };
@@ -1127,39 +904,32 @@ export type AcceptProposalApiResponse =
   /** status 200 Successful Response */ AcceptProposalResponse;
 export type AcceptProposalApiArg = {
   proposalId: string;
-  "Idempotency-Key"?: string | null;
+  'Idempotency-Key'?: string | null;
   request: AcceptProposalRequest | null;
 };
-export type UndoAcceptApiResponse =
-  /** status 200 Successful Response */ ProposalResponse;
+export type UndoAcceptApiResponse = /** status 200 Successful Response */ ProposalResponse;
 export type UndoAcceptApiArg = {
   proposalId: string;
 };
-export type DeclineProposalApiResponse =
-  /** status 200 Successful Response */ ProposalResponse;
+export type DeclineProposalApiResponse = /** status 200 Successful Response */ ProposalResponse;
 export type DeclineProposalApiArg = {
   proposalId: string;
 };
-export type RestoreProposalApiResponse =
-  /** status 200 Successful Response */ ProposalResponse;
+export type RestoreProposalApiResponse = /** status 200 Successful Response */ ProposalResponse;
 export type RestoreProposalApiArg = {
   proposalId: string;
 };
-export type AskOrganizerApiResponse =
-  /** status 200 Successful Response */ DraftResponse;
+export type AskOrganizerApiResponse = /** status 200 Successful Response */ DraftResponse;
 export type AskOrganizerApiArg = {
   eventId: string;
 };
-export type BlockTimeApiResponse =
-  /** status 200 Successful Response */ FindTimesResponse;
+export type BlockTimeApiResponse = /** status 200 Successful Response */ FindTimesResponse;
 export type BlockTimeApiArg = {
   commitmentId: string;
 };
-export type GetBriefApiResponse =
-  /** status 200 Successful Response */ BriefResponse;
+export type GetBriefApiResponse = /** status 200 Successful Response */ BriefResponse;
 export type GetBriefApiArg = void;
-export type GenerateBriefApiResponse =
-  /** status 200 Successful Response */ BriefResponse;
+export type GenerateBriefApiResponse = /** status 200 Successful Response */ BriefResponse;
 export type GenerateBriefApiArg = void;
 export type RecordBriefOpenedApiResponse = unknown;
 export type RecordBriefOpenedApiArg = {
@@ -1167,45 +937,37 @@ export type RecordBriefOpenedApiArg = {
 };
 export type RequestSyncApiResponse = unknown;
 export type RequestSyncApiArg = void;
-export type ListMessagesApiResponse =
-  /** status 200 Successful Response */ PageThreadRow;
+export type ListMessagesApiResponse = /** status 200 Successful Response */ PageThreadRow;
 export type ListMessagesApiArg = {
   accountId?: string | null;
   cursor?: string | null;
   limit?: number;
 };
-export type GetInboxSummaryApiResponse =
-  /** status 200 Successful Response */ InboxSummary;
+export type GetInboxSummaryApiResponse = /** status 200 Successful Response */ InboxSummary;
 export type GetInboxSummaryApiArg = {
   accountId?: string | null;
 };
-export type ListReviewCardsApiResponse =
-  /** status 200 Successful Response */ PageReviewCard;
+export type ListReviewCardsApiResponse = /** status 200 Successful Response */ PageReviewCard;
 export type ListReviewCardsApiArg = void;
-export type ListSnoozedThreadsApiResponse =
-  /** status 200 Successful Response */ PageThreadRow;
+export type ListSnoozedThreadsApiResponse = /** status 200 Successful Response */ PageThreadRow;
 export type ListSnoozedThreadsApiArg = void;
 export type ListOfflineThreadsApiResponse =
   /** status 200 Successful Response */ PageThreadResponse;
 export type ListOfflineThreadsApiArg = void;
-export type GetThreadApiResponse =
-  /** status 200 Successful Response */ ThreadResponse;
+export type GetThreadApiResponse = /** status 200 Successful Response */ ThreadResponse;
 export type GetThreadApiArg = {
   threadId: string;
 };
-export type ListPersonThreadsApiResponse =
-  /** status 200 Successful Response */ PageThreadRow;
+export type ListPersonThreadsApiResponse = /** status 200 Successful Response */ PageThreadRow;
 export type ListPersonThreadsApiArg = {
   address: string;
 };
-export type SearchMailApiResponse =
-  /** status 200 Successful Response */ SearchResponse;
+export type SearchMailApiResponse = /** status 200 Successful Response */ SearchResponse;
 export type SearchMailApiArg = {
   q?: string;
   cursor?: string | null;
 };
-export type SuggestRecipientsApiResponse =
-  /** status 200 Successful Response */ Participant[];
+export type SuggestRecipientsApiResponse = /** status 200 Successful Response */ Participant[];
 export type SuggestRecipientsApiArg = {
   q?: string;
 };
@@ -1222,8 +984,7 @@ export type GetInvitationEffectApiResponse =
 export type GetInvitationEffectApiArg = {
   invitationId: string;
 };
-export type CreateExportLinkApiResponse =
-  /** status 200 Successful Response */ ExportLinkResponse;
+export type CreateExportLinkApiResponse = /** status 200 Successful Response */ ExportLinkResponse;
 export type CreateExportLinkApiArg = void;
 export type DeleteAccountApiResponse = unknown;
 export type DeleteAccountApiArg = void;
@@ -1251,7 +1012,7 @@ export type VerifyCodeRequest = {
   timezone?: string;
   linkToken?: string | null;
 };
-export type IdentityProviderName = "apple" | "google" | "microsoft";
+export type IdentityProviderName = 'apple' | 'google' | 'microsoft';
 export type SocialAuthorizationResponse = {
   authorizationUrl: string;
   flowSecret: string;
@@ -1273,8 +1034,8 @@ export type SocialSignInRequest = {
   flowSecret: string;
   timezone?: string;
 };
-export type Theme = "light" | "dark" | "system";
-export type Role = "owner" | "admin" | "member" | "individual";
+export type Theme = 'light' | 'dark' | 'system';
+export type Role = 'owner' | 'admin' | 'member' | 'individual';
 export type UserResponse = {
   id: string;
   email: string;
@@ -1310,10 +1071,9 @@ export type TimeZoneResponse = {
   countryName: string | null;
   utcOffsetMinutes: number;
 };
-export type Tier = "none" | "starter" | "worklife";
-export type BillingPeriod = "month" | "year";
-export type SubscriptionStatus =
-  "active" | "trial" | "past_due" | "cancelled" | "expired";
+export type Tier = 'none' | 'starter' | 'worklife';
+export type BillingPeriod = 'month' | 'year';
+export type SubscriptionStatus = 'active' | 'trial' | 'past_due' | 'cancelled' | 'expired';
 export type TierLimitsResponse = {
   maxAccountCount: number;
   monthlyDraftCount: number | null;
@@ -1334,7 +1094,7 @@ export type ReceiptRequest = {
   store: string;
   receipt: string;
 };
-export type Provider = "gmail" | "outlook";
+export type Provider = 'gmail' | 'outlook';
 export type Policies = {
   autoSendAllowed: boolean;
   providers: Provider[];
@@ -1384,7 +1144,7 @@ export type UpdatePoliciesRequest = {
   retentionDays?: number | null;
 };
 export type UpdateMemberRequest = {
-  role: "admin" | "member";
+  role: 'admin' | 'member';
 };
 export type InviteRequest = {
   email: string;
@@ -1392,8 +1152,8 @@ export type InviteRequest = {
 export type AcceptInvitationRequest = {
   policies: Policies;
 };
-export type AccountStatus = "connected" | "expired" | "revoked" | "error";
-export type PauseReason = "tier_limit" | "team_policy";
+export type AccountStatus = 'connected' | 'expired' | 'revoked' | 'error';
+export type PauseReason = 'tier_limit' | 'team_policy';
 export type ImportProgress = {
   importedCount: number;
   totalCount: number;
@@ -1440,7 +1200,7 @@ export type AgentTriageConfig = {
   isLocked: boolean;
   config: TriageConfig;
 };
-export type DraftLength = "short" | "usual" | "detailed";
+export type DraftLength = 'short' | 'usual' | 'detailed';
 export type DraftingConfig = {
   length: DraftLength;
   signature: string;
@@ -1520,7 +1280,7 @@ export type UpdateAgentsRequest = {
   followUp?: AgentUpdateFollowUpConfig | null;
   focusProtector?: AgentUpdateFocusConfig | null;
 };
-export type ActionType = "triage" | "draft" | "schedule" | "brief";
+export type ActionType = 'triage' | 'draft' | 'schedule' | 'brief';
 export type ActionTotal = {
   actionType: ActionType;
   actionCount: number;
@@ -1566,7 +1326,7 @@ export type AttachmentLinkResponse = {
   url: string;
   expiresAt: string;
 };
-export type SenderRuleKind = "high" | "low" | "private";
+export type SenderRuleKind = 'high' | 'low' | 'private';
 export type SenderRuleResponse = {
   id: string;
   pattern: string;
@@ -1577,13 +1337,13 @@ export type CreateSenderRuleRequest = {
   pattern: string;
   kind: SenderRuleKind;
 };
-export type MemoryKind = "person" | "thread" | "commitment" | "question";
+export type MemoryKind = 'person' | 'thread' | 'commitment' | 'question';
 export type Participant = {
   name: string;
   address: string;
 };
-export type CommitmentDirection = "owed_by_user" | "owed_to_user";
-export type MemoryStatus = "open" | "done";
+export type CommitmentDirection = 'owed_by_user' | 'owed_to_user';
+export type MemoryStatus = 'open' | 'done';
 export type MemoryItemResponse = {
   id: string;
   kind: MemoryKind;
@@ -1636,20 +1396,20 @@ export type StyleProfileResponse = {
 export type AddStyleSampleRequest = {
   text: string;
 };
-export type DraftKind = "reply" | "follow_up" | "forward" | "new";
+export type DraftKind = 'reply' | 'follow_up' | 'forward' | 'new';
 export type DraftStatus =
-  | "generating"
-  | "unavailable"
-  | "proposed"
-  | "edited"
-  | "approved"
-  | "sending"
-  | "held"
-  | "failed"
-  | "unknown"
-  | "sent"
-  | "discarded"
-  | "withdrawn";
+  | 'generating'
+  | 'unavailable'
+  | 'proposed'
+  | 'edited'
+  | 'approved'
+  | 'sending'
+  | 'held'
+  | 'failed'
+  | 'unknown'
+  | 'sent'
+  | 'discarded'
+  | 'withdrawn';
 export type Recipients = {
   to: Participant[];
   cc: Participant[];
@@ -1665,15 +1425,15 @@ export type Attachment = {
   sizeBytes: number;
   isInline: boolean;
 };
-export type DraftTone = "personal" | "generic";
-export type HoldReason = "thread_changed" | "approval_expired";
+export type DraftTone = 'personal' | 'generic';
+export type HoldReason = 'thread_changed' | 'approval_expired';
 export type SendFailureReason =
-  | "account_unavailable"
-  | "provider_unavailable"
-  | "provider_rejected"
-  | "message_too_large"
-  | "original_missing";
-export type ApprovalMode = "one_tap" | "auto_send" | "preview" | "edit";
+  | 'account_unavailable'
+  | 'provider_unavailable'
+  | 'provider_rejected'
+  | 'message_too_large'
+  | 'original_missing';
+export type ApprovalMode = 'one_tap' | 'auto_send' | 'preview' | 'edit';
 export type DraftResponse = {
   id: string;
   kind: DraftKind;
@@ -1712,11 +1472,11 @@ export type RecipientInput = {
   address: string;
 };
 export type MessageOrigin = {
-  kind: "reply" | "forward";
+  kind: 'reply' | 'forward';
   sourceMessageId: string;
 };
 export type AccountOrigin = {
-  kind: "new";
+  kind: 'new';
   accountId: string;
 };
 export type SaveDraftRequest = {
@@ -1729,10 +1489,10 @@ export type SaveDraftRequest = {
   origin?: MessageOrigin | AccountOrigin | null;
 };
 export type GenerateReplyRequest = {
-  kind?: "reply" | "follow_up";
+  kind?: 'reply' | 'follow_up';
   instruction?: string | null;
 };
-export type InstructionPreset = "shorter" | "friendlier" | "decline";
+export type InstructionPreset = 'shorter' | 'friendlier' | 'decline';
 export type RegenerateDraftRequest = {
   preset?: InstructionPreset | null;
   instruction?: string | null;
@@ -1761,9 +1521,8 @@ export type TimeRangeResponse = {
   start: string;
   end: string;
 };
-export type EventKind = "meeting" | "focus" | "personal";
-export type AttendeeResponse =
-  "accepted" | "tentative" | "declined" | "pending";
+export type EventKind = 'meeting' | 'focus' | 'personal';
+export type AttendeeResponse = 'accepted' | 'tentative' | 'declined' | 'pending';
 export type Attendee = {
   name: string;
   address: string;
@@ -1771,7 +1530,7 @@ export type Attendee = {
   isOrganizer: boolean;
   isSelf: boolean;
 };
-export type RescheduleMode = "move" | "ask_organizer";
+export type RescheduleMode = 'move' | 'ask_organizer';
 export type EventResponse = {
   id: string;
   accountId: string;
@@ -1787,25 +1546,23 @@ export type EventResponse = {
   joinUrl: string | null;
   rescheduleMode: RescheduleMode | null;
 };
-export type ProposalType = "book" | "move" | "protect";
-export type ProposalOrigin =
-  "search" | "offer" | "mail" | "conflict" | "focus_goal" | "commitment";
-export type ProposalStatus =
-  "pending" | "accepted" | "declined" | "expired" | "failed";
+export type ProposalType = 'book' | 'move' | 'protect';
+export type ProposalOrigin = 'search' | 'offer' | 'mail' | 'conflict' | 'focus_goal' | 'commitment';
+export type ProposalStatus = 'pending' | 'accepted' | 'declined' | 'expired' | 'failed';
 export type Rationale =
-  | "longest_free_stretch"
-  | "fills_gap"
-  | "follows_meeting"
-  | "precedes_meeting"
-  | "lightest_day"
-  | "keeps_morning_free"
-  | "keeps_afternoon_free"
-  | "requested_time"
-  | "next_free_time"
-  | "before_due_date"
-  | "calendars_free";
+  | 'longest_free_stretch'
+  | 'fills_gap'
+  | 'follows_meeting'
+  | 'precedes_meeting'
+  | 'lightest_day'
+  | 'keeps_morning_free'
+  | 'keeps_afternoon_free'
+  | 'requested_time'
+  | 'next_free_time'
+  | 'before_due_date'
+  | 'calendars_free';
 export type ProposalFailureReason =
-  "slot_taken" | "event_changed" | "start_passed" | "calendar_unavailable";
+  'slot_taken' | 'event_changed' | 'start_passed' | 'calendar_unavailable';
 export type ProposalResponse = {
   id: string;
   type: ProposalType;
@@ -1850,14 +1607,14 @@ export type DayResponse = {
   proposalDates: string[];
 };
 export type NoSlotReason =
-  | "holiday"
-  | "non_working_day"
-  | "longer_than_working_hours"
-  | "too_late"
-  | "all_day_event"
-  | "fully_booked"
-  | "attendees_busy"
-  | "due_too_soon";
+  | 'holiday'
+  | 'non_working_day'
+  | 'longer_than_working_hours'
+  | 'too_late'
+  | 'all_day_event'
+  | 'fully_booked'
+  | 'attendees_busy'
+  | 'due_too_soon';
 export type NoSlotResponse = {
   date: string;
   reason: NoSlotReason;
@@ -1934,9 +1691,9 @@ export type AcceptProposalRequest = {
   title?: string;
   reply?: ProposalReply | null;
 };
-export type BriefStatus = "scheduled" | "preparing" | "ready";
-export type Priority = "high" | "normal" | "low";
-export type MatterAction = "reschedule" | "book" | "approve_draft" | "open";
+export type BriefStatus = 'scheduled' | 'preparing' | 'ready';
+export type Priority = 'high' | 'normal' | 'low';
+export type MatterAction = 'reschedule' | 'book' | 'approve_draft' | 'open';
 export type MatterItem = {
   threadId: string;
   title: string;
@@ -1948,7 +1705,7 @@ export type MatterItem = {
   /** Answered, archived or snoozed since generation */
   isDone: boolean;
 };
-export type WaitingAction = "complete" | "follow_up";
+export type WaitingAction = 'complete' | 'follow_up';
 export type WaitingItem = {
   id: string;
   kind: MemoryKind;
@@ -1965,11 +1722,11 @@ export type WaitingItem = {
   action: WaitingAction;
 };
 export type NextCommitmentItem = {
-  kind: "commitment";
+  kind: 'commitment';
   commitment: MemoryItemResponse;
 };
 export type NextEventItem = {
-  kind: "event";
+  kind: 'event';
   event: EventResponse;
 };
 export type BriefResponse = {
@@ -1987,17 +1744,16 @@ export type BriefResponse = {
   waiting: WaitingItem[];
   next: (
     | ({
-        kind: "commitment";
+        kind: 'commitment';
       } & NextCommitmentItem)
     | ({
-        kind: "event";
+        kind: 'event';
       } & NextEventItem)
   )[];
 };
-export type MessageState = "new" | "actioned" | "archived";
-export type RankingStatus = "ranked" | "pending" | "not_ranked" | "off";
-export type SuggestedAction =
-  "resolve_send" | "reschedule" | "book" | "approve_draft" | "archive";
+export type MessageState = 'new' | 'actioned' | 'archived';
+export type RankingStatus = 'ranked' | 'pending' | 'not_ranked' | 'off';
+export type SuggestedAction = 'resolve_send' | 'reschedule' | 'book' | 'approve_draft' | 'archive';
 export type ThreadRow = {
   id: string;
   accountId: string;
@@ -2054,8 +1810,8 @@ export type InboxSummary = {
   /** Proposals that could not be applied, and replacements for taken slots */
   failedProposals: ProposalResponse[];
 };
-export type ReviewCardKind = "draft" | "proposal" | "follow_up";
-export type FollowUpKind = "overdue_commitment" | "unanswered_question";
+export type ReviewCardKind = 'draft' | 'proposal' | 'follow_up';
+export type FollowUpKind = 'overdue_commitment' | 'unanswered_question';
 export type FollowUpResponse = {
   /** The memory item; marking it done dismisses the follow-up */
   id: string;
@@ -2084,9 +1840,8 @@ export type PageReviewCard = {
   items: ReviewCard[];
   nextCursor: string | null;
 };
-export type MessageCategory = "personal" | "bulk" | "auto_reply" | "bounce";
-export type MessageNotice =
-  "unparsable" | "too_large" | "too_complex" | "truncated";
+export type MessageCategory = 'personal' | 'bulk' | 'auto_reply' | 'bounce';
+export type MessageNotice = 'unparsable' | 'too_large' | 'too_complex' | 'truncated';
 export type MessageResponse = {
   id: string;
   from: string;
