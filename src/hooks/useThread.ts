@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useGetThreadQuery, type ThreadResponse } from '../api/generated';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectInboxRow } from '../store/offlineThreads';
 import { selectIsQueueBlocked } from '../store/queue/selectors';
 import { enqueueAction } from '../store/queue/thunks';
 import { TRANSITION_DURATION_MS } from '../theme';
@@ -19,6 +20,10 @@ export function useThread(threadId: string) {
   const actions = useUnconfirmedActions(query);
   const thread = query.currentData;
   const isQueueBlocked = useAppSelector(selectIsQueueBlocked);
+  const isLoading = !thread && !query.error;
+  const previewRow = useAppSelector(state =>
+    isLoading ? selectInboxRow(state, threadId) : undefined,
+  );
 
   const markAsRead = useEffectEvent((lastSeenMessageId: string) => {
     const messageIds = thread?.messages.filter(({ isRead }) => !isRead).map(({ id }) => id) ?? [];
@@ -39,7 +44,7 @@ export function useThread(threadId: string) {
   }, [latestMessageId]);
 
   if (!thread) {
-    return { query };
+    return { query, previewRow };
   }
   const view = buildThreadView(thread, actions);
   const reply = getReplyState(view.thread, view.replyAction, isQueueBlocked);

@@ -4,6 +4,7 @@ import ReplyPanel from '../components/drafts/ReplyPanel';
 import MemoryPanel from '../components/memory/MemoryPanel';
 import MessageList from '../components/thread/MessageList';
 import ThreadActions from '../components/thread/ThreadActions';
+import ThreadPreview from '../components/thread/ThreadPreview';
 import ThreadProposal from '../components/thread/ThreadProposal';
 import ThreadSkeleton from '../components/thread/ThreadSkeleton';
 import ThreadTitle from '../components/thread/ThreadTitle';
@@ -33,7 +34,7 @@ export default function ThreadScreen({
   onForward,
   onOpenPerson,
 }: Props) {
-  const { query, view } = useThread(threadId);
+  const { query, view, previewRow } = useThread(threadId);
   const isShort = useIsShortWindow();
   const proposal = view?.thread.proposal;
   const proposalView = useProposalViews(proposal ? [proposal] : [], query).at(0);
@@ -41,7 +42,7 @@ export default function ThreadScreen({
   // A light first frame lets the push transition start before the messages are rendered.
   const isFirstFrame = useIsFirstFrame();
 
-  const actions = view && (
+  const actions = view && !isFirstFrame && (
     <ThreadActions
       thread={view.thread}
       onDismissed={onBack}
@@ -60,6 +61,15 @@ export default function ThreadScreen({
     return <MessageList messages={messages} />;
   }
 
+  if (previewRow) {
+    return (
+      <Screen isScrollable={false} header={header}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <ThreadPreview row={previewRow} />
+        </ScrollView>
+      </Screen>
+    );
+  }
   if (isFirstFrame) {
     return <Screen isScrollable={false} header={header} />;
   }

@@ -12,9 +12,18 @@ function getThreadVersion({ latestMessageId, draft, proposal, isReadOnly }: Thre
   return [latestMessageId, draft?.status, draft?.updatedAt, proposal?.id, isReadOnly].join();
 }
 
-function isCached(state: RootState, row: ThreadRow): boolean {
+export function selectIsThreadCached(state: RootState, row: ThreadRow): boolean {
   const { data } = selectThreadQuery(state, row.threadId);
   return data !== undefined && getThreadVersion(data) === getThreadVersion(row);
+}
+
+/** The thread's row in the unified list or in an account's own list. */
+export function selectInboxRow(state: RootState, threadId: string): ThreadRow | undefined {
+  return inboxApi.util
+    .selectCachedArgsForQuery(state, 'listInboxPages')
+    .flatMap(args => inboxApi.endpoints.listInboxPages.select(args)(state).data?.pages ?? [])
+    .flatMap(page => page.items)
+    .find(row => row.threadId === threadId);
 }
 
 /** Never replaces an entry, which may be newer than this response. */
@@ -38,7 +47,7 @@ function downloadMissingThreads(): AppThunk<Promise<void>> {
 export function cacheThreads(rows: ThreadRow[]): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
-    const uncachedRows = rows.filter(row => !isCached(state, row));
+    const uncachedRows = rows.filter(row => !selectIsThreadCached(state, row));
     const outdatedRows = uncachedRows.filter(row => selectThreadQuery(state, row.threadId).data);
     const needsDownload = uncachedRows.length - outdatedRows.length > MAX_INDIVIDUAL_REQUESTS;
 

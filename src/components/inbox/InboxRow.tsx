@@ -9,6 +9,7 @@ import { getReplyState, type ReplyAction } from '../../utils/replyState';
 import type { RowCommand, RowCommandHandler } from '../../utils/rowCommands';
 import RowContent from './RowContent';
 import SwipeActions from './SwipeActions';
+import ThreadPrefetcher from './ThreadPrefetcher';
 
 interface Props {
   thread: ThreadRow;
@@ -34,6 +35,7 @@ function InboxRow({ thread, replyAction, swipeableRef, onCommand }: Props) {
   return (
     <SwipeActions isEnabled={canDismiss} swipeableRef={swipeableRef} onSwipe={handleCommand}>
       <RowContent thread={thread} reply={reply} canDismiss={canDismiss} onCommand={handleCommand} />
+      <ThreadPrefetcher row={thread} />
     </SwipeActions>
   );
 }
