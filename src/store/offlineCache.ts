@@ -1,4 +1,4 @@
-import type { Middleware } from '@reduxjs/toolkit';
+import { weakMapMemoize, type Middleware } from '@reduxjs/toolkit';
 import { QueryStatus, type InfiniteData } from '@reduxjs/toolkit/query';
 import { createTransform } from 'redux-persist';
 import { api } from '../api/generated';
@@ -37,9 +37,18 @@ function buildStoredEntry(entry: CacheEntry) {
 }
 
 /** redux-persist encodes a value as JSON twice, and SQLite stores the result as UTF-8. */
+function measureStoredValue(value: unknown): number {
+  return new TextEncoder().encode(JSON.stringify(JSON.stringify(value))).length;
+}
+
+// Every request replaces its cache entry, but unchanged `data` keeps its identity.
+const measureStoredData = weakMapMemoize((data: unknown) =>
+  measureStoredValue(keepFirstPage(data)),
+);
+
 function measureStoredEntry(key: string, entry: CacheEntry): number {
-  const json = JSON.stringify({ [key]: buildStoredEntry(entry) });
-  return new TextEncoder().encode(JSON.stringify(json)).length;
+  const metadata = { [key]: buildStoredEntry({ ...entry, data: null }) };
+  return measureStoredValue(metadata) + measureStoredData(entry.data);
 }
 
 function getByteCount(key: string, entry: CacheEntry): number {
