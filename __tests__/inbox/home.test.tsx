@@ -63,6 +63,17 @@ it('loads the list on Retry after an error', async () => {
   expect(await screen.findByText(SUBJECT)).toBeOnTheScreen();
 });
 
+it('renders new mail while another tab is focused', async () => {
+  const { user, server } = await renderOneThread();
+  await user.press(screen.getByRole('tab', { name: 'Day' }));
+
+  server.records.threads.push(buildThread({ threadId: 'budget', subject: 'Budget' }));
+  server.publishChange('inbox');
+  await advanceTime(1_000);
+
+  expect(screen.getByText('Budget', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 it('requests a sync on pull to refresh', async () => {
   const { server } = await renderOneThread();
 

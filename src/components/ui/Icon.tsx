@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import { memo, type ComponentType } from 'react';
 import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { ColorName } from '../../theme';
@@ -13,7 +13,7 @@ interface Props {
   strokeWidth?: number;
 }
 
-export default function Icon({ icon: Glyph, size = 20, color = 'label', strokeWidth = 2 }: Props) {
+function Icon({ icon: Glyph, size = 20, color = 'label', strokeWidth = 2 }: Props) {
   const { colors } = useTheme();
 
   return (
@@ -22,3 +22,5 @@ export default function Icon({ icon: Glyph, size = 20, color = 'label', strokeWi
     </View>
   );
 }
+
+export default memo(Icon);

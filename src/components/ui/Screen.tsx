@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { useContext, useState, type ReactNode } from 'react';
+import { memo, useContext, useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -32,7 +32,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export default function Screen({
+function ScreenLayout({
   header,
   footer,
   isScrollable = true,
@@ -84,6 +84,16 @@ export default function Screen({
       </Column>
     </Page>
   );
+}
+
+const MemoizedLayout = memo(ScreenLayout);
+
+/** An unfocused screen renders new props at low priority, so that it does not delay a tap. */
+export default function Screen(props: Props) {
+  const isFocused = useIsFocused();
+  const deferredProps = useDeferredValue(props);
+
+  return <MemoizedLayout {...(isFocused ? props : deferredProps)} />;
 }
 
 const Page = styled(KeyboardAvoidingView)`
