@@ -13,7 +13,7 @@ import HourLabels from './HourLabels';
 import TimelineBlockLabel from './TimelineBlockLabel';
 import TimelineCanvas from './TimelineCanvas';
 import { createTimelineGeometry, TIMELINE_PADDING } from './timelineGeometry';
-import { buildTimelineItems, type TimelineItem } from './timelineItems';
+import { buildEventItems, buildProposalItems, type TimelineItem } from './timelineItems';
 
 const FLOATING_BUTTON_CLEARANCE = 64;
 
@@ -35,7 +35,8 @@ function Timeline({ day, proposalViews, now, selectedProposalId, onPressItem, on
   const width = useContentWidth();
   const { fontScale } = useWindowDimensions();
   const geometry = useMemo(() => createTimelineGeometry(width, fontScale), [fontScale, width]);
-  const items = buildTimelineItems(day, proposalViews, dateFormat);
+  const eventItems = useMemo(() => buildEventItems(day, dateFormat), [dateFormat, day]);
+  const items = [...eventItems, ...buildProposalItems(day, proposalViews, dateFormat)];
   const selectedProposal = proposalViews.find(
     view => view.proposal.id === selectedProposalId,
   )?.proposal;

@@ -68,17 +68,18 @@ function buildProposalItem(
   };
 }
 
-export function buildTimelineItems(
+export function buildEventItems(day: DayResponse, dateFormat: DateFormat): TimelineItem[] {
+  return day.events
+    .filter(event => !coversDay(day, event))
+    .map(event => buildEventItem(day, event, dateFormat));
+}
+
+export function buildProposalItems(
   day: DayResponse,
   proposalViews: ProposalView[],
   dateFormat: DateFormat,
 ): TimelineItem[] {
-  const events = day.events.filter(event => !coversDay(day, event));
-  const drawnViews = proposalViews.filter(
-    ({ proposal, state }) => state !== 'failed' && containsInstant(day, proposal.newStart),
-  );
-  return [
-    ...events.map(event => buildEventItem(day, event, dateFormat)),
-    ...drawnViews.map(view => buildProposalItem(view, dateFormat)),
-  ];
+  return proposalViews
+    .filter(({ proposal, state }) => state !== 'failed' && containsInstant(day, proposal.newStart))
+    .map(view => buildProposalItem(view, dateFormat));
 }
