@@ -1,4 +1,4 @@
-"""Keeps a draft that is not sent yet from offering a slot that has been taken since."""
+"""Keeps a draft that is not sent yet from offering a slot that is taken or has started."""
 
 from sqlalchemy import select
 
@@ -8,7 +8,8 @@ from dayfold.drafts.models import UNEDITED_STATUSES, Draft
 from dayfold.mail.models import Message
 from dayfold.scheduling.failures import find_failure_reason
 from dayfold.scheduling.models import Proposal, ProposalOrigin, ProposalStatus
-from dayfold.scheduling.proposals import close_proposal, list_proposals
+from dayfold.scheduling.proposals import list_proposals
+from dayfold.scheduling.replies import withdraw_reply
 from dayfold.scheduling.reply_notes import UNAVAILABLE_NOTE, describe_offer
 from dayfold.users.models import User
 from dayfold.users.service import lock_user
@@ -28,20 +29,26 @@ async def revalidate_offers(context: Context, user: User) -> None:
         )
     )
     for message, is_counteroffer in offers.all():
-        await _remove_taken_slots(context, user, message, is_counteroffer=is_counteroffer)
+        await _remove_unavailable_slots(context, user, message, is_counteroffer=is_counteroffer)
 
 
-async def _remove_taken_slots(
+async def _remove_unavailable_slots(
     context: Context, user: User, message: Message, *, is_counteroffer: bool
 ) -> None:
+    """Draft the reply again with the remaining slots or, if none remains, without an offer."""
     await lock_user(context, user.id)
     slots = await list_proposals(context, user.id, IS_OFFERED, Proposal.message_id == message.id)
     free_slots = []
     for slot in slots:
-        if await find_failure_reason(context, user, slot):
-            await close_proposal(context, slot, ProposalStatus.EXPIRED)
+        if slot.new_start <= context.get_now() or await find_failure_reason(context, user, slot):
+            await withdraw_reply(context, slot)
+            # The sender's "option 2" is resolved against the stored slots, expired ones included.
+            await context.session.delete(slot)
         else:
             free_slots.append(slot)
-    if 0 < len(free_slots) < len(slots):
+    if free_slots == slots:
+        return
+    note = None
+    if free_slots:
         note = describe_offer(free_slots, user.zone, is_counteroffer=is_counteroffer)
-        await request_background_draft(context, user, message, scheduling_note=note)
+    await request_background_draft(context, user, message, scheduling_note=note)

@@ -85,6 +85,7 @@ async def expire_proposals(context: Context) -> None:
     user_ids = await context.session.scalars(select(Proposal.user_id).where(is_due).distinct())
     for user_id in user_ids:
         user = await lock_user(context, user_id)
+        await revalidate_offers(context, user)
         for proposal in await list_proposals(context, user_id, is_due):
             if proposal.status == ProposalStatus.PENDING:
                 await close_proposal(context, proposal, ProposalStatus.EXPIRED)

@@ -1,6 +1,8 @@
 import pytest
 
 from dayfold.integrations.app_stores.protocol import Tier
+from dayfold.scheduling.meeting_request import MeetingRequest
+from dev.emulators.ai.prepared import PreparedAnswer
 from dev.emulators.faults import Failure
 from dev.user_flows import purchase_tier
 from tests.support.api import update_agent
@@ -14,7 +16,7 @@ from tests.support.meeting_requests import (
 )
 from tests.support.messages import parse_message
 from tests.support.scheduling import KIM, LEE, add_event, get_day, list_provider_events
-from tests.support.slot_queries import TUESDAY
+from tests.support.slot_queries import THURSDAY, TUESDAY, build_instant
 
 OPEN_REQUEST = "Can we meet for an hour to discuss the renewal?"
 
@@ -68,6 +70,44 @@ async def test_unsent_offer_omits_a_slot_that_is_taken_later(client, gmail):
 
     draft = (await get_thread(client, thread["threadId"]))["draft"]
     assert "1. Tuesday 12 January, 16:00–17:00\n2. Thursday 14 January" in draft["body"]
+
+
+async def test_unsent_offer_omits_a_slot_that_has_started(client, clock, gmail, jobs):
+    thread = await receive_thread(gmail, OPEN_REQUEST)
+
+    clock.set_now(build_instant("16:01"))
+    await jobs.run_periodic("expire_proposals")
+
+    draft = (await get_thread(client, thread["threadId"]))["draft"]
+    assert "1. Wednesday 13 January, 09:00–10:00\n2. Thursday 14 January" in draft["body"]
+
+
+async def test_unsent_offer_without_a_free_slot_becomes_an_ordinary_draft(client, gmail):
+    thread = await receive_thread(gmail, OPEN_REQUEST)
+
+    for day in range(TUESDAY, THURSDAY + 1):
+        add_event(gmail, "09:00", "17:00", day)
+    await gmail.sync()
+
+    draft = (await get_thread(client, thread["threadId"]))["draft"]
+    assert draft["status"] == "proposed"
+    assert "January" not in draft["body"]
+
+
+async def test_option_number_counts_only_the_slots_that_were_sent(
+    client, emulators, gmail, answer_offer
+):
+    choice = {"intent": "book", "title": "Renewal", "starts": [], "chosen_option": 2}
+    analysis = {"meeting_request": dict.fromkeys(MeetingRequest.model_fields) | choice}
+    emulators.ai.prepared_answers.append(PreparedAnswer("Option 2", analysis))
+    thread = await receive_thread(gmail, OPEN_REQUEST)
+    add_event(gmail, "16:00", "17:00", TUESDAY)
+    await gmail.sync()
+    thread = await get_thread(client, thread["threadId"])
+
+    thread = await answer_offer(gmail, thread, "Option 2, please.")
+
+    assert thread["proposal"]["newStart"] == "2027-01-14T09:00:00Z"
 
 
 @pytest.mark.parametrize("requested_time", ["14:00", "19:00"])
