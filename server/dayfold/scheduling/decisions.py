@@ -57,7 +57,7 @@ async def accept_proposal(
         proposal.title = request.title
     if proposal.origin == ProposalOrigin.SEARCH and not proposal.is_listed:
         proposal.is_listed = True
-        await withdraw_alternatives(context, user.id, created_until=context.get_now())
+        await withdraw_alternatives(context, proposal)
     # On a retry the slot may hold the proposal's own event, which only the worker recognizes.
     is_retry = proposal.status == ProposalStatus.FAILED
     if not is_retry and (reason := await find_failure_reason(context, user, proposal)):

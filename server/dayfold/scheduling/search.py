@@ -1,7 +1,6 @@
 """Find a time: up to three alternatives for a new meeting, a focus block or a move."""
 
-from datetime import date, datetime, timedelta
-from uuid import UUID
+from datetime import date, timedelta
 
 from dayfold.accounts.access import get_account, list_own_addresses, require_writable_account
 from dayfold.agents.configs import FocusConfig, SchedulerConfig
@@ -64,26 +63,25 @@ async def find_times(context: Context, user: User, request: FindTimesRequest) ->
     query = await build_slot_query(context, user, template, duration, [window])
 
     await lock_user(context, user.id)
-    # A slow search must not withdraw the results of one that the user began after it.
-    await withdraw_alternatives(context, user.id, created_until=started_at)
     proposals = [
         await create_proposal(context, template, slot, is_listed=False)
         for slot in find_slots(query)
     ]
     if not proposals:
         return await build_empty_response(context, user, template, query, first_date)
+    for proposal in proposals:
+        proposal.created_at = started_at
     return build_response(proposals)
 
 
-async def withdraw_alternatives(
-    context: Context, user_id: UUID, *, created_until: datetime
-) -> None:
+async def withdraw_alternatives(context: Context, chosen_proposal: Proposal) -> None:
+    """Withdraw the other results of the same search, which share their `created_at`."""
     await withdraw_proposals(
         context,
-        user_id,
+        chosen_proposal.user_id,
         Proposal.origin == ProposalOrigin.SEARCH,
         ~Proposal.is_listed,
-        Proposal.created_at <= created_until,
+        Proposal.created_at == chosen_proposal.created_at,
     )
 
 

@@ -136,13 +136,25 @@ async def test_alternatives_do_not_appear_on_day(client, gmail):
     assert (await get_day(client))["proposals"] == []
 
 
-async def test_new_search_withdraws_the_previous_alternatives(client, gmail):
+async def test_queued_accept_succeeds_after_a_new_search(client, clock, gmail):
     earlier_proposal = await find_best_time(client)
-    await find_times(client, durationMinutes=30)
+    clock.advance(seconds=10)
+    await find_times(client, date="2027-01-14")
 
     response = await accept_proposal(client, earlier_proposal)
 
-    assert get_error(response) == (409, "proposal_expired")
+    assert response.json()["status"] == "accepted"
+
+
+async def test_queued_accept_keeps_the_alternatives_of_a_new_search(client, clock, gmail):
+    earlier_proposal = await find_best_time(client)
+    clock.advance(seconds=10)
+    later_proposal = await find_best_time(client, date="2027-01-14")
+    (await accept_proposal(client, earlier_proposal)).raise_for_status()
+
+    response = await accept_proposal(client, later_proposal)
+
+    assert response.json()["status"] == "accepted"
 
 
 async def test_scheduler_duration_is_the_default_meeting_length(client, gmail):
