@@ -3,6 +3,7 @@
 from datetime import date, datetime, timedelta
 from itertools import groupby
 
+from dayfold.accounts.access import list_writable_accounts
 from dayfold.agents.configs import FocusConfig
 from dayfold.agents.service import get_agent
 from dayfold.calendars.events import list_events
@@ -39,6 +40,10 @@ IS_FOCUS_GOAL = Proposal.origin == ProposalOrigin.FOCUS_GOAL
 async def propose_focus_blocks(context: Context, user: User) -> None:
     """Keep or add the proposals that the goal needs, and withdraw the others."""
     await lock_user(context, user.id)
+    writable_ids = [account.id for account in await list_writable_accounts(context, user)]
+    is_unwritable = Proposal.account_id.not_in(writable_ids)
+    await withdraw_proposals(context, user.id, IS_FOCUS_GOAL, is_unwritable)
+
     agent = await get_agent(context, user.id, FocusConfig)
     proposals = []
     if agent.enabled:

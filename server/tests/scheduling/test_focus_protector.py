@@ -10,6 +10,7 @@ from tests.support.scheduling import (
     list_week_proposals,
 )
 from tests.support.slot_queries import FRIDAY, SATURDAY, TUESDAY, build_instant
+from tests.support.teams import create_team
 
 NEXT_MONDAY = 18
 
@@ -109,3 +110,12 @@ async def test_switching_off_withdraws_the_proposals(plan_focus):
     await plan_focus()
 
     assert await plan_focus(enabled=False) == []
+
+
+async def test_blocks_of_a_paused_account_move_to_the_other_account(client, plan_focus, outlook):
+    await plan_focus()
+
+    await create_team(client, providers=["outlook"])
+
+    account_ids = [proposal["accountId"] for proposal in await plan_focus()]
+    assert account_ids == [str(outlook.account.id)] * 2
