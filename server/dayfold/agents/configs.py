@@ -2,9 +2,9 @@
 
 from datetime import time
 from enum import StrEnum
-from typing import Any, ClassVar, Self
+from typing import Any, ClassVar
 
-from pydantic import ConfigDict, Field, model_validator
+from pydantic import ConfigDict, Field
 
 from dayfold.schemas import ClockTime, RequestModel
 
@@ -32,7 +32,7 @@ def _mark_all_fields_required(schema: dict[str, Any]) -> None:
 
 
 class AgentConfig(RequestModel):
-    # A config is read and written whole; the defaults are for users who never changed it.
+    # A response has every field; the defaults are for users who never changed it.
     model_config = ConfigDict(
         str_strip_whitespace=True, json_schema_extra=_mark_all_fields_required
     )
@@ -79,12 +79,3 @@ class FocusConfig(AgentConfig):
     focus_end: ClockTime = time(13)
     block_minutes: int = Field(default=90, ge=MIN_FOCUS_MINUTES, le=MAX_FOCUS_MINUTES)
     weekly_goal_hours: int = Field(default=6, ge=1, le=40)
-
-    @model_validator(mode="after")
-    def validate_focus_hours(self) -> Self:
-        if self.focus_start >= self.focus_end:
-            raise ValueError(
-                f"focusStart must be before focusEnd, "
-                f"got {self.focus_start:%H:%M} and {self.focus_end:%H:%M}"
-            )
-        return self

@@ -25,6 +25,7 @@ class Agent(ApiModel, Generic[Config]):
 
 class AgentUpdate(RequestModel, Generic[Config]):
     enabled: bool | None = None
+    # An omitted field keeps its stored value.
     config: Config | None = None
 
 

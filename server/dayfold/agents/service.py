@@ -16,6 +16,7 @@ from dayfold.agents.schemas import Agent, AgentsResponse, AgentUpdate, Config, U
 from dayfold.billing.limits import get_limits, require_scheduling
 from dayfold.changes import Topic
 from dayfold.context import Context
+from dayfold.errors import InvalidRequestError
 from dayfold.teams.policies import get_policies
 from dayfold.users.jobs import QUEUE_UNRANKED_MESSAGES, REFRESH_PROPOSALS
 from dayfold.users.service import get_user, lock_user
@@ -82,8 +83,18 @@ async def _update_agent(
     if update.enabled is not None:
         setting.enabled = update.enabled
     if update.config is not None:
-        setting.config = update.config.model_dump(mode="json")
+        setting.config = setting.config | update.config.model_dump(mode="json", exclude_unset=True)
+    if isinstance(update.config, FocusConfig):
+        _validate_focus_hours(FocusConfig.model_validate(setting.config))
     context.session.add(setting)
+
+
+def _validate_focus_hours(config: FocusConfig) -> None:
+    if config.focus_start >= config.focus_end:
+        raise InvalidRequestError(
+            f"focusStart must be before focusEnd, "
+            f"got {config.focus_start:%H:%M} and {config.focus_end:%H:%M}"
+        )
 
 
 async def _load_setting(context: Context, user_id: UUID, key: AgentKey) -> AgentSetting:
