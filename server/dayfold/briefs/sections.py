@@ -54,11 +54,13 @@ async def list_remaining_events(context: Context, user: User, day: date) -> list
 async def list_next_items(
     context: Context, user: User, day: date, remaining_events: list[EventResponse]
 ) -> list[NextItem]:
-    """List `remaining_events`, or else tomorrow's first, then the user's promises due by then."""
+    """List today's events, tomorrow's first once no timed one remains, then promises due soon."""
     tomorrow = day + timedelta(days=1)
     events = remaining_events
-    if not events:
-        events = (await list_day_events(context, user, tomorrow))[:MAX_TOMORROW_EVENT_COUNT]
+    if all(event.is_all_day for event in remaining_events):
+        tomorrow_events = await list_day_events(context, user, tomorrow)
+        new_events = [event for event in tomorrow_events if event not in remaining_events]
+        events = remaining_events + new_events[:MAX_TOMORROW_EVENT_COUNT]
     commitments = await context.session.scalars(
         select_open_items(user.id, MemoryKind.COMMITMENT)
         .where(

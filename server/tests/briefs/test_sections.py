@@ -1,8 +1,9 @@
 from dev.emulators.ai.prepared import PreparedAnswer
+from dev.emulators.calendar import Event
 from tests.support.api import get_json
 from tests.support.conversations import Conversation
 from tests.support.scheduling import add_event
-from tests.support.slot_queries import TUESDAY
+from tests.support.slot_queries import FRIDAY, TUESDAY, build_instant
 
 
 async def generate_brief(client):
@@ -99,6 +100,17 @@ async def test_next_shows_tomorrow_when_no_event_remains_today(gmail, client):
     [item] = (await generate_brief(client))["next"]
 
     assert item["event"]["start"] == "2027-01-13T10:00:00Z"
+
+
+async def test_next_adds_tomorrow_when_only_an_all_day_event_remains(gmail, client):
+    start, end = build_instant("00:00", TUESDAY), build_instant("00:00", FRIDAY)
+    gmail.mailbox.calendar.add_event(Event(title="Lee away", start=start, end=end, is_all_day=True))
+    add_event(gmail, "10:00", "11:00", TUESDAY + 1, title="Planning")
+    await gmail.sync()
+
+    items = (await generate_brief(client))["next"]
+
+    assert [item["event"]["title"] for item in items] == ["Lee away", "Planning"]
 
 
 async def test_free_time_is_the_longest_gap_in_working_hours(gmail, client):
