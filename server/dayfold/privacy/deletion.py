@@ -1,11 +1,8 @@
 """Account deletion: access ends in the request, and a job erases the records."""
 
-from collections.abc import Awaitable
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-import structlog
-from cryptography.fernet import InvalidToken
 from sqlalchemy import delete, select
 
 from dayfold.accounts.access import list_accounts
@@ -15,17 +12,15 @@ from dayfold.auth.models import SignInCode, SocialIdentity, UserSession
 from dayfold.changes import Topic
 from dayfold.context import Context
 from dayfold.errors import ConflictError
-from dayfold.integrations.provider_errors import ProviderError
 from dayfold.privacy.jobs import ERASE_USER
 from dayfold.privacy.retention import purge_records
+from dayfold.privacy.revocation import try_revocation
 from dayfold.teams.membership import leave_team
 from dayfold.teams.models import TeamInvitation
 from dayfold.users.models import User
 from dayfold.users.service import lock_user
 
 REVOCATION_TIMEOUT = timedelta(days=1)
-
-logger = structlog.get_logger()
 
 
 async def delete_account(context: Context, user: User) -> None:
@@ -69,15 +64,6 @@ async def _revoke_all_tokens(context: Context, user_id: UUID) -> bool:
         select(SocialIdentity).where(SocialIdentity.user_id == user_id)
     )
     await context.commit()
-    results = [await _try_revocation(revoke_identity(context, identity)) for identity in identities]
-    results += [await _try_revocation(revoke_tokens(context, account)) for account in accounts]
+    results = [await try_revocation(revoke_identity(context, identity)) for identity in identities]
+    results += [await try_revocation(revoke_tokens(context, account)) for account in accounts]
     return all(results)
-
-
-async def _try_revocation(revocation: Awaitable[None]) -> bool:
-    try:
-        await revocation
-    except (ProviderError, InvalidToken) as error:
-        logger.warning("token_revocation_failed", reason=repr(error))
-        return False
-    return True

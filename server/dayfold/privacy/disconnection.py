@@ -2,7 +2,6 @@
 
 from uuid import UUID
 
-import structlog
 from sqlalchemy import delete
 
 from dayfold.accounts.access import get_account
@@ -11,21 +10,16 @@ from dayfold.accounts.service import revoke_tokens
 from dayfold.changes import Topic
 from dayfold.context import Context
 from dayfold.drafts.style.profile import request_profile_refresh
-from dayfold.integrations.provider_errors import ProviderError
+from dayfold.privacy.revocation import try_revocation
 from dayfold.scheduling.proposals import close_account_proposals
 from dayfold.users.jobs import REFRESH_PROPOSALS
 from dayfold.users.service import lock_user
-
-logger = structlog.get_logger()
 
 
 async def disconnect_account(context: Context, user_id: UUID, account_id: UUID) -> None:
     """Delete the account and its records, even if the provider cannot be reached."""
     account = await get_account(context, user_id, account_id)
-    try:
-        await revoke_tokens(context, account)
-    except ProviderError as error:
-        logger.warning("revocation_failed", account_id=str(account_id), reason=str(error))
+    await try_revocation(revoke_tokens(context, account))
 
     await lock_user(context, user_id)
     await close_account_proposals(context, user_id, account_id)

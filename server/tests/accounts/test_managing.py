@@ -1,5 +1,5 @@
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 
 from dayfold.accounts.labels import choose_label
 from dayfold.accounts.models import MailAccount, OAuthGrant
@@ -60,6 +60,17 @@ async def test_disconnecting_succeeds_when_revocation_fails(
     client, account_path, emulators, list_account_field
 ):
     emulators.add_failure(Failure(operation="revoke", kind="server_error"))
+
+    await client.delete(account_path)
+
+    assert await list_account_field("address") == []
+
+
+async def test_disconnecting_succeeds_when_the_token_cannot_be_decrypted(
+    client, account_path, context, list_account_field
+):
+    await context.session.execute(update(OAuthGrant).values(encrypted_refresh_token="unreadable"))
+    await context.commit()
 
     await client.delete(account_path)
 
