@@ -126,9 +126,7 @@ async def _apply_read(
     """Return whether any event was added, changed or deleted."""
     own_addresses = await list_own_addresses(context, user.id)
     times_after_read = await _load_event_times(context, account.id)
-    digest = calculate_digest(
-        window, provider_events, sorted(times_after_read), sorted(own_addresses)
-    )
+    digest = calculate_digest(provider_events, sorted(times_after_read), sorted(own_addresses))
     if digest == await load_digest(context, account.id):
         return False
 
