@@ -13,7 +13,8 @@ from dayfold.accounts.models import MailAccount
 from dayfold.agents.configs import SchedulerConfig
 from dayfold.agents.service import get_agent
 from dayfold.calendars.events import list_events
-from dayfold.calendars.models import EventKind
+from dayfold.calendars.models import CalendarEvent, EventKind
+from dayfold.calendars.occurrences import list_forbidden_periods
 from dayfold.calendars.sync_window import get_sync_window
 from dayfold.calendars.time_ranges import clip_ranges, pad_range, subtract_ranges
 from dayfold.context import Context
@@ -78,7 +79,8 @@ async def build_slot_query(
 ) -> SlotQuery:
     """Build the search within `windows`. Commits if `template` has attendees.
 
-    With `is_exact`, each window is a time that the sender named, which only busy time rules out.
+    With `is_exact`, each window is a time that the sender named, which may overlap other
+    proposals and the moved event's current time.
     """
     now = context.get_now()
     config = (await get_agent(context, user.id, SchedulerConfig)).config
@@ -87,6 +89,8 @@ async def build_slot_query(
     synced_until = get_sync_window(now, user.zone).end
     bookable_range = TimeRange(now + notice, min(synced_until, template.due_at or synced_until))
     excluded_periods = [] if is_exact else await _list_excluded_periods(context, template)
+    if template.event_id and (event := await context.session.get(CalendarEvent, template.event_id)):
+        excluded_periods += await list_forbidden_periods(context, event, user.zone)
     span = TimeRange(
         min((window.start for window in windows), default=now),
         max((window.end for window in windows), default=now),

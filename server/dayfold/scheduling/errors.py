@@ -17,6 +17,10 @@ class DateTooFarAheadError(InvalidRequestError):
     code = "date_too_far_ahead"
 
 
+class DateCrossesOccurrenceError(InvalidRequestError):
+    code = "date_crosses_occurrence"
+
+
 class CalendarRequiredError(ConflictError):
     code = "calendar_required"
 

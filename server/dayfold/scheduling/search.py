@@ -7,7 +7,10 @@ from dayfold.agents.configs import FocusConfig, SchedulerConfig
 from dayfold.agents.service import get_agent
 from dayfold.billing.limits import require_scheduling
 from dayfold.calendars.events import get_event
+from dayfold.calendars.local_ranges import convert_dates_to_range
+from dayfold.calendars.occurrences import list_forbidden_periods
 from dayfold.calendars.schemas import RescheduleMode
+from dayfold.calendars.time_ranges import clip_ranges
 from dayfold.calendars.views import get_reschedule_mode
 from dayfold.context import Context
 from dayfold.errors import InvalidRequestError
@@ -15,7 +18,7 @@ from dayfold.local_time import get_local_date
 from dayfold.mail.addresses import Participant
 from dayfold.rate_limits import RateLimit, enforce_rate_limit
 from dayfold.scheduling.availability import build_slot_query, get_default_account
-from dayfold.scheduling.errors import EventNotMovableError
+from dayfold.scheduling.errors import DateCrossesOccurrenceError, EventNotMovableError
 from dayfold.scheduling.models import Proposal, ProposalOrigin, ProposalType
 from dayfold.scheduling.no_slot import explain_missing_slot
 from dayfold.scheduling.proposals import ProposalTemplate, create_proposal, withdraw_proposals
@@ -114,6 +117,13 @@ async def _describe_move(
     event = await get_event(context, user.id, request.event_id)
     if get_reschedule_mode(event, context.get_now()) != RescheduleMode.MOVE:
         raise EventNotMovableError(f"Event {event.id} is over, all-day or has another organizer")
+    if request.date:
+        day = convert_dates_to_range(request.date, request.date, user.zone)
+        if clip_ranges(await list_forbidden_periods(context, event, user.zone), day):
+            raise DateCrossesOccurrenceError(
+                f"date must be between the adjacent occurrences of event {event.id}, "
+                f"got {request.date}"
+            )
     return ProposalTemplate.from_moved_event(event, ProposalOrigin.SEARCH), event.end - event.start
 
 

@@ -1,6 +1,6 @@
 """Graph's calendars, events and schedules."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Annotated
 
 from fastapi import APIRouter, Header, Query, Request
@@ -88,6 +88,15 @@ def _find_original_event(mailbox: Mailbox, event: Event) -> Event | None:
     return None
 
 
+def _crosses_other_occurrence(mailbox: Mailbox, event: Event, new_start: datetime) -> bool:
+    first_date, last_date = sorted([event.start.date(), new_start.date()])
+    return event.series_id is not None and any(
+        first_date <= other.start.date() <= last_date
+        for other in mailbox.calendar.events.values()
+        if other.series_id == event.series_id and other is not event
+    )
+
+
 @router.get("/calendar")
 async def get_default_calendar(request: Request, mailbox: ReadMailbox) -> Json:
     return _build_calendar_resource(request, mailbox, PRIMARY_CALENDAR_ID)
@@ -147,6 +156,8 @@ async def update_event(
     event = _require_event(mailbox, calendar_id, event_id)
     if if_match not in (None, format_etag(event)):
         raise create_graph_error(412, "ErrorIrresolvableConflict")
+    if _crosses_other_occurrence(mailbox, event, body.start.utc_time):
+        raise create_graph_error(400, "ErrorOccurrenceCrossingBoundary")
     mailbox.calendar.update_event(event.id, start=body.start.utc_time, end=body.end.utc_time)
     # An attendee's edit changes only their own copy.
     if event.organizer is None:
