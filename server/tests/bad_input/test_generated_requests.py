@@ -40,7 +40,9 @@ async def config_variables(client, gmail):
 
 async def test_no_generated_request_causes_a_server_error(api_address, config_variables, tmp_path):
     process = await asyncio.create_subprocess_exec(
-        Path(sys.executable).with_name("schemathesis"),
+        sys.executable,
+        "-m",
+        "schemathesis.cli",
         f"--config-file={Path(__file__).with_name('schemathesis.toml')}",
         "run",
         SERVER_DIRECTORY / "openapi.json",
