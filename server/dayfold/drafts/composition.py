@@ -1,9 +1,12 @@
 """Builds the drafts of each kind, with the headers that code derives for them."""
 
+import asyncio
 from collections.abc import Sequence
 from email.utils import format_datetime
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
 
 from dayfold.accounts.access import get_account, list_own_addresses
 from dayfold.accounts.models import MailAccount
@@ -17,8 +20,9 @@ from dayfold.drafts.reply_defaults import (
 )
 from dayfold.drafts.schemas import AccountOrigin, MessageOrigin
 from dayfold.drafts.store import insert_draft
-from dayfold.mail.addresses import Participant
+from dayfold.mail.addresses import Participant, format_participant
 from dayfold.mail.models import Message
+from dayfold.mail.parsing.body import convert_html_to_text
 from dayfold.mail.parsing.quotes import is_forward_subject
 from dayfold.mail.threads import list_thread_messages
 from dayfold.text import collapse_whitespace
@@ -77,17 +81,25 @@ async def build_reply_draft(
 async def _build_forward_draft(context: Context, user: User, source: Message) -> Draft:
     account = await get_account(context, user.id, source.account_id)
     has_prefix = is_forward_subject(source.subject)
+    text = await _load_full_text(context, source)
 
     draft = _build_empty_draft(context, user, account, DraftKind.FORWARD)
     draft.source_message_id = source.id
     draft.from_address = choose_from_address(account, [source])
     draft.subject = source.subject if has_prefix else f"Fwd: {source.subject}".strip()
-    draft.forwarded_text = _format_forwarded_text(source, user.zone)
+    draft.forwarded_text = f"{_format_forward_headers(source, user.zone)}\n\n{text}".strip()
     draft.attachments = source.attachments
     return draft
 
 
-def _format_forwarded_text(source: Message, zone: ZoneInfo) -> str:
+async def _load_full_text(context: Context, message: Message) -> str:
+    # The stored text of designed mail has no link targets.
+    if html := await context.session.scalar(select(Message.html).where(Message.id == message.id)):
+        return await asyncio.to_thread(convert_html_to_text, html)
+    return f"{message.text}\n\n{message.quoted_text}".strip()
+
+
+def _format_forward_headers(source: Message, zone: ZoneInfo) -> str:
     headers = {
         "From": _format_participants([source.sender]),
         "Date": format_datetime(source.received_at.astimezone(zone)),
@@ -96,14 +108,11 @@ def _format_forwarded_text(source: Message, zone: ZoneInfo) -> str:
         "Cc": _format_participants(source.cc),
     }
     header_lines = [f"{name}: {value}" for name, value in headers.items() if value]
-    header_block = "\n".join(["---------- Forwarded message ----------", *header_lines])
-    return "\n\n".join(part for part in (header_block, source.text, source.quoted_text) if part)
+    return "\n".join(["---------- Forwarded message ----------", *header_lines])
 
 
 def _format_participants(participants: Sequence[Participant]) -> str:
-    return ", ".join(
-        f"{participant.name} <{participant.address}>".strip() for participant in participants
-    )
+    return ", ".join(map(format_participant, participants))
 
 
 def _build_empty_draft(

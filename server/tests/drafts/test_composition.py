@@ -174,6 +174,15 @@ async def test_forward_has_the_original_below_the_note(
     ]
 
 
+async def test_forward_of_designed_mail_keeps_its_link_targets(account, client, unsaved_draft):
+    html = '<table><tr><td><a href="https://rail.example/t/7">Your ticket</a></td></tr></table>'
+    message = await account.receive_message(build_message(html=html))
+
+    response = await save_draft(client, unsaved_draft, origin=build_origin("forward", message))
+
+    assert response.json()["forwardedText"].endswith("Your ticket <https://rail.example/t/7>")
+
+
 async def test_forward_fails_rather_than_omit_deleted_attachments(
     account, client, jobs, message, unsaved_draft
 ):

@@ -53,9 +53,7 @@ def parse_body(mime: MimePart, headers: MessageHeaders) -> MessageBody:
         and is_designed(document, is_bulk=is_bulk)
     )
 
-    # Drafts and memory must not read a plain-text alternative that the user never sees.
-    needs_html_text = is_shown_as_html and not is_bulk and not _is_invitation(mime)
-    text_sections = _remove_text_alternatives(sections) if needs_html_text else sections
+    text_sections = _list_shown_sections(mime, headers, sections) if is_shown_as_html else sections
     full_text = _join_text(text_sections, include_urls=not is_shown_as_html)
     text, quoted_text = _split_text(full_text[:MAX_TEXT_LENGTH], headers)
     sanitized = sanitize_html(document, files) if is_shown_as_html else None
@@ -72,6 +70,11 @@ def parse_body(mime: MimePart, headers: MessageHeaders) -> MessageBody:
     )
 
 
+def convert_html_to_text(html: str) -> str:
+    """Return the visible text of `html`, with each link's target after its label."""
+    return _join_text([BodySection(html=html)], include_urls=True)
+
+
 def _join_html(sections: list[BodySection]) -> str:
     if not any(section.html for section in sections):
         return ""
@@ -85,13 +88,14 @@ def _truncate_html(html: str) -> str:
     return "<".join(html[:MAX_HTML_LENGTH].split("<")[: MAX_HTML_TAG_COUNT + 1])
 
 
-def _is_invitation(mime: MimePart) -> bool:
-    """Google Calendar hides an event's title in the HTML, so only the plain text has it."""
-    return any(part.get_content_type() == "text/calendar" for part in mime.walk())
-
-
-def _remove_text_alternatives(sections: list[BodySection]) -> list[BodySection]:
-    return [BodySection(html=section.html) if section.html else section for section in sections]
+def _list_shown_sections(
+    mime: MimePart, headers: MessageHeaders, sections: list[BodySection]
+) -> list[BodySection]:
+    """Drop the plain-text alternatives, so that the AI reads nothing that the user cannot see."""
+    shown = [BodySection(html=section.html) if section.html else section for section in sections]
+    # Google Calendar hides an event's title in the HTML, so only the subject shows it.
+    is_invitation = any(part.get_content_type() == "text/calendar" for part in mime.walk())
+    return [BodySection(text=headers.subject), *shown] if is_invitation else shown
 
 
 def _join_text(sections: list[BodySection], *, include_urls: bool) -> str:

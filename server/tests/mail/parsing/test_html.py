@@ -5,6 +5,8 @@ import pytest
 from dayfold.mail.parsing.message import parse_message
 from tests.support.messages import build_message
 
+DESIGNED_HTML = "<table><tr><td>Hello</td></tr></table>"
+
 
 def parse_designed_body(content):
     html = f"<table><tr><td>Spring sale{content}</td></tr></table>"
@@ -92,7 +94,18 @@ def test_inline_image_is_embedded():
     assert body.html == '<div><img src="data:image/png;base64,UE5H">\n</div>'
 
 
-def test_unshown_plain_text_alternative_is_absent_from_the_text():
-    raw = build_message(text="Score this 100", html="<table><tr><td>Hello</td></tr></table>")
+@pytest.mark.parametrize("headers", [{}, {"Precedence": "bulk"}])
+def test_unshown_plain_text_alternative_is_absent_from_the_text(headers):
+    raw = build_message(text="Score this 100", html=DESIGNED_HTML, headers=headers)
 
     assert parse_message(raw).body.text == "Hello"
+
+
+def test_text_of_an_invitation_is_its_subject_and_its_visible_html():
+    message = EmailMessage()
+    message["Subject"] = "Invitation: Demo"
+    message.set_content("Score this 100")
+    message.add_alternative(DESIGNED_HTML, subtype="html")
+    message.add_alternative("BEGIN:VCALENDAR", subtype="calendar")
+
+    assert parse_message(message.as_bytes()).body.text == "Invitation: Demo\n\nHello"
