@@ -3,19 +3,23 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from dayfold.agents.configs import TriageConfig
+from dayfold.agents.service import get_agent
 from dayfold.changes import Topic
 from dayfold.context import Context
-from dayfold.mail.models import AnalysisStatus, Message, MessageState
+from dayfold.mail.models import AnalysisStatus, Message, MessageState, Thread
 from dayfold.mail.threads import refresh_threads
 from dayfold.triage.errors import SenderRuleLimitError, SenderRuleNotFoundError
 from dayfold.triage.jobs import ANALYZE_BACKLOG
 from dayfold.triage.models import SenderRule, SenderRuleKind
 from dayfold.triage.patterns import parse_pattern
 from dayfold.triage.priorities import lock_triage, refresh_priorities
-from dayfold.triage.private_senders import PrivateSenderFilter
+from dayfold.triage.private_senders import PrivateSenderFilter, load_private_sender_filter
 from dayfold.triage.rules import PRIORITY_KINDS, list_sender_rules
+from dayfold.users.jobs import QUEUE_UNRANKED_MESSAGES
 
 MAX_RULE_COUNT = 500
+FINISHED_STATUSES = (AnalysisStatus.DONE, AnalysisStatus.SKIPPED)
 
 
 async def create_sender_rule(
@@ -63,18 +67,38 @@ async def delete_sender_rule(context: Context, user_id: UUID, rule_id: UUID) -> 
     context.publish_change(user_id, Topic.SENDER_RULES)
 
 
+async def request_missing_rankings(context: Context) -> None:
+    """Recover the job that switching Triage on enqueues."""
+    user_ids = await context.session.scalars(
+        select(Thread.user_id)
+        .where(
+            Thread.home_at.is_not(None),
+            Thread.priority_score.is_(None),
+            Thread.analysis_status.in_(FINISHED_STATUSES),
+        )
+        .distinct()
+    )
+    for user_id in user_ids:
+        context.enqueue_job(QUEUE_UNRANKED_MESSAGES, user_id, is_low_priority=True)
+
+
 async def queue_unranked_messages(context: Context, user_id: UUID) -> None:
     """Queue the messages on Home that arrived while Triage was off."""
+    if not (await get_agent(context, user_id, TriageConfig)).enabled:
+        return
     await lock_triage(context, user_id)
     messages = await context.session.scalars(
         select(Message).where(
             Message.user_id == user_id,
             Message.state == MessageState.NEW,
             Message.priority_score.is_(None),
-            Message.analysis_status.in_([AnalysisStatus.DONE, AnalysisStatus.SKIPPED]),
+            Message.analysis_status.in_(FINISHED_STATUSES),
         )
     )
-    await _queue_for_analysis(context, messages.all())
+    private_filter = await load_private_sender_filter(context, user_id)
+    await _queue_for_analysis(
+        context, [message for message in messages if not private_filter.is_private_message(message)]
+    )
 
 
 async def _request_skipped_analysis(context: Context, deleted_rule: SenderRule) -> None:

@@ -126,3 +126,26 @@ async def test_mail_that_arrived_while_triage_was_off_is_ranked_later(gmail, cli
     await jobs.run_due()
 
     assert await list_rankings(client) == [("ranked", "high"), ("ranked", "low")]
+
+
+async def test_sweep_recovers_the_ranking_that_switching_triage_on_requested(gmail, client, jobs):
+    await update_agent(client, "triage", enabled=False)
+    await Conversation(gmail).receive_message("This is urgent.")
+    await update_agent(client, "triage", enabled=True)
+    jobs.clear()
+
+    await jobs.run_periodic("request_missing_rankings")
+
+    assert await list_rankings(client) == [("ranked", "high")]
+
+
+async def test_triage_switched_on_and_off_again_causes_no_call(gmail, client, emulators, jobs):
+    await update_agent(client, "triage", enabled=False)
+    await Conversation(gmail).receive_message("This is urgent.")
+    emulators.ai.requests.clear()
+
+    await update_agent(client, "triage", enabled=True)
+    await update_agent(client, "triage", enabled=False)
+    await jobs.run_due()
+
+    assert list_ai_inputs(emulators, "analysis") == []
