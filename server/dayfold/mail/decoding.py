@@ -13,10 +13,14 @@ ENCODED_WORD_RUN_PATTERN = re.compile(
     rf"{ENCODED_WORD_PATTERN.pattern}(?:\s*{ENCODED_WORD_PATTERN.pattern})*"
 )
 INVALID_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ud800-\udfff\ufffe\uffff]")
+# Mail programs declare these charsets, which browsers do not know or refuse to decode.
+MAIL_ONLY_CHARSETS = ("cp850", "cp932", "cp936", "cp949", "cp950", "iso-2022-kr", "utf-7")
 
 
 def decode_bytes(content: bytes, charset: str | None) -> str:
     """Decode `content` as browsers do. An absent or unknown `charset` means UTF-8 if valid."""
+    if charset in MAIL_ONLY_CHARSETS:
+        return clean_text(content.decode(charset, errors="replace"))
     encoding = webencodings.lookup(charset) if charset and charset != "us-ascii" else None
     if encoding is not None:
         return clean_text(webencodings.decode(content, encoding)[0])

@@ -15,6 +15,9 @@ def nest_parts(depth, innermost):
     [
         ("x-gbk", "你好".encode("gbk"), "你好"),
         ("iso-8859-8-i", "שלום".encode("iso-8859-8"), "שלום"),
+        ("cp932", "こんにちは①".encode("cp932"), "こんにちは①"),
+        ("iso-2022-kr", "안녕".encode("iso-2022-kr"), "안녕"),
+        ("utf-7", "Grüße".encode("utf-7"), "Grüße"),
         ("unknown-8bit", "Grüße".encode(), "Grüße"),
         ("us-ascii", "Grüße".encode("latin-1"), "Grüße"),
     ],
