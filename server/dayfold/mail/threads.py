@@ -133,13 +133,14 @@ async def clear_snoozes(context: Context, condition: ColumnElement[bool]) -> Non
 def match_answered() -> ColumnElement[bool]:
     """Build the condition that the user replied to a `Message`. A forward is not a reply."""
     reply = aliased(Message)
-    is_sent_to_sender = Message.sender_address == any_(reply.participant_addresses)
+    recipient = any_(reply.participant_addresses)
+    reply_to_address = Message.reply_to[0]["address"].astext
     return exists().where(
         reply.thread_id == Message.thread_id,
         reply.is_outgoing,
         reply.category == MessageCategory.PERSONAL,
         reply.received_at > Message.received_at,
-        is_sent_to_sender | (Message.reply_to != []),
+        (Message.sender_address == recipient) | (reply_to_address == recipient),
     )
 
 

@@ -63,6 +63,27 @@ async def test_mail_sent_elsewhere_answers_a_thread_only_if_it_goes_to_the_sende
     assert await list_subjects(client) == expected
 
 
+@pytest.mark.parametrize(
+    ("recipient", "expected"), [("jan@example.org", []), ("kim@example.org", ["Demo"])]
+)
+async def test_mail_with_reply_to_is_answered_only_by_mail_to_that_address(
+    synced_mailbox, client, recipient, expected
+):
+    message = await synced_mailbox.receive_message(
+        build_message(subject="Demo", headers={"Reply-To": "Jan <JAN@example.org>"})
+    )
+    reply = build_message(
+        sender="mia@example.com",
+        to=recipient,
+        subject="Re: Demo",
+        in_reply_to=message.internet_message_id,
+    )
+
+    await synced_mailbox.receive_message(reply, folder=Folder.SENT)
+
+    assert await list_subjects(client) == expected
+
+
 async def test_message_moved_to_the_archive_and_back_is_listed_drafted_and_credited_once(
     synced_mailbox, client, count_rows
 ):
