@@ -10,7 +10,7 @@ from dayfold.agents.service import get_agent
 from dayfold.context import Context
 from dayfold.drafts.drafting_input import build_draft_input
 from dayfold.drafts.drafting_task import DRAFTING_TASK, DraftAnswer, DraftInput
-from dayfold.drafts.models import Draft, DraftKind, DraftStatus, DraftTone
+from dayfold.drafts.models import UNEDITED_STATUSES, Draft, DraftKind, DraftStatus, DraftTone
 from dayfold.drafts.store import lock_draft, set_draft_status
 from dayfold.drafts.usage import confirm_generation, release_generation, reserve_generation
 from dayfold.integrations.ai.errors import AiError
@@ -89,5 +89,5 @@ def _store_answer(
     draft.model_version = f"{context.integrations.ai.model}/v{DRAFTING_TASK.version}"
     draft.updated_at = context.get_now()
     # A revision of the user's own text still holds their words, so it is never withdrawn.
-    is_edited = draft.status is DraftStatus.EDITED and draft_input.current_text is not None
+    is_edited = draft.status not in UNEDITED_STATUSES and draft_input.current_text is not None
     set_draft_status(context, draft, DraftStatus.EDITED if is_edited else DraftStatus.PROPOSED)

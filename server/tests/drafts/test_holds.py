@@ -9,6 +9,7 @@ from tests.support.drafts import (
     for_each_provider,
     get_thread_draft,
     list_deliveries,
+    regenerate_draft,
     reload_draft,
 )
 
@@ -84,6 +85,14 @@ async def test_queued_approval_of_a_replaced_draft_is_shown_as_held(account, cli
 
     actual = await get_thread_draft(client, draft["threadId"])
     assert (actual["status"], actual["body"]) == ("held", "Typed offline")
+
+
+async def test_revised_text_of_a_held_reply_survives_new_mail(account, client, held_draft):
+    await regenerate_draft(client, held_draft, preset="shorter")
+
+    await account.receive_message(build_thread_message("One more thing."))
+
+    assert (await reload_draft(client, held_draft))["status"] == "edited"
 
 
 @for_each_provider
