@@ -38,6 +38,7 @@ async def build_draft_input(
     current_text = None
     if instruction:
         current_text = _get_revisable_text(draft, config.signature, messages != all_messages)
+    messages = _exclude_side_conversations(draft, messages)
     addresses = draft.recipient_addresses
     style = await load_draft_style(context, user.id, addresses)
     memory = await list_shared_memory(context, user.id, addresses) if addresses else []
@@ -77,6 +78,18 @@ async def _exclude_private_messages(
     if draft.source_message_id in private_ids or private_filter.is_private(addresses):
         raise PrivateSenderError(f"Draft {draft.id} involves a private sender")
     return [message for message in messages if message.id not in private_ids]
+
+
+def _exclude_side_conversations(draft: Draft, messages: Sequence[Message]) -> list[Message]:
+    """Drop the messages that leave out a recipient who was already part of the thread."""
+    joined_addresses: set[str] = set()
+    shared_messages = []
+    for message in messages:
+        addresses = set(draft.recipient_addresses).intersection(message.participant_addresses)
+        joined_addresses |= addresses
+        if addresses == joined_addresses or message.id == draft.source_message_id:
+            shared_messages.append(message)
+    return shared_messages
 
 
 def _get_revisable_text(draft: Draft, signature: str, has_private_messages: bool) -> str | None:

@@ -10,9 +10,9 @@ from dayfold.context import Context
 from dayfold.drafts.editing import withdraw_matching_drafts
 from dayfold.drafts.models import Draft, DraftStatus
 from dayfold.drafts.outcomes import mark_draft_sent, mark_thread_answered
-from dayfold.drafts.reply_defaults import AUTOMATIC_CATEGORIES
+from dayfold.drafts.reply_defaults import AUTOMATIC_CATEGORIES, is_own_forward
 from dayfold.drafts.style.samples import collect_samples
-from dayfold.mail.models import Message
+from dayfold.mail.models import Message, MessageState
 from dayfold.text import collapse_whitespace
 
 MAX_PROVIDER_CLOCK_SKEW = timedelta(minutes=1)
@@ -30,12 +30,15 @@ async def handle_new_messages(context: Context, messages: Sequence[Message]) -> 
 
 async def _withdraw_outdated_drafts(context: Context, messages: Sequence[Message]) -> None:
     source = aliased(Message)
+    forward_ids = [message.id for message in messages if is_own_forward(message)]
+    is_forward_of_unanswered_mail = Message.id.in_(forward_ids) & (source.state == MessageState.NEW)
     has_newer_message = exists().where(
         source.id == Draft.source_message_id,
         Message.id.in_([message.id for message in messages]),
         Message.thread_id == Draft.thread_id,
         Message.category.not_in(AUTOMATIC_CATEGORIES),
         Message.received_at >= source.received_at,
+        ~is_forward_of_unanswered_mail,
     )
     thread_ids = {message.thread_id for message in messages}
     await withdraw_matching_drafts(context, Draft.thread_id.in_(thread_ids) & has_newer_message)

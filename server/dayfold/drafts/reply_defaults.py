@@ -7,7 +7,8 @@ from dayfold.accounts.models import MailAccount
 from dayfold.drafts.reply_options import Recipients, ReplyOptions
 from dayfold.drafts.schemas import ReplyDefaults
 from dayfold.mail.addresses import Participant
-from dayfold.mail.models import Message, MessageCategory
+from dayfold.mail.models import Message, MessageCategory, MessageState
+from dayfold.mail.parsing.quotes import is_forward_subject
 
 REPLY_PREFIX_PATTERN = re.compile(r"re\s*:", re.IGNORECASE)
 AUTOMATIC_CATEGORIES = (MessageCategory.AUTO_REPLY, MessageCategory.BOUNCE)
@@ -32,9 +33,15 @@ def build_reply_defaults(
 
 
 def find_reply_source(messages: Sequence[Message]) -> Message | None:
-    """Return the latest message that is neither an auto-reply nor a bounce."""
+    """Return the latest message, skipping auto-replies, bounces and forwards of unanswered mail."""
     candidates = [message for message in messages if message.category not in AUTOMATIC_CATEGORIES]
+    if any(message.state is MessageState.NEW for message in candidates):
+        candidates = [message for message in candidates if not is_own_forward(message)]
     return candidates[-1] if candidates else None
+
+
+def is_own_forward(message: Message) -> bool:
+    return message.is_outgoing and is_forward_subject(message.subject)
 
 
 def build_reply_options(source: Message, own_addresses: Collection[str]) -> ReplyOptions:

@@ -147,7 +147,9 @@ async def test_private_message_is_left_out_of_a_shared_thread(
     account, client, clock, draft, emulators
 ):
     await create_sender_rule(client, "doctor@clinic.example", "private")
-    await account.receive_message(build_thread_message("CANARY-7", sender="doctor@clinic.example"))
+    await account.receive_message(
+        build_thread_message("CANARY-7", sender="doctor@clinic.example", cc="lee@example.org")
+    )
     clock.advance(minutes=1)
 
     await account.receive_message(build_thread_message("Could you send the annex?"))
