@@ -14,13 +14,15 @@ from dayfold.drafts.errors import (
     SendOutcomeUnknownError,
 )
 from dayfold.drafts.models import Draft, DraftKind, DraftStatus
-from dayfold.drafts.reply_defaults import find_reply_source
+from dayfold.drafts.reply_defaults import find_follow_up_source, find_reply_source
 from dayfold.drafts.schemas import GenerateReplyRequest, InstructionPreset, RegenerateDraftRequest
 from dayfold.drafts.store import insert_draft, lock_active_draft, lock_own_draft
 from dayfold.drafts.writer import Trigger, write_draft
 from dayfold.integrations.ai.errors import AiError
 from dayfold.mail.classification import is_answerable
+from dayfold.mail.models import Message
 from dayfold.mail.threads import get_thread, list_thread_messages
+from dayfold.memory.follow_ups import list_follow_ups
 from dayfold.rate_limits import RateLimit, enforce_rate_limit
 from dayfold.users.models import User
 from dayfold.users.service import lock_user
@@ -68,7 +70,7 @@ async def regenerate_draft(
 async def _create_reply_draft(
     context: Context, user: User, thread_id: UUID, kind: DraftKind
 ) -> Draft:
-    source = find_reply_source(await list_thread_messages(context, thread_id))
+    source = await _find_source(context, user, thread_id, kind)
     if source is None or not (source.is_outgoing or is_answerable(source)):
         raise NotAnswerableError(f"Thread {thread_id} has no message that can be answered")
     draft = await build_reply_draft(
@@ -80,6 +82,17 @@ async def _create_reply_draft(
     if not await insert_draft(context, draft):
         raise DraftUnavailableError(f"Thread {thread_id} changed during the request")
     return draft
+
+
+async def _find_source(
+    context: Context, user: User, thread_id: UUID, kind: DraftKind
+) -> Message | None:
+    messages = await list_thread_messages(context, thread_id)
+    if kind is DraftKind.FOLLOW_UP:
+        for follow_up in await list_follow_ups(context, user):
+            if follow_up.thread_id == thread_id:
+                return find_follow_up_source(messages, follow_up.person)
+    return find_reply_source(messages)
 
 
 async def _write_for_user(

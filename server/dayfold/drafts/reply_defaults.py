@@ -40,6 +40,16 @@ def find_reply_source(messages: Sequence[Message]) -> Message | None:
     return candidates[-1] if candidates else None
 
 
+def find_follow_up_source(messages: Sequence[Message], person: Participant) -> Message | None:
+    """Return the latest message that `person` wrote, or that the user wrote to them."""
+
+    def is_exchanged_with_person(message: Message) -> bool:
+        counterparts = [*message.to, *message.cc] if message.is_outgoing else [message.sender]
+        return any(counterpart.address == person.address for counterpart in counterparts)
+
+    return find_reply_source(list(filter(is_exchanged_with_person, messages)))
+
+
 def is_own_forward(message: Message) -> bool:
     return message.is_outgoing and is_forward_subject(message.subject)
 

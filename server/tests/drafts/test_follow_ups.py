@@ -2,7 +2,8 @@ import pytest
 
 from dev.emulators.mailbox import Folder
 from tests.support.api import update_agent
-from tests.support.drafts import get_thread_draft
+from tests.support.conversations import KIM, LEE, Conversation
+from tests.support.drafts import generate_reply, get_thread_draft, list_addresses
 from tests.support.messages import build_message
 
 
@@ -63,3 +64,26 @@ async def test_follow_up_that_is_no_longer_due_is_withdrawn(client, jobs, thread
     await jobs.run_periodic("request_follow_up_drafts")
 
     assert await get_thread_draft(client, thread_id) is None
+
+
+@pytest.fixture
+async def group_thread_id(account, clock):
+    """A thread with an overdue promise from Lee, in which Kim wrote last."""
+    conversation = Conversation(account)
+    await conversation.receive_message("I'll send the report by Friday.", cc=KIM)
+    await conversation.receive_message("Thanks, Lee.", sender=KIM, cc=LEE)
+    clock.advance(days=7)
+    return conversation.thread_id
+
+
+async def test_prepared_follow_up_goes_to_the_person_who_promised(client, group_thread_id, jobs):
+    await jobs.run_periodic("request_follow_up_drafts")
+
+    draft = await get_thread_draft(client, group_thread_id)
+    assert list_addresses(draft["to"]) == ["lee@example.org"]
+
+
+async def test_nudge_goes_to_the_person_who_promised(client, group_thread_id):
+    response = await generate_reply(client, group_thread_id, kind="follow_up")
+
+    assert list_addresses(response.json()["to"]) == ["lee@example.org"]
