@@ -4,6 +4,7 @@ from collections.abc import Sequence
 
 from dayfold.context import Context
 from dayfold.drafts.models import Draft
+from dayfold.drafts.recipients import encode_address
 from dayfold.integrations.mailbox import (
     MailAddress,
     OutgoingAttachment,
@@ -59,4 +60,7 @@ async def _fetch_attachments(context: Context, source: Message | None) -> list[O
 
 
 def _convert_participants(participants: Sequence[Participant]) -> list[MailAddress]:
-    return [MailAddress(participant.name, participant.address) for participant in participants]
+    return [
+        MailAddress(participant.name, encode_address(participant.address))
+        for participant in participants
+    ]

@@ -14,15 +14,20 @@ from dayfold.drafts.schemas import ParsedRecipientsResponse
 from dayfold.mail.addresses import parse_address_list
 
 MAX_RECIPIENT_COUNT = 100
-BARE_ADDRESS_PATTERN = re.compile(r'[^"<@]+@.+')
-# A single-line text field replaces pasted line breaks with spaces.
-UNSEPARATED_ENTRY_PATTERN = re.compile(r"(?<=>)[ \t]+(?=[^\s,;(])")
+# Matches quoted names and comments too, so that an address within one does not end an entry.
+ENTRY_END_PATTERN = re.compile(
+    r"""
+    "[^"]*" | \([^()]*\) | (?P<end>
+        (?: <[^<>]*> | @[^\s@<>(),;"]++ (?!@|[ \t]*<) )  # An address, unless it serves as a name.
+        (?: [ \t]*\([^()]*\) )?  # Its comment.
+    )
+    """,
+    re.VERBOSE,
+)
 
 
 def parse_recipients(text: str) -> ParsedRecipientsResponse:
-    separated_text = UNSEPARATED_ENTRY_PATTERN.sub("\n", text)
-    lines = [_insert_missing_separators(line) for line in separated_text.splitlines()]
-    entries = parse_address_list("\n".join(lines))
+    entries = parse_address_list(_insert_separators(text))
     _validate_recipient_count(len(entries))
     invalid_entries = [entry.address for entry in entries if not _is_valid_address(entry.address)]
     return ParsedRecipientsResponse(
@@ -46,18 +51,25 @@ def validate_recipients(draft: Draft) -> None:
         raise InvalidRecipientError(f"Invalid recipient addresses: {invalid_addresses}")
 
 
+def encode_address(address: str) -> str:
+    """Return `address` with a Punycode domain, or unchanged if it does not pass validation."""
+    return _convert_to_ascii(address) or address
+
+
 def _is_valid_address(address: str) -> bool:
+    return _convert_to_ascii(address) is not None
+
+
+def _convert_to_ascii(address: str) -> str | None:
     try:
-        validate_email(address, check_deliverability=False, allow_smtputf8=False)
+        return validate_email(address, check_deliverability=False, allow_smtputf8=False).ascii_email
     except EmailNotValidError:
-        return False
-    return True
+        return None
 
 
-def _insert_missing_separators(line: str) -> str:
-    """Separate a line that consists only of addresses, such as a pasted spreadsheet row."""
-    words = line.split()
-    return ",".join(words) if all(BARE_ADDRESS_PATTERN.fullmatch(word) for word in words) else line
+def _insert_separators(text: str) -> str:
+    """End each entry with a comma, because a text field turns pasted line breaks into spaces."""
+    return ENTRY_END_PATTERN.sub(lambda match: f"{match[0]}," if match["end"] else match[0], text)
 
 
 def _list_header_addresses(draft: Draft) -> list[str]:

@@ -10,6 +10,7 @@ from dayfold.context import Context
 from dayfold.drafts.editing import withdraw_matching_drafts
 from dayfold.drafts.models import Draft, DraftStatus
 from dayfold.drafts.outcomes import mark_draft_sent, mark_thread_answered
+from dayfold.drafts.recipients import encode_address
 from dayfold.drafts.reply_defaults import AUTOMATIC_CATEGORIES, is_own_forward
 from dayfold.drafts.style.samples import collect_samples
 from dayfold.mail.models import Message, MessageState
@@ -63,6 +64,7 @@ def _is_delivery_of(message: Message, draft: Draft) -> bool:
     return (
         attempted_at is not None
         and message.received_at >= attempted_at - MAX_PROVIDER_CLOCK_SKEW
-        and set(draft.recipient_addresses) <= set(message.participant_addresses)
+        and set(map(encode_address, draft.recipient_addresses))
+        <= set(message.participant_addresses)
         and message_text == collapse_whitespace(draft.outgoing_text)
     )

@@ -6,7 +6,7 @@ from collections.abc import Collection, Iterable, Sequence
 from dayfold.accounts.models import MailAccount
 from dayfold.drafts.reply_options import Recipients, ReplyOptions
 from dayfold.drafts.schemas import ReplyDefaults
-from dayfold.mail.addresses import Participant
+from dayfold.mail.addresses import Participant, is_own_address, remove_address_tag
 from dayfold.mail.models import Message, MessageCategory, MessageState
 from dayfold.mail.parsing.quotes import is_forward_subject
 
@@ -55,10 +55,10 @@ def is_own_forward(message: Message) -> bool:
 
 
 def build_reply_options(source: Message, own_addresses: Collection[str]) -> ReplyOptions:
-    others = exclude_addresses([*source.to, *source.cc], own_addresses)
+    others = _exclude_user([*source.to, *source.cc], own_addresses)
     addressees = source.to if source.is_outgoing else source.reply_to or [source.sender]
-    to = exclude_addresses(addressees, own_addresses)
-    if not to and source.sender_address in own_addresses:
+    to = _exclude_user(addressees, own_addresses)
+    if not to and is_own_address(source.sender_address, own_addresses):
         to = others
     everyone = Recipients(
         to=to, cc=exclude_addresses(others, [recipient.address for recipient in to])
@@ -66,6 +66,15 @@ def build_reply_options(source: Message, own_addresses: Collection[str]) -> Repl
     if source.is_outgoing or not everyone.cc:
         return ReplyOptions(reply=everyone, reply_all=None)
     return ReplyOptions(reply=Recipients(to=to, cc=[]), reply_all=everyone)
+
+
+def _exclude_user(
+    participants: Sequence[Participant], own_addresses: Collection[str]
+) -> list[Participant]:
+    addresses = [participant.address for participant in participants]
+    return exclude_addresses(
+        participants, [address for address in addresses if is_own_address(address, own_addresses)]
+    )
 
 
 def exclude_addresses(
@@ -83,8 +92,9 @@ def choose_from_address(account: MailAccount, messages: Sequence[Message]) -> st
     """Return the address of `account` that the thread used most recently."""
     for message in reversed(messages):
         for participant in [message.sender, *message.to, *message.cc]:
-            if participant.address in [account.address, *account.aliases]:
-                return participant.address
+            for address in (participant.address, remove_address_tag(participant.address)):
+                if address in [account.address, *account.aliases]:
+                    return address
     return account.address
 
 

@@ -1,6 +1,7 @@
 """Participants of a message, and parsing of RFC 5322 address lists."""
 
 import re
+from collections.abc import Container
 from email.utils import getaddresses
 
 from dayfold.mail.decoding import decode_header_value
@@ -35,6 +36,16 @@ def format_participant(participant: Participant) -> str:
 
 def normalize_address(address: str) -> str:
     return remove_unstorable_characters(address).strip().lower()
+
+
+def remove_address_tag(address: str) -> str:
+    """Convert `lee+shop@example.org` to `lee@example.org`."""
+    local_part, _, domain = address.rpartition("@")
+    return f"{local_part.partition('+')[0]}@{domain}"
+
+
+def is_own_address(address: str, own_addresses: Container[str]) -> bool:
+    return address in own_addresses or remove_address_tag(address) in own_addresses
 
 
 def choose_correspondent(

@@ -1,6 +1,6 @@
 from collections.abc import Container, Sequence
 
-from dayfold.mail.addresses import Participant
+from dayfold.mail.addresses import Participant, is_own_address
 from dayfold.mail.models import Message, MessageCategory
 
 
@@ -8,7 +8,7 @@ def find_counterpart(message: Message, own_addresses: Container[str]) -> Partici
     """Return the sender of an incoming `message`, or the first recipient of an outgoing one."""
     candidates = [*message.to, *message.cc] if message.is_outgoing else [message.sender]
     for candidate in candidates:
-        if candidate.address and candidate.address not in own_addresses:
+        if candidate.address and not is_own_address(candidate.address, own_addresses):
             return candidate
     return None
 

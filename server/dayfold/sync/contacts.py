@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from dayfold.accounts.models import MailAccount
 from dayfold.context import Context
-from dayfold.mail.addresses import Participant
+from dayfold.mail.addresses import Participant, is_own_address
 from dayfold.mail.classification import is_no_reply_address
 from dayfold.mail.models import Contact, Message, MessageCategory
 from dayfold.mail.search_terms import build_search_vector
@@ -56,9 +56,10 @@ async def record_contacts(
 def _list_correspondents(account: MailAccount, message: Message) -> list[Participant]:
     if message.category is not MessageCategory.PERSONAL:
         return []
-    excluded_addresses = {"", *account.receiving_addresses}
     return [
         person
         for person in [message.sender, *message.to, *message.cc][:MAX_CONTACT_COUNT_PER_MESSAGE]
-        if person.address not in excluded_addresses and not is_no_reply_address(person.address)
+        if person.address
+        and not is_own_address(person.address, account.receiving_addresses)
+        and not is_no_reply_address(person.address)
     ]

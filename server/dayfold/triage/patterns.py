@@ -5,6 +5,7 @@ from typing import NamedTuple
 
 from email_validator import EmailNotValidError, validate_email
 
+from dayfold.mail.addresses import remove_address_tag
 from dayfold.triage.errors import InvalidSenderPatternError
 
 NAMED_ADDRESS_PATTERN = re.compile(r"[^<>@]*<([^<>]+)>")
@@ -35,8 +36,7 @@ def parse_pattern(text: str) -> SenderPattern:
 
 def list_matching_patterns(address: str) -> list[str]:
     """Return every pattern that matches `address`, the most specific first."""
-    local_part, _, domain = address.lower().rpartition("@")
-    untagged_local_part = local_part.partition("+")[0]
-    labels = domain.split(".")
+    address = address.lower()
+    labels = address.rpartition("@")[2].split(".")
     domains = [".".join(labels[index:]) for index in range(len(labels) - 1)]
-    return [f"{local_part}@{domain}", f"{untagged_local_part}@{domain}", *domains]
+    return [address, remove_address_tag(address), *domains]

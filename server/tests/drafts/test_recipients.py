@@ -41,6 +41,15 @@ async def test_reply_all_reaches_everyone_but_the_user(account, client, group_dr
     ]
 
 
+async def test_reply_all_omits_the_users_address_with_a_tag(account, client):
+    raw = build_message(text=QUESTION, to="mia+shop@example.com, kim@example.org")
+
+    message = await account.receive_message(raw)
+
+    draft = await get_thread_draft(client, message.thread_id)
+    assert list_addresses(draft["replyOptions"]["replyAll"]["cc"]) == ["kim@example.org"]
+
+
 async def test_reply_to_replaces_the_sender_and_needs_a_preview(account, client):
     raw = build_message(
         sender="noreply@shop.example", text=QUESTION, headers={"Reply-To": "help@shop.example"}
@@ -55,12 +64,13 @@ async def test_reply_to_replaces_the_sender_and_needs_a_preview(account, client)
     )
 
 
+@pytest.mark.parametrize("to", ["sales@example.com", "sales+eu@example.com"])
 async def test_reply_is_shown_and_sent_from_the_threads_alias(
-    client, connect_mailbox, emulators, jobs
+    client, connect_mailbox, emulators, jobs, to
 ):
     emulators.create_mailbox(Provider.GMAIL, "mia@example.com").aliases.append("sales@example.com")
     account = await connect_mailbox(Provider.GMAIL, "mia@example.com")
-    message = await account.receive_message(build_message(to="sales@example.com", text=QUESTION))
+    message = await account.receive_message(build_message(to=to, text=QUESTION))
     draft = (await generate_reply(client, message.thread_id)).json()
 
     await approve_draft(client, draft)
@@ -89,6 +99,15 @@ async def test_sender_with_a_nonstandard_address_can_be_answered(account, client
     response = await approve_draft(client, await get_thread_draft(client, message.thread_id))
 
     assert response.json()["status"] == "approved"
+
+
+@for_each_provider
+async def test_internationalized_domain_is_sent_as_punycode(account, client, draft, jobs):
+    await approve_draft(client, draft, to=["jan@Bücher.example"])
+
+    await jobs.run_for(seconds=5)
+
+    assert list_deliveries(account)[0]["To"] == "jan@xn--bcher-kva.example"
 
 
 @pytest.mark.parametrize(
@@ -126,3 +145,20 @@ def test_addresses_separated_by_spaces_are_all_recipients():
         "kim@example.org",
         "lee@example.org",
     ]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "jan@example.org Kim Ito <kim@example.org>",
+        "jan@example.org (Jan) kim@example.org (Kim)",
+        "Jan <jan@example.org>Kim <kim@example.org>",
+        "jan@example.org <jan@example.org> 'kim@example.org' <kim@example.org>",
+        'Jan (jan@old.example) <jan@example.org> "Kim <kim@old.example>" <kim@example.org>',
+    ],
+)
+def test_unseparated_entries_of_mixed_forms_are_all_recipients(text):
+    parsed = parse_recipients(text)
+
+    addresses = [recipient.address for recipient in parsed.recipients]
+    assert (addresses, parsed.invalid_entries) == (["jan@example.org", "kim@example.org"], [])
