@@ -90,6 +90,8 @@ class Analyzer:
                 known = await list_known_items(context, preferences, message, MemoryKind.COMMITMENT)
                 analysis_input = await build_analysis_input(context, preferences, message, known)
             answer = await self._ai.complete(ANALYSIS_TASK, analysis_input, self._is_backlog)
+            if preferences.is_from_user(message):
+                answer.needs_reply, answer.meeting_request = False, None
             async with self._open_context() as context:
                 if not await self._is_outdated(context, message, analysis_input, answer):
                     await self._store_answer(context, message, known, answer)

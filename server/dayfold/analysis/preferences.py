@@ -7,6 +7,7 @@ from dayfold.accounts.access import list_own_addresses
 from dayfold.agents.configs import DraftingConfig, FollowUpConfig, SchedulerConfig, TriageConfig
 from dayfold.agents.service import get_agent
 from dayfold.context import Context
+from dayfold.mail.addresses import is_own_address
 from dayfold.mail.models import Message, MessageCategory
 from dayfold.triage.private_senders import PrivateSenderFilter, load_private_sender_filter
 from dayfold.users.models import User
@@ -23,6 +24,11 @@ class AnalysisPreferences:
     is_follow_up_enabled: bool
     # Drafting or Scheduler.
     is_reply_agent_enabled: bool
+
+    def is_from_user(self, message: Message) -> bool:
+        """Also true for the copy that one of the user's accounts receives from another."""
+        addresses = message.reply_addresses
+        return all(is_own_address(address, self.own_addresses) for address in addresses)
 
     def needs_analysis(self, message: Message) -> bool:
         if self.user.deleted_at is not None or self.private_filter.is_private_message(message):

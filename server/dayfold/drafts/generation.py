@@ -3,6 +3,8 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
+from sqlalchemy import select
+
 from dayfold.accounts.access import get_account, is_account_writable
 from dayfold.accounts.models import MailAccount
 from dayfold.context import Context
@@ -21,6 +23,7 @@ from dayfold.drafts.writer import is_agent_enabled
 from dayfold.mail.classification import is_answerable
 from dayfold.mail.models import AnalysisStatus, Message, MessageState, Priority
 from dayfold.mail.threads import list_thread_messages
+from dayfold.triage.priorities import lock_triage
 from dayfold.triage.private_senders import load_private_sender_filter
 from dayfold.users.models import User
 
@@ -40,6 +43,8 @@ async def request_background_draft(
     if scheduling_note is None and not _is_reply_due(messages, source, message):
         return None
     if not await _is_within_tier(context, user, messages):
+        return None
+    if scheduling_note is None and await _is_drafted_in_other_account(context, source):
         return None
     earlier_drafts = await list_source_drafts(context, source.id, DraftKind.REPLY)
     # A message is drafted again only to state different times.
@@ -85,6 +90,24 @@ def _is_reply_due(messages: Sequence[Message], source: Message, analyzed: Messag
     if source.id != analyzed.id and source.analysis_status is AnalysisStatus.PENDING:
         return False
     return any(message.needs_reply and message.state is MessageState.NEW for message in messages)
+
+
+async def _is_drafted_in_other_account(context: Context, source: Message) -> bool:
+    """A message to two of the user's accounts is stored twice, and needs only one reply."""
+    copy_id = await context.session.scalar(
+        select(Message.id).where(
+            Message.user_id == source.user_id,
+            Message.account_id != source.account_id,
+            Message.sender_address == source.sender_address,
+            Message.internet_message_id.is_not(None),
+            Message.internet_message_id == source.internet_message_id,
+        )
+    )
+    if copy_id is None:
+        return False
+    # Two workers can analyze the copies at the same time.
+    await lock_triage(context, source.user_id)
+    return bool(await list_source_drafts(context, copy_id, DraftKind.REPLY))
 
 
 async def _is_within_tier(context: Context, user: User, messages: Sequence[Message]) -> bool:

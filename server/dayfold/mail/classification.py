@@ -39,11 +39,10 @@ def is_no_reply_address(address: str) -> bool:
 
 def is_answerable(message: Message) -> bool:
     """Return whether `message` is incoming personal mail whose reply would reach a person."""
-    reply_addresses = [recipient.address for recipient in message.reply_to or [message.sender]]
     return (
         not message.is_outgoing
         and message.category == MessageCategory.PERSONAL
-        and any(address and not is_no_reply_address(address) for address in reply_addresses)
+        and any(address and not is_no_reply_address(address) for address in message.reply_addresses)
     )
 
 

@@ -186,6 +186,10 @@ class Message(Record):
         return Participant(name=self.sender_name, address=self.sender_address)
 
     @property
+    def reply_addresses(self) -> list[str]:
+        return [participant.address for participant in self.reply_to or [self.sender]]
+
+    @property
     def correspondent(self) -> Participant:
         return choose_correspondent(self.sender, self.to, self.is_outgoing)
 
