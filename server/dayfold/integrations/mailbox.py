@@ -45,6 +45,8 @@ class ProviderMessage:
     thread_id: str
     received_at: datetime
     location: MessageLocation
+    # On Gmail, a sent message can have the location INBOX.
+    is_sent: bool
     is_read: bool
     mime: bytes = field(repr=False)
     is_truncated: bool

@@ -60,7 +60,7 @@ async def _apply_changes(
     archived_thread_ids = {
         message.thread_id
         for message, state in changes
-        if state.location is MessageLocation.ARCHIVE and message.state is not MessageState.ARCHIVED
+        if _is_archived(message, state) and message.state is not MessageState.ARCHIVED
     }
     for message, state in changes:
         if state.location is MessageLocation.DELETED:
@@ -81,6 +81,11 @@ def _update_message(message: Message, state: ProviderMessageState) -> None:
         return
     if state.location is MessageLocation.INBOX and message.state is MessageState.ARCHIVED:
         message.state = MessageState.NEW
-    # Mail to oneself is only in SENT once it is archived.
-    elif state.location in (MessageLocation.ARCHIVE, MessageLocation.SENT):
+    elif _is_archived(message, state):
         message.state = MessageState.ARCHIVED
+
+
+def _is_archived(message: Message, state: ProviderMessageState) -> bool:
+    # Mail to oneself is only in SENT once it is archived.
+    is_only_in_sent = state.location is MessageLocation.SENT and not message.is_outgoing
+    return state.location is MessageLocation.ARCHIVE or is_only_in_sent

@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from dayfold.accounts.models import MailAccount
 from dayfold.context import Context
 from dayfold.integrations.mailbox import MessageLocation
+from dayfold.mail.addresses import is_own_address
 from dayfold.mail.models import Message, MessageCategory, MessageState, Thread
 from dayfold.mail.parsing.message import ParsedMessage
 from dayfold.mail.search_terms import MAX_INDEXED_TEXT_LENGTH, build_search_vector
@@ -21,9 +22,8 @@ from dayfold.text import collapse_whitespace
 
 SNIPPET_LENGTH = 160
 MAX_INDEXED_PARTICIPANT_COUNT = 200
-INITIAL_STATES = {
+INCOMING_STATES = {
     MessageLocation.INBOX: MessageState.NEW,
-    MessageLocation.SENT: MessageState.ACTIONED,
     MessageLocation.ARCHIVE: MessageState.ARCHIVED,
 }
 
@@ -103,7 +103,7 @@ async def _separate_equal_times(context: Context, messages: Sequence[Message]) -
 
 def _build_message(account: MailAccount, thread_id: UUID, download: DownloadedMessage) -> Message:
     source, headers, body = download.source, download.parsed.headers, download.parsed.body
-    is_outgoing = source.location is MessageLocation.SENT
+    is_outgoing = source.is_sent and not _is_delivered_to_self(account, download)
     return Message(
         user_id=account.user_id,
         account_id=account.id,
@@ -112,7 +112,7 @@ def _build_message(account: MailAccount, thread_id: UUID, download: DownloadedMe
         received_at=source.received_at,
         is_outgoing=is_outgoing,
         is_read=source.is_read or is_outgoing,
-        state=INITIAL_STATES[source.location],
+        state=MessageState.ACTIONED if is_outgoing else INCOMING_STATES[source.location],
         sender_name=headers.sender.name,
         sender_address=headers.sender.address,
         to=headers.to,
@@ -131,6 +131,14 @@ def _build_message(account: MailAccount, thread_id: UUID, download: DownloadedMe
         attachments=body.attachments,
         notice=body.notice,
         search_vector=build_search_vector(_join_searchable_text(download.parsed)),
+    )
+
+
+def _is_delivered_to_self(account: MailAccount, download: DownloadedMessage) -> bool:
+    # The location is not enough: moving a Gmail thread to the inbox moves its sent messages too.
+    return download.source.location is MessageLocation.INBOX and all(
+        is_own_address(person.address, account.receiving_addresses)
+        for person in download.parsed.headers.participants
     )
 
 

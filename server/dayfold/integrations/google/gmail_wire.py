@@ -44,10 +44,9 @@ class MessageReference(WireModel):
     def location(self) -> MessageLocation:
         if self.label_ids & EXCLUDED_LABELS:
             return MessageLocation.DELETED
-        # Moving a thread to the inbox also labels its sent messages INBOX.
-        if SENT_LABEL in self.label_ids:
-            return MessageLocation.SENT
-        return MessageLocation.INBOX if INBOX_LABEL in self.label_ids else MessageLocation.ARCHIVE
+        if INBOX_LABEL in self.label_ids:
+            return MessageLocation.INBOX
+        return MessageLocation.SENT if SENT_LABEL in self.label_ids else MessageLocation.ARCHIVE
 
     @property
     def is_read(self) -> bool:
@@ -93,6 +92,7 @@ class Message(MessageReference):
             thread_id=self.thread_id,
             received_at=self.received_at,
             location=self.location,
+            is_sent=SENT_LABEL in self.label_ids,
             is_read=self.is_read,
             mime=mime,
             is_truncated=is_truncated,

@@ -81,6 +81,7 @@ class MessageReader:
             thread_id=message.thread_id,
             received_at=message.received_date_time,
             location=location,
+            is_sent=location is MessageLocation.SENT,
             is_read=message.is_read,
             mime=_extract_headers(mime) if is_truncated else mime,
             is_truncated=is_truncated,

@@ -18,6 +18,7 @@ async def test_fetched_message_has_its_mime_and_state(mail_client, mailbox):
         thread_id=stored.thread_id,
         received_at=received_at,
         location=MessageLocation.INBOX,
+        is_sent=False,
         is_read=False,
         mime=stored.raw,
         is_truncated=False,
