@@ -1,6 +1,6 @@
 """The provider-neutral mailbox interface. Every ID in it is the provider's."""
 
-from collections.abc import Sequence
+from collections.abc import Container, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
 from enum import StrEnum
@@ -142,6 +142,9 @@ class MailboxClient(Protocol):
 
     async def list_inbox_states(self, since: datetime) -> list[ProviderMessageState]:
         """List the whole inbox after `since`, to reconcile stored mail after a cursor expired."""
+
+    async def list_archived_ids(self, thread_ids: Container[str], since: datetime) -> list[str]:
+        """List the messages of `thread_ids` in ARCHIVE that were received after `since`."""
 
     async def fetch_message_state(self, message_id: str) -> ProviderMessageState:
         """`location` is always set, and is DELETED for a message that no longer exists."""

@@ -16,6 +16,7 @@ from dayfold.sync.downloads import (
     list_due_downloads,
     record_batch_outcome,
 )
+from dayfold.sync.jobs import QUEUE_ARCHIVED_REPLIES
 from dayfold.sync.leases import Lease, lock_leased_account
 from dayfold.sync.models import PendingDownload
 from dayfold.sync.states import apply_states
@@ -108,6 +109,9 @@ async def _record_progress(context: Context, account: MailAccount, batch: Downlo
     if batch.errors:
         return
     account.last_sync_at = context.get_now()
-    if not await has_backlog(context, account):
-        account.import_total_count = account.imported_count
-        account.import_completed_at = account.import_completed_at or context.get_now()
+    if await has_backlog(context, account):
+        return
+    account.import_total_count = account.imported_count
+    if account.import_completed_at is None:
+        account.import_completed_at = context.get_now()
+        context.enqueue_job(QUEUE_ARCHIVED_REPLIES, account.id)

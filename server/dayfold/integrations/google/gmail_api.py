@@ -2,7 +2,6 @@
 
 from base64 import urlsafe_b64encode
 from collections.abc import Sequence
-from datetime import datetime
 from typing import Literal
 
 from dayfold.integrations.google import gmail_wire as wire
@@ -65,14 +64,11 @@ class GmailApi:
         return await self._api.fetch(wire.HistoryList, "GET", "/history", params=params)
 
     async def list_messages(
-        self, labels: list[str], since: datetime | None, page_size: int, page_token: str | None
+        self, labels: list[str], query: str | None, page_size: int, page_token: str | None
     ) -> wire.MessageList:
         await self._reserve_quota("messages.list")
         params = omit_null_values(
-            labelIds=labels,
-            q=None if since is None else f"after:{int(since.timestamp())}",
-            maxResults=page_size,
-            pageToken=page_token,
+            labelIds=labels, q=query, maxResults=page_size, pageToken=page_token
         )
         return await self._api.fetch(wire.MessageList, "GET", "/messages", params=params)
 

@@ -56,8 +56,13 @@ class MessageReference(WireModel):
         return ProviderMessageState(self.id, self.location, self.is_read)
 
 
+class ListedMessage(WireModel):
+    id: str
+    thread_id: str
+
+
 class MessageList(WireModel):
-    messages: tuple[MessageReference, ...] = ()
+    messages: tuple[ListedMessage, ...] = ()
     next_page_token: str | None = None
 
 

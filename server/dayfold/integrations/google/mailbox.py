@@ -1,3 +1,4 @@
+from collections.abc import Container
 from contextlib import suppress
 from datetime import datetime, timedelta
 
@@ -28,6 +29,8 @@ from dayfold.integrations.provider_errors import ProviderNotFoundError
 
 MAX_LIST_PAGE_SIZE = 500
 MAX_CLOCK_SKEW = timedelta(minutes=1)
+# Archived mail has no label of its own. A list omits spam and trash by default.
+ARCHIVE_QUERY = "-in:inbox -in:sent -in:drafts"
 LABELS_BY_LOCATION = {
     MessageLocation.INBOX: wire.INBOX_LABEL,
     MessageLocation.SENT: wire.SENT_LABEL,
@@ -78,6 +81,10 @@ class GmailClient:
             ProviderMessageState(message_id, MessageLocation.INBOX, message_id not in unread_ids)
             for message_id in inbox_ids
         ]
+
+    async def list_archived_ids(self, thread_ids: Container[str], since: datetime) -> list[str]:
+        messages = await self._list_all_messages([], f"{_format_time_query(since)} {ARCHIVE_QUERY}")
+        return [message.id for message in messages if message.thread_id in thread_ids]
 
     async def fetch_message_state(self, message_id: str) -> ProviderMessageState:
         return await gmail_history.fetch_message_state(self._api, message_id)
@@ -148,18 +155,23 @@ class GmailClient:
 
     async def _run_import_query(self, query: ImportQuery) -> tuple[list[str], str | None]:
         labels = [LABELS_BY_LOCATION[query.location]]
-        page = await self._api.list_messages(labels, query.since, query.page_size, query.page_token)
+        time_query = _format_time_query(query.since) if query.since else None
+        page = await self._api.list_messages(labels, time_query, query.page_size, query.page_token)
         return [message.id for message in page.messages], page.next_page_token
 
     async def _list_all_ids(self, labels: list[str], since: datetime) -> list[str]:
-        message_ids: list[str] = []
+        messages = await self._list_all_messages(labels, _format_time_query(since))
+        return [message.id for message in messages]
+
+    async def _list_all_messages(self, labels: list[str], query: str) -> list[wire.ListedMessage]:
+        messages: list[wire.ListedMessage] = []
         page_token = None
         while True:
-            page = await self._api.list_messages(labels, since, MAX_LIST_PAGE_SIZE, page_token)
-            message_ids.extend(message.id for message in page.messages)
+            page = await self._api.list_messages(labels, query, MAX_LIST_PAGE_SIZE, page_token)
+            messages.extend(page.messages)
             page_token = page.next_page_token
             if page_token is None:
-                return message_ids
+                return messages
 
     async def _list_thread_messages(self, thread_id: str) -> list[wire.Message]:
         try:
@@ -176,3 +188,7 @@ class GmailClient:
 
     async def _is_deleted(self, message_id: str) -> bool:
         return (await self.fetch_message_state(message_id)).location is MessageLocation.DELETED
+
+
+def _format_time_query(since: datetime) -> str:
+    return f"after:{int(since.timestamp())}"

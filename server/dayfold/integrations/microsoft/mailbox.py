@@ -1,3 +1,4 @@
+from collections.abc import Container
 from contextlib import suppress
 from datetime import datetime
 from functools import partial
@@ -88,10 +89,18 @@ class GraphMailboxClient:
         return await delta.list_changes(self._api, self._reader, sync_cursor)
 
     async def list_inbox_states(self, since: datetime) -> list[ProviderMessageState]:
-        condition = f"receivedDateTime ge {format_timestamp(since)}"
+        path = build_folder_messages_path(MessageLocation.INBOX)
         return [
             ProviderMessageState(message.id, MessageLocation.INBOX, message.is_read)
-            for message in await self._list_messages(MessageLocation.INBOX, condition)
+            for message in await self._list_messages_since(path, since)
+        ]
+
+    async def list_archived_ids(self, thread_ids: Container[str], since: datetime) -> list[str]:
+        return [
+            message.id
+            for message in await self._list_messages_since("/me/messages", since)
+            if message.thread_id in thread_ids
+            and await self._reader.get_location(message) is MessageLocation.ARCHIVE
         ]
 
     async def fetch_message_state(self, message_id: str) -> ProviderMessageState:
@@ -104,7 +113,8 @@ class GraphMailboxClient:
         condition = f"conversationId eq {quote_string(thread_id)}"
         messages = []
         for location in SYNCED_FOLDER_NAMES:
-            messages.extend(await self._list_messages(location, condition))
+            path = build_folder_messages_path(location)
+            messages.extend(await self._list_messages(path, condition))
         messages.sort(key=lambda message: message.received_date_time)
         return [message.id for message in messages]
 
@@ -141,8 +151,10 @@ class GraphMailboxClient:
         state = await self._reader.fetch_state(draft.id)
         return SendOutcome.SENT if state.location is MessageLocation.SENT else SendOutcome.UNKNOWN
 
-    async def _list_messages(self, location: MessageLocation, condition: str) -> list[wire.Message]:
-        path = build_folder_messages_path(location)
+    async def _list_messages_since(self, path: str, since: datetime) -> list[wire.Message]:
+        return await self._list_messages(path, f"receivedDateTime ge {format_timestamp(since)}")
+
+    async def _list_messages(self, path: str, condition: str) -> list[wire.Message]:
         params: dict[str, ParameterValue] = {
             "$select": wire.MESSAGE_FIELDS,
             "$filter": condition,

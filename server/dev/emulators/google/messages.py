@@ -24,6 +24,8 @@ from dev.emulators.google.message_resources import (
 )
 from dev.emulators.mailbox import Folder, Mailbox, StoredMessage
 
+LABELS_BY_OPERAND = {"inbox": "INBOX", "sent": "SENT", "drafts": "DRAFT"}
+
 router = APIRouter(prefix=GMAIL_PREFIX)
 
 
@@ -33,8 +35,8 @@ class PageQuery(ApiModel):
 
 
 class MessageQuery(PageQuery):
-    label_ids: list[str] = Field(min_length=1)
-    q: str = Field(default="after:0", pattern=r"^after:\d+$")
+    label_ids: list[str] = Field(default_factory=list)
+    q: str = Field(default="after:0", pattern=r"^after:\d+( -in:(inbox|sent|drafts))*$")
 
 
 class HistoryQuery(PageQuery):
@@ -61,7 +63,9 @@ async def list_messages(
     query: Annotated[MessageQuery, Query()],
     mailbox: Annotated[Mailbox, GOOGLE_API.require_mailbox("mail.list", GMAIL_SCOPE, units=5)],
 ) -> Json:
-    min_timestamp = int(query.q.removeprefix("after:"))
+    timestamp, *operands = query.q.removeprefix("after:").split(" -in:")
+    min_timestamp = int(timestamp)
+    excluded_labels = {"SPAM", "TRASH", *(LABELS_BY_OPERAND[operand] for operand in operands)}
     required_labels = set(query.label_ids)
     recent_messages = takewhile(
         lambda message: message.received_at.timestamp() >= min_timestamp,
@@ -70,7 +74,8 @@ async def list_messages(
     matches = (
         message
         for message in recent_messages
-        if message.folder is not Folder.TRASH and required_labels.issubset(list_labels(message))
+        if excluded_labels.isdisjoint(list_labels(message))
+        and required_labels.issubset(list_labels(message))
     )
     messages = list(islice(matches, query.max_results + 1))
     page = messages[: query.max_results]

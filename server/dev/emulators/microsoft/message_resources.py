@@ -89,7 +89,14 @@ def _parse_filter(request: Request) -> dict[str, str]:
 def iterate_folder(
     request: Request, mailbox: Mailbox, folder: Folder, before_key: str | None = None
 ) -> Iterator[StoredMessage]:
-    """Yield the messages of `folder` that match the request's `$filter`, newest first."""
+    messages = iterate_matches(request, mailbox, before_key)
+    return (message for message in messages if message.folder is folder)
+
+
+def iterate_matches(
+    request: Request, mailbox: Mailbox, before_key: str | None = None
+) -> Iterator[StoredMessage]:
+    """Yield the messages of all folders that match the request's `$filter`, newest first."""
     operands = _parse_filter(request)
     if end := operands.get("receivedDateTime lt"):
         before_key = build_sort_key(datetime.fromisoformat(end), sequence=0)
@@ -99,4 +106,4 @@ def iterate_folder(
         messages = takewhile(lambda message: message.received_at >= start_time, messages)
     if thread_id := operands.get("conversationId eq"):
         messages = reversed(mailbox.list_thread_messages(thread_id))
-    return (message for message in messages if message.folder is folder)
+    return messages

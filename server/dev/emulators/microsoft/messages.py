@@ -1,5 +1,6 @@
 """Graph's user, mail folders and messages."""
 
+from collections.abc import Iterator
 from itertools import islice
 from typing import Annotated
 
@@ -7,7 +8,7 @@ from fastapi import APIRouter, Body, Request, Response
 
 from dayfold.schemas import ApiModel
 from dev.emulators.errors import Json
-from dev.emulators.mailbox import Mailbox
+from dev.emulators.mailbox import Mailbox, StoredMessage
 from dev.emulators.microsoft.api import (
     GRAPH_API,
     GRAPH_PREFIX,
@@ -21,6 +22,7 @@ from dev.emulators.microsoft.message_resources import (
     build_message_resource,
     format_folder_id,
     iterate_folder,
+    iterate_matches,
     require_draft,
     require_folder,
     require_message,
@@ -63,9 +65,18 @@ async def get_folder(folder_name: str) -> Json:
 
 
 @router.get("/mailFolders/{folder_name}/messages")
-async def list_messages(folder_name: str, request: Request, mailbox: ListMailbox) -> Json:
+async def list_folder_messages(folder_name: str, request: Request, mailbox: ListMailbox) -> Json:
+    folder = require_folder(folder_name)
+    return _build_message_page(request, iterate_folder(request, mailbox, folder))
+
+
+@router.get("/messages")
+async def list_messages(request: Request, mailbox: ListMailbox) -> Json:
+    return _build_message_page(request, iterate_matches(request, mailbox))
+
+
+def _build_message_page(request: Request, matches: Iterator[StoredMessage]) -> Json:
     start_index, end_index = get_page_bounds(request)
-    matches = iterate_folder(request, mailbox, require_folder(folder_name))
     messages = list(islice(matches, end_index + 1))
     resources = [build_message_resource(request, item) for item in messages[start_index:end_index]]
     return build_page(request, resources, has_more=len(messages) > end_index)
