@@ -14,7 +14,12 @@ MAX_TERM_LENGTH = 40
 
 # Thai, kana, Han and Hangul. Each character is a term, and a query matches them as a phrase.
 UNSPACED_CHARACTERS = "\u0e01-\u0e30\u3041-\u3096\u30a1-\u30fa\u30fc\u3400-\u9fff\uac00-\ud7a3"
-WORD_PATTERN = re.compile(rf"([{UNSPACED_CHARACTERS}])|[^\W_{UNSPACED_CHARACTERS}]+")
+LETTER = rf"[^\W_{UNSPACED_CHARACTERS}]"
+# `\w` matches neither the soft hyphen nor a combining mark, such as an Arabic or Hindi vowel.
+MARKS = "\u00ad" + "".join(
+    chr(code) for code in range(0x10000) if unicodedata.category(chr(code)).startswith("M")
+)
+WORD_PATTERN = re.compile(rf"([{UNSPACED_CHARACTERS}])|(?:{LETTER}+[{MARKS}]*)+")
 # Letters whose accent is not a combining character.
 BASE_LETTERS = str.maketrans({"ø": "o", "ł": "l", "đ": "d", "ı": "i", "æ": "ae", "œ": "oe"})
 

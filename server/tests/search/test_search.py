@@ -28,6 +28,15 @@ async def test_message_is_found_by_any_part_without_case_or_accents(client, mess
     assert await list_subjects(client, "/search", q=query) == ["Contract <renewal>"]
 
 
+@pytest.mark.parametrize(
+    ("text", "query"), [("Ver\u00adsicherung", "versicherung"), ("שָׁלוֹם", "שלום"), ("محمّد", "محمد")]
+)
+async def test_soft_hyphens_and_vowel_marks_do_not_divide_a_word(client, gmail, text, query):
+    await gmail.receive_message(build_message(subject="Letter", text=text))
+
+    assert await list_subjects(client, "/search", q=query) == ["Letter"]
+
+
 @pytest.mark.parametrize("query", ["", "'&|!():*\\", "\x00", "x" * 5000, "renewal zebra", "議会"])
 async def test_any_text_is_a_valid_query(client, message, query):
     assert await list_subjects(client, "/search", q=query) == []
