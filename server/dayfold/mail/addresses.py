@@ -73,6 +73,7 @@ def parse_participant(entry: str) -> Participant:
     else:
         mailbox = GROUP_NAME_PATTERN.sub("", entry).strip()[:MAX_ADDRESS_LENGTH]
         name, address = getaddresses([mailbox])[0] if "(" in mailbox else ("", mailbox)
+        address = address or mailbox
     return Participant(
         name=decode_header_value(name).strip("\"' ")[:MAX_NAME_LENGTH],
         address=address.strip("<>' ").lower()[:MAX_ADDRESS_LENGTH],

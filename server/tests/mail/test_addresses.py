@@ -26,7 +26,8 @@ def test_address_list_gives_names_and_lower_case_addresses(text, expected):
     assert [(participant.name, participant.address) for participant in actual] == expected
 
 
-def test_invalid_entry_is_returned_for_the_caller_to_name():
-    actual = parse_address_list("kim@example.org, lee at example")
+@pytest.mark.parametrize("entry", ["lee at example", "(lee@example.org)"])
+def test_invalid_entry_is_returned_for_the_caller_to_name(entry):
+    actual = parse_address_list(f"kim@example.org, {entry}")
 
-    assert actual[1].address == "lee at example"
+    assert actual[1].address == entry
