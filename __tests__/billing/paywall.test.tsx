@@ -58,14 +58,14 @@ it.each([
   expect(screen.getByText(expectedMessage)).toBeVisible();
 });
 
-it('closes when a pending purchase completes', async () => {
+it('continues to the team form when a pending purchase completes', async () => {
   const { services, pressSubscribe } = await openPaywall();
   services.billing.outcome = 'pending';
   await pressSubscribe();
 
   act(() => services.billing.completePendingPurchase());
 
-  expect(await screen.findByText('Use Dayfold as a team')).toBeVisible();
+  expect(await screen.findByLabelText('Team name')).toBeOnTheScreen();
 });
 
 it('leaves a transaction unfinished when the server cannot verify it', async () => {

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { buildSubscription } from '../../dev/api-server/features/customer';
 import { buildProposal } from '../../dev/api-server/features/day';
 import {
   buildThread,
@@ -188,6 +189,19 @@ describe('follow-ups', () => {
     const { server } = await openReview(buildRecords());
 
     expect(server.getRequests('POST /follow-ups/drafts')).toHaveLength(1);
+  });
+
+  it('asks for the missing nudges again after an upgrade', async () => {
+    const { server } = await openReview({
+      ...buildRecords(),
+      subscription: buildSubscription('none'),
+    });
+
+    server.records.subscription = buildSubscription('starter');
+    server.publishChange('subscription');
+    await advanceTime();
+
+    expect(server.getRequests('POST /follow-ups/drafts')).toHaveLength(2);
   });
 
   it('shows a requested nudge for approval', async () => {

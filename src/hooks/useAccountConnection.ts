@@ -10,6 +10,7 @@ import {
 import { useServices } from '../services/ServicesContext';
 import { getAuthorizationCode } from '../utils/authorizationCode';
 import { useToast } from './useToast';
+import { useUpgrade } from './useUpgrade';
 
 const PAGE_LOAD_ERROR: ApiError = { status: 503, code: 'provider_unavailable' };
 
@@ -32,6 +33,7 @@ export function useAccountConnection() {
   const { t } = useTranslation();
   const { authBrowser } = useServices();
   const { showToast } = useToast();
+  const { retryAfterUpgrade } = useUpgrade();
   const [beginAuthorization] = useBeginAccountAuthorizationMutation();
   const [redeemCode] = useConnectAccountMutation();
   const [pendingTarget, setPendingTarget] = useState<ConnectionTarget | null>(null);
@@ -65,7 +67,7 @@ export function useAccountConnection() {
     setFailure(null);
     setPendingTarget(target);
     try {
-      const returnedUrl = await requestConsent(target);
+      const returnedUrl = await retryAfterUpgrade(() => requestConsent(target));
       if (returnedUrl) {
         const connectAccountRequest = { code: getAuthorizationCode(returnedUrl) };
         const { address } = await redeemCode({ connectAccountRequest }).unwrap();

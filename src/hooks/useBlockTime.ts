@@ -2,6 +2,7 @@ import { useBlockTimeMutation } from '../api/generated';
 import { useDateFormat } from './useDateFormat';
 import { useProposalText } from './useProposalText';
 import { useToast } from './useToast';
+import { useUpgrade } from './useUpgrade';
 
 /** Requests a focus proposal for a commitment and opens the date that shows it. */
 export function useBlockTime(onOpenDay: (date: string, proposalId: string) => void) {
@@ -9,16 +10,21 @@ export function useBlockTime(onOpenDay: (date: string, proposalId: string) => vo
   const { getLocalDate } = useDateFormat();
   const { getNoSlotMessage } = useProposalText();
   const { showToast, showError } = useToast();
+  const { retryAfterUpgrade } = useUpgrade();
 
   async function blockTime(commitmentId: string): Promise<void> {
-    const { data, error } = await requestBlock({ commitmentId });
-    if (!data) {
+    try {
+      const { items, noSlot } = await retryAfterUpgrade(() =>
+        requestBlock({ commitmentId }).unwrap(),
+      );
+      if (noSlot) {
+        showToast({ message: getNoSlotMessage(noSlot), icon: 'error' });
+      } else {
+        const [proposal] = items;
+        onOpenDay(getLocalDate(proposal.newStart), proposal.id);
+      }
+    } catch (error) {
       showError(error);
-    } else if (data.noSlot) {
-      showToast({ message: getNoSlotMessage(data.noSlot), icon: 'error' });
-    } else {
-      const [proposal] = data.items;
-      onOpenDay(getLocalDate(proposal.newStart), proposal.id);
     }
   }
 

@@ -12,6 +12,7 @@ import { useAccounts } from './useAccounts';
 import { useParticipantInput } from './useParticipantInput';
 import { useSavedDraftActions } from './useSavedDraftActions';
 import { useToast } from './useToast';
+import { useUpgrade } from './useUpgrade';
 
 export type ComposeEditorState = ReturnType<typeof useComposeEditor>;
 
@@ -38,6 +39,7 @@ export function useComposeEditor(initialContent: DraftContent, isForward: boolea
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
+  const { retryAfterUpgrade } = useUpgrade();
   const { saveDraft } = useSavedDraftActions();
   const [regenerateDraft, { isLoading: isWriting }] = useRegenerateDraftMutation();
   const [content, setContent] = useState(initialContent);
@@ -74,10 +76,9 @@ export function useComposeEditor(initialContent: DraftContent, isForward: boolea
     const { draftId, body: previousBody } = content;
     saveDraft(content);
     await dispatch(flushDraft(draftId));
-    const { body, subject } = await regenerateDraft({
-      draftId,
-      regenerateDraftRequest: { instruction },
-    }).unwrap();
+    const { body, subject } = await retryAfterUpgrade(() =>
+      regenerateDraft({ draftId, regenerateDraftRequest: { instruction } }).unwrap(),
+    );
     // Text typed meanwhile wins, also in a second editor that was opened after this one closed.
     if (latestContent.current.body !== previousBody || !navigation.isFocused()) {
       return;

@@ -13,6 +13,7 @@ import { actionRemoved } from '../store/queue/queueSlice';
 import { selectQueuedActions } from '../store/queue/selectors';
 import type { AppThunk } from '../store/store';
 import { useToast } from './useToast';
+import { useUpgrade } from './useUpgrade';
 
 /** Shows `draft` without waiting for a refetch. It replaces the edits that the server has saved. */
 function showGeneratedDraft(threadId: string, draft: DraftResponse): AppThunk {
@@ -27,6 +28,7 @@ function showGeneratedDraft(threadId: string, draft: DraftResponse): AppThunk {
 export function useDraftGeneration(threadId: string) {
   const dispatch = useAppDispatch();
   const { showError } = useToast();
+  const { retryAfterUpgrade } = useUpgrade();
   const [requestReply, { error: replyError }] = useGenerateReplyMutation();
   const [requestRegeneration] = useRegenerateDraftMutation();
   const [isGenerating, setIsGenerating] = useState(false);
@@ -39,7 +41,7 @@ export function useDraftGeneration(threadId: string) {
     setIsGenerating(true);
     try {
       await dispatch(flushDraft(draftId));
-      dispatch(showGeneratedDraft(threadId, await requestDraft()));
+      dispatch(showGeneratedDraft(threadId, await retryAfterUpgrade(requestDraft)));
       return true;
     } catch (error) {
       showError(error);

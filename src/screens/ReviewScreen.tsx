@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRequestFollowUpDraftsMutation } from '../api/generated';
+import { useGetSubscriptionQuery, useRequestFollowUpDraftsMutation } from '../api/generated';
 import ReviewDeck from '../components/review/ReviewDeck';
 import ReviewSkeleton from '../components/review/ReviewSkeleton';
 import { ErrorState, Screen, StackHeader } from '../components/ui';
@@ -17,14 +17,15 @@ export default function ReviewScreen(props: Props) {
   const { t } = useTranslation();
   const { query, cards, isSettled } = useReviewCards();
   const [requestFollowUpDrafts] = useRequestFollowUpDraftsMutation();
+  const tier = useGetSubscriptionQuery().data?.tier;
   const isNudgeMissing = cards?.some(card => getPrimaryAction(card) === 'writeNudge');
 
-  // If this request fails, the card still offers to write its nudge.
+  // The server prepares nudges only on a paid `tier`. Otherwise each card offers to write its own.
   useEffect(() => {
     if (isNudgeMissing) {
       requestFollowUpDrafts();
     }
-  }, [isNudgeMissing, requestFollowUpDrafts]);
+  }, [isNudgeMissing, requestFollowUpDrafts, tier]);
 
   if (cards) {
     return <ReviewDeck cards={cards} isSettled={isSettled} {...props} />;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAskOrganizerMutation, type EventResponse } from '../../api/generated';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useToast } from '../../hooks/useToast';
+import { useUpgrade } from '../../hooks/useUpgrade';
 import { Button, Row, Text } from '../ui';
 
 interface Props {
@@ -17,13 +18,14 @@ export default function EventActions({ event, onStartMove, onOpenDraft }: Props)
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const { showError } = useToast();
+  const { retryAfterUpgrade } = useUpgrade();
   const [askOrganizer, { isLoading }] = useAskOrganizerMutation();
 
   async function handleAskOrganizer() {
-    const { data: draft, error } = await askOrganizer({ eventId: event.id });
-    if (draft) {
+    try {
+      const draft = await retryAfterUpgrade(() => askOrganizer({ eventId: event.id }).unwrap());
       onOpenDraft(draft.id);
-    } else {
+    } catch (error) {
       showError(error);
     }
   }
