@@ -1,13 +1,21 @@
 import { useRef, useState, type ReactNode } from 'react';
-import type { TextInput, TextInputKeyPressEvent } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type TextInput,
+  type TextInputKeyPressEvent,
+} from 'react-native';
 import styled from 'styled-components/native';
 import type { Participant } from '../../api/generated';
 import type { ParticipantInput } from '../../hooks/useParticipantInput';
+import { spacing } from '../../theme';
 import { Column, Field, Input, Row, Text } from '../ui';
 import ParticipantChip, { CHIP_HEIGHT } from './ParticipantChip';
 import ParticipantSuggestions from './ParticipantSuggestions';
 
 const VERTICAL_PADDING = 9;
+const LINE_HEIGHT = CHIP_HEIGHT + 2 * VERTICAL_PADDING;
 
 interface Props {
   label: string;
@@ -29,6 +37,11 @@ export default function ParticipantField({
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const lastParticipant = input.participants.at(-1);
+  const isInputIdle = lastParticipant !== undefined && !isFocused && input.text === '';
+
+  function focusInput() {
+    inputRef.current?.focus();
+  }
 
   function handleBlur() {
     setIsFocused(false);
@@ -45,16 +58,24 @@ export default function ParticipantField({
 
   function handleSelect(participant: Participant) {
     input.addParticipants([participant]);
-    inputRef.current?.focus();
+    focusInput();
   }
 
   return (
     <Column $gap="xs">
       <Field error={input.error ?? error} isFocused={isFocused}>
-        <Entries $gap="sm" $fill $wrap>
+        <Pressable
+          style={styles.firstLine}
+          accessible={false}
+          tabIndex={-1}
+          hitSlop={spacing.lg}
+          onPress={focusInput}
+        >
           <Text aria-hidden color="labelTertiary">
             {label}
           </Text>
+        </Pressable>
+        <Entries $gap="sm" $fill $wrap>
           {input.participants.map(participant => (
             <ParticipantChip
               key={participant.address}
@@ -62,7 +83,7 @@ export default function ParticipantField({
               onRemove={() => input.removeParticipant(participant)}
             />
           ))}
-          <AddressInput
+          <Input
             ref={inputRef}
             aria-label={label}
             autoCapitalize="none"
@@ -71,6 +92,11 @@ export default function ParticipantField({
             autoFocus={autoFocus}
             inputMode="email"
             placeholder={lastParticipant ? undefined : placeholder}
+            style={[
+              styles.input,
+              isInputIdle ? styles.idleInput : styles.activeInput,
+              input.text !== '' && styles.filledInput,
+            ]}
             submitBehavior={input.text ? 'submit' : 'blurAndSubmit'}
             value={input.text}
             onBlur={handleBlur}
@@ -80,7 +106,7 @@ export default function ParticipantField({
             onSubmitEditing={() => input.commitText()}
           />
         </Entries>
-        {trailing}
+        {trailing ? <View style={styles.firstLine}>{trailing}</View> : null}
       </Field>
       {input.text.trim() !== '' && (
         <ParticipantSuggestions
@@ -97,9 +123,19 @@ const Entries = styled(Row)`
   padding: ${VERTICAL_PADDING}px 0;
 `;
 
-// The negative margin extends the touch target over the field's padding.
-const AddressInput = styled(Input)`
-  flex: 1 1 ${({ value }) => (value ? 140 : 40)}px;
-  min-height: ${CHIP_HEIGHT + 2 * VERTICAL_PADDING}px;
-  margin: -${VERTICAL_PADDING}px 0;
-`;
+const styles = StyleSheet.create({
+  firstLine: { alignSelf: 'flex-start', justifyContent: 'center', minHeight: LINE_HEIGHT },
+  // Constant, because a change of `zIndex` reinserts the native view, which can drop the focus.
+  input: { zIndex: -1 },
+  // The negative margin extends the touch target over the field's padding.
+  activeInput: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 40,
+    minHeight: LINE_HEIGHT,
+    marginVertical: -VERTICAL_PADDING,
+  },
+  filledInput: { flexBasis: 140 },
+  // Behind the chips, the input still receives taps but cannot wrap onto an empty line.
+  idleInput: { position: 'absolute', top: 0, left: 0, width: '100%', height: '100%' },
+});
