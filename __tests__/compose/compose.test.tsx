@@ -91,6 +91,41 @@ it('asks before closing with a recipient that is not saved yet', async () => {
   expect(screen.getByText('Discard your changes?')).toBeVisible();
 });
 
+it('does not report a saved draft while it asks about a recipient', async () => {
+  const { pressButton } = await writeMessage({ to: 'kim' });
+
+  await pressButton('Close');
+
+  expect(screen.queryByText('Saved to Drafts', { includeHiddenElements: true })).toBeNull();
+});
+
+describe('a list of recipients pasted offline', () => {
+  const ADDRESS_LIST = 'jan@example.org; kim@example.org';
+
+  async function pasteListOffline() {
+    const app = await writeMessage({ to: '' });
+    app.network.setOnline(false);
+    fillField('To', ADDRESS_LIST);
+    await advanceTime();
+    return app;
+  }
+
+  it('stays in the field with an explanation', async () => {
+    await pasteListOffline();
+
+    expect(screen.getByLabelText('To')).toHaveDisplayValue(ADDRESS_LIST);
+    expect(screen.getByText(/^While you’re offline, add one address at a time/)).toBeVisible();
+  });
+
+  it('is added when the connection returns', async () => {
+    const { network } = await pasteListOffline();
+
+    network.setOnline(true);
+
+    expect(await screen.findByLabelText('Remove kim@example.org')).toBeVisible();
+  });
+});
+
 it('shows the attachments of a forward while offline', async () => {
   const attachment = buildAttachment('plan.pdf');
   const threads = [buildThread({ messages: [buildMessage({ attachments: [attachment] })] })];

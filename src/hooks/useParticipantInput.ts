@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { getErrorMessage, isUnansweredError } from '../api/errors';
@@ -7,6 +7,8 @@ import {
   type ParsedRecipientsResponse,
   type Participant,
 } from '../api/generated';
+import { selectIsOffline } from '../store/connectivitySlice';
+import { useAppSelector } from '../store/hooks';
 import { emailAddressSchema } from '../utils/emailAddress';
 
 const TERMINATED_ADDRESS = /@[^\s,;]+[,;>]$|^\S+@\S+\s$/;
@@ -26,6 +28,8 @@ export function useParticipantInput(
 ) {
   const { t } = useTranslation();
   const [parseRecipients] = useParseRecipientsMutation();
+  const isOffline = useAppSelector(selectIsOffline);
+  const offlineError = t('common.participants.offline');
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
   // The user can keep editing while the server parses a list.
@@ -71,10 +75,16 @@ export function useParticipantInput(
     if (result.data) {
       return applyParsedList(value, result.data);
     }
-    const isOffline = isUnansweredError(result.error);
-    setError(isOffline ? t('common.participants.offline') : getErrorMessage(result.error));
+    setError(isUnansweredError(result.error) ? offlineError : getErrorMessage(result.error));
     return null;
   }
+
+  const commitOfflineText = useEffectEvent(() => error === offlineError && commitText());
+  useEffect(() => {
+    if (!isOffline) {
+      commitOfflineText();
+    }
+  }, [isOffline]);
 
   function changeText(value: string): void {
     const isPasted = value.length > text.length + 1;

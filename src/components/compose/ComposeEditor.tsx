@@ -61,7 +61,7 @@ export default function ComposeEditor({
   }
 
   function handleClose(): void {
-    if (savedDraft && editor.content !== initialContent) {
+    if (savedDraft && editor.content !== initialContent && !hasUnsavedRecipient) {
       showToast({ message: t('compose.saved') });
     }
     onClose();
