@@ -2,7 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { buildAccount } from '../../dev/api-server/features/customer';
 import { buildEvent, buildProposal } from '../../dev/api-server/features/day';
-import { buildDraft, buildThread } from '../../dev/api-server/features/mail/builders';
+import {
+  buildDraft,
+  buildThread,
+  buildThreadWithDraft,
+} from '../../dev/api-server/features/mail/builders';
+import { APPROVE_ENDPOINT } from '../support/endpoints';
 import { getButton } from '../support/queries';
 import { advanceTime, renderApp } from '../support/renderApp';
 
@@ -96,6 +101,35 @@ it('reports a calendar change that failed after Accept', async () => {
   await renderApp({ threads: [], proposals: [buildProposal({ title: 'Demo', ...failure })] });
 
   expect(screen.getByText('“Demo” wasn’t booked.')).toBeVisible();
+});
+
+describe('the subtitle', () => {
+  it.each([false, true])('counts a failed reply once when needsYou is %s', async needsYou => {
+    await renderApp({ threads: [buildThreadWithDraft({ needsYou }, { status: 'failed' })] });
+
+    expect(screen.getByText('1 needs you today')).toBeVisible();
+  });
+
+  it('counts a reply that failed in the queue', async () => {
+    const { user, server } = await renderApp({
+      threads: [buildThreadWithDraft({ needsYou: false })],
+    });
+    server.failRoute(APPROVE_ENDPOINT, 422, 'invalid_recipient');
+
+    await user.press(getButton('Approve draft'));
+
+    expect(await screen.findByText('1 needs you today')).toBeVisible();
+  });
+
+  it('does not say "Up to date" while an account is signed out', async () => {
+    await renderApp({
+      threads: [],
+      accounts: [buildAccount({ status: 'expired', isWritable: false })],
+    });
+
+    expect(screen.getByText('Work account signed out.')).toBeVisible();
+    expect(screen.queryByText('Up to date')).toBeNull();
+  });
 });
 
 describe('Archive', () => {

@@ -5,6 +5,7 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAccounts } from '../../hooks/useAccounts';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import type { Inbox } from '../../hooks/useInbox';
 import { useNow } from '../../hooks/useNow';
@@ -22,6 +23,7 @@ function useInboxStatus({ threads, query, counts, isImporting }: Inbox): string 
   const now = useNow();
   const { formatListTime } = useDateFormat();
   const isOffline = useAppSelector(selectIsOffline);
+  const areAccountsSyncing = useAccounts().every(account => account.isWritable);
   const updatedAt = query.fulfilledTimeStamp;
   const count = counts?.needsYouCount;
 
@@ -37,9 +39,10 @@ function useInboxStatus({ threads, query, counts, isImporting }: Inbox): string 
   if (!threads || isImporting || count === undefined) {
     return t('inbox.status.sorting');
   }
-  return count > 0 && threads.length > 0
-    ? t('inbox.status.needsYou', { count })
-    : t('inbox.status.upToDate');
+  if (count > 0 && threads.length > 0) {
+    return t('inbox.status.needsYou', { count });
+  }
+  return areAccountsSyncing ? t('inbox.status.upToDate') : undefined;
 }
 
 function HeaderContent({ status, onOpen }: Pick<Props, 'onOpen'> & { status?: string }) {
