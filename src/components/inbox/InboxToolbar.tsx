@@ -47,10 +47,11 @@ export default function InboxToolbar({ inbox, onOpenReview }: Props) {
       )}
       {reviewCount > 0 && (
         <Button
-          size="small"
+          size={canFilter ? 'small' : 'medium'}
           variant="tinted"
+          fillsRow={!canFilter}
           icon={isNarrow && canFilter ? undefined : Layers}
-          label={t('inbox.review', { count: reviewCount })}
+          label={t(canFilter ? 'inbox.review' : 'brief.review', { count: reviewCount })}
           onPress={onOpenReview}
         />
       )}
