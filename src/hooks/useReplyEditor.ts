@@ -4,11 +4,11 @@ import { v4 as createUuid } from 'uuid';
 import type { RegenerateDraftRequest, ThreadResponse } from '../api/generated';
 import { useAppDispatch } from '../store/hooks';
 import type { DraftContent } from '../store/queue/draftActions';
-import { actionRemoved } from '../store/queue/queueSlice';
 import { enqueueAction, undoAction } from '../store/queue/thunks';
 import { requiresSendAnyway } from '../utils/draftStatus';
 import { useApproveThread } from './useApproveThread';
 import { useDraftGeneration } from './useDraftGeneration';
+import { removeFailedReplyActions } from './useMailActions';
 import type { OpenThreadView } from './useThread';
 import { useToast } from './useToast';
 
@@ -56,22 +56,25 @@ export function useReplyEditor(view: OpenThreadView) {
 
   function saveReply(content: DraftContent): void {
     dispatch(enqueueAction({ type: 'saveDraft', payload: content }));
+    dispatch(removeFailedReplyActions(content));
+  }
+
+  /** A failed action may hold the only copy of the text, which Undo and Regenerate need saved. */
+  function saveFailedReply(content: DraftContent): void {
     if (replyAction?.status === 'failed') {
-      dispatch(actionRemoved(replyAction.id));
+      saveReply(content);
     }
   }
 
   function sendReply(content: DraftContent): void {
-    // The failed action may hold the only copy of the text, which Undo must bring back.
-    if (replyAction?.status === 'failed') {
-      saveReply(content);
-    }
+    saveFailedReply(content);
     const sendAnyway = requiresSendAnyway(reply.status);
     approveThread(thread, { ...content, lastSeenMessageId: thread.latestMessageId, sendAnyway });
   }
 
   async function regenerateReply(content: DraftContent, request: RegenerateDraftRequest) {
     const wasEdited = reply.status !== 'proposed';
+    saveFailedReply(content);
     const isWritten = await regenerateDraft(content.draftId, request);
     setFailedInstruction(isWritten ? '' : (request.instruction ?? ''));
     if (isWritten && wasEdited) {

@@ -1,6 +1,6 @@
 export const mailErrors = {
   attachment_not_found: 'This attachment is no longer available.',
-  draft_already_sent: 'This draft has already been sent.',
+  draft_already_sent: 'Another version of this draft was already sent.',
   draft_discarded: 'This draft was discarded.',
   draft_empty: 'Write something before sending.',
   draft_has_placeholder: 'Fill in the highlighted part before sending.',
