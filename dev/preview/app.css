@@ -16,6 +16,8 @@
 }
 
 * {
+  /* Yoga gives a flex item no automatic minimum, so a long word wraps instead of overflowing. */
+  min-width: 0;
   scrollbar-width: none;
 }
 
