@@ -5,7 +5,6 @@ import { useAccounts } from './useAccounts';
 import { useParticipantInput } from './useParticipantInput';
 import { useSlotSearch } from './useSlotSearch';
 
-const SUBJECT_PREFIXES = /^(?:(?:re|fwd?|aw|wg):\s*)+/i;
 const MAX_ATTENDEE_COUNT = 20;
 // The server's limit of 200 less the prefix of a focus block.
 export const MAX_TITLE_LENGTH = 190;
@@ -26,9 +25,7 @@ export function useFindTime(
   const { t } = useTranslation();
   const { data: agents } = useListAgentsQuery();
   const accounts = useAccounts().filter(account => account.isWritable);
-  const defaultTitle = (defaults.title ?? '')
-    .replace(SUBJECT_PREFIXES, '')
-    .slice(0, MAX_TITLE_LENGTH);
+  const defaultTitle = (defaults.title ?? '').slice(0, MAX_TITLE_LENGTH);
   const [type, setType] = useState<BookingType>('book');
   const [title, setTitle] = useState(defaultTitle);
   const [attendees, setAttendees] = useState(defaults.attendees ?? []);
