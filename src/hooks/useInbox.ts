@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useGetInboxSummaryQuery, useRequestSyncMutation } from '../api/generated';
 import { useListInboxPagesInfiniteQuery } from '../api/inbox';
 import { useAppSelector } from '../store/hooks';
@@ -6,6 +6,7 @@ import { selectIsQueueBlocked } from '../store/queue/selectors';
 import { getInboxCounts } from '../utils/inboxCounts';
 import { listInboxThreads } from '../utils/inboxItems';
 import { useAccounts } from './useAccounts';
+import { useDebouncedValue } from './useDebouncedValue';
 import { useInboxRows } from './useInboxRows';
 import { useToast } from './useToast';
 import { useUnconfirmedActions } from './useUnconfirmedActions';
@@ -21,7 +22,7 @@ export function useInbox() {
   const { showError } = useToast();
   const [selectedFilter, setFilter] = useState<AccountFilter>({ selectedAt: 0 });
   // The pill responds at once, and the rows follow.
-  const filter = useDeferredValue(selectedFilter);
+  const filter = useDebouncedValue(selectedFilter, 0);
   const accounts = useAccounts();
   const findAccountId = (candidate: AccountFilter) =>
     accounts.find(({ id }) => id === candidate.accountId)?.id;

@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ListRenderItemInfo } from '@shopify/flash-list';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,12 +11,9 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { spacing } from '../../theme';
 import type { InboxItem } from '../../utils/inboxItems';
 import type { RowCommandHandler } from '../../utils/rowCommands';
-import { Banner, Column, Divider, Skeleton, SkeletonRows } from '../ui';
+import { Banner, Column, Divider, Skeleton, SkeletonRows, VirtualList } from '../ui';
 import InboxLink from './InboxLink';
 import ThreadCell from './ThreadCell';
-
-// Keeping the visible rows still would insert new high-priority mail above the viewport.
-const CONTENT_POSITION = { disabled: true };
 
 interface Props {
   inbox: Inbox;
@@ -84,14 +81,13 @@ export default function InboxList({ inbox, list, header, placeholder, onCommand 
   );
 
   return (
-    <FlashList
+    <VirtualList
       ref={list.listRef}
       data={list.items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={CONTENT_POSITION}
       refreshControl={refreshControl}
       ListHeaderComponent={header}
       ListEmptyComponent={placeholder}

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useContext, useDeferredValue, useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
@@ -22,7 +22,7 @@ interface Props {
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
   /**
-   * False for content that scrolls itself, such as a FlashList. It then gets no padding, and
+   * False for content that scrolls itself, such as a list. It then gets no padding, and
    * shrinks when the keyboard opens.
    */
   isScrollable?: boolean;
@@ -32,7 +32,7 @@ interface Props {
   children?: ReactNode;
 }
 
-function ScreenLayout({
+export default function Screen({
   header,
   footer,
   isScrollable = true,
@@ -84,16 +84,6 @@ function ScreenLayout({
       </Column>
     </Page>
   );
-}
-
-const MemoizedLayout = memo(ScreenLayout);
-
-/** An unfocused screen renders new props at low priority, so that it does not delay a tap. */
-export default function Screen(props: Props) {
-  const isFocused = useIsFocused();
-  const deferredProps = useDeferredValue(props);
-
-  return <MemoizedLayout {...(isFocused ? props : deferredProps)} />;
 }
 
 const Page = styled(KeyboardAvoidingView)`

@@ -1,15 +1,14 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { spacing } from '../../theme';
 import CardSlice from './CardSlice';
+import VirtualList, { type VirtualListProps } from './VirtualList';
 
 type ListProp =
-  'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'onEndReached';
+  'ref' | 'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'onEndReached';
 
-interface Props<Item> extends Pick<FlashListProps<Item>, ListProp> {
-  ref?: Ref<FlashListRef<Item>>;
+interface Props<Item> extends Pick<VirtualListProps<Item>, ListProp> {
   items: Item[];
   getKey: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
@@ -23,14 +22,13 @@ export default function VirtualListCard<Item>({
   ...listProps
 }: Props<Item>) {
   return (
-    <FlashList
+    <VirtualList
       {...listProps}
       data={items}
       keyExtractor={getKey}
       contentContainerStyle={styles.content}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       renderItem={({ item, index }) => (
         <CardSlice $isFirst={index === 0} $isLast={index === items.length - 1}>
           <CellContent $isFirst={index === 0}>{renderRow(item)}</CellContent>

@@ -52,6 +52,7 @@ export { default as Toggle } from './Toggle';
 export { default as ToggleRow } from './ToggleRow';
 export { default as Touchable } from './Touchable';
 export { default as UnsavedChangesGuard } from './UnsavedChangesGuard';
+export { default as VirtualList } from './VirtualList';
 export { default as VirtualListCard } from './VirtualListCard';
 export { Card, Column, Row, Separator } from './layout';
 export { Skeleton, SkeletonRows, SkeletonShape } from './Skeleton';
