@@ -58,31 +58,34 @@ textarea {
   background: light-dark(#1c1c1e, #fff);
 }
 
-/* React Native Web draws an old Material switch; these rules draw the iOS one. */
+/*
+ * React Native Web draws an old Material switch; these rules draw the iOS one. Each `:has()` ends
+ * its selector, because one before a combinator restyles the whole page on every DOM change.
+ */
 div:has(> input[role='switch']) {
   width: 51px !important;
   height: 31px !important;
+}
 
-  &:has(> :disabled) {
-    opacity: 0.45;
-  }
+div:has(> input[role='switch']:disabled) {
+  opacity: 0.45;
+}
 
-  > div:nth-child(1) {
-    height: 100%;
-    border-radius: 16px !important;
-  }
+div:has(+ div + input[role='switch']) {
+  height: 100%;
+  border-radius: 16px !important;
+}
 
-  > div:nth-child(2) {
-    width: 27px !important;
-    height: 27px !important;
-    margin: 2px !important;
-    background-color: #fff !important;
-    box-shadow: 0 1px 3px rgb(0 0 0 / 25%) !important;
-  }
+div:has(+ input[role='switch']) {
+  width: 27px !important;
+  height: 27px !important;
+  margin: 2px !important;
+  background-color: #fff !important;
+  box-shadow: 0 1px 3px rgb(0 0 0 / 25%) !important;
+}
 
-  &:has(> :checked) > div:nth-child(2) {
-    left: 20px;
-  }
+div:has(+ input[role='switch']:checked) {
+  left: 20px;
 }
 
 .auth-browser {
@@ -130,5 +133,5 @@ div:has(> input[role='switch']) {
  */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }

@@ -18,12 +18,13 @@ const connectivity: Connectivity = {
   },
 };
 
+const { hour12 } = Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions();
+
 const device: Device = {
   getAppVersion: () => version,
   getLocale: () => navigator.language,
   getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
-  uses24HourClock: () =>
-    !Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12,
+  uses24HourClock: () => !hour12,
 };
 
 export const browserServices: Omit<Services, 'billing' | 'push'> = {
