@@ -9,7 +9,7 @@ from dayfold.drafts.models import DraftKind, DraftStatus, DraftTone, HoldReason,
 from dayfold.drafts.reply_options import ReplyOptions
 from dayfold.mail.addresses import Participant
 from dayfold.mail.models import Attachment
-from dayfold.schemas import ApiModel, RequestModel, Timestamp
+from dayfold.schemas import ApiModel, PastedText, RequestModel, Timestamp
 
 MAX_BODY_LENGTH = 50_000
 MAX_SUBJECT_LENGTH = 998
@@ -140,7 +140,7 @@ class RegenerateDraftRequest(RequestModel):
 
 
 class ParseRecipientsRequest(RequestModel):
-    text: str = Field(max_length=MAX_ADDRESS_LIST_LENGTH)
+    text: PastedText = Field(max_length=MAX_ADDRESS_LIST_LENGTH)
 
 
 class ParsedRecipientsResponse(ApiModel):
