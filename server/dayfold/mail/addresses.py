@@ -11,8 +11,11 @@ from dayfold.text import remove_unstorable_characters
 MAX_ADDRESS_LENGTH = 320
 MAX_NAME_LENGTH = 200
 
+# The start of `Lund, Kim <kim@example.org>`, which Outlook copies without quotation marks.
+UNQUOTED_SURNAME = r' *\w[^@<>,;:."\n]*,(?= *\w[^@<>,;"\n]*<)'
 # One list entry: quoted strings, comments and encoded words may contain a separator.
 ENTRY_PATTERN = re.compile(
+    rf"(?:{UNQUOTED_SURNAME})?"
     r"""(?:"(?:[^"\\]|\\.){0,500}"|\((?:[^()\\]|\\.){0,500}\)|=\?[^?\s]+\?.\?[^?\s]*\?=|[^,;\n])+"""
 )
 GROUP_NAME_PATTERN = re.compile(r'^[^"<@:]*:')

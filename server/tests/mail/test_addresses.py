@@ -17,6 +17,14 @@ from dayfold.mail.addresses import parse_address_list
         ),
         ("=?utf-8?Q?M=C3=BCller,_Eva?= <eva@example.org>", [("Müller, Eva", "eva@example.org")]),
         ("lee@example.org (Lee Park)", [("Lee Park", "lee@example.org")]),
+        (
+            "Größer, Jan <jan@example.org>; Lund, Kim (Sales) <kim@example.org>",
+            [("Größer, Jan", "jan@example.org"), ("Lund, Kim (Sales)", "kim@example.org")],
+        ),
+        (
+            "lee.example.org, Kim <kim@example.org>",
+            [("", "lee.example.org"), ("Kim", "kim@example.org")],
+        ),
         ("undisclosed-recipients:;", []),
     ],
 )
