@@ -1,7 +1,7 @@
 """Participants of a message, and parsing of RFC 5322 address lists."""
 
 import re
-from collections.abc import Container
+from collections.abc import Iterable
 from email.utils import getaddresses
 
 from dayfold.mail.decoding import decode_header_value
@@ -10,6 +10,7 @@ from dayfold.text import remove_unstorable_characters
 
 MAX_ADDRESS_LENGTH = 320
 MAX_NAME_LENGTH = 200
+GMAIL_DOMAINS = ("gmail.com", "googlemail.com")
 
 # The start of `Lund, Kim <kim@example.org>`, which Outlook copies without quotation marks.
 UNQUOTED_SURNAME = r' *\w[^@<>,;:."\n]*,(?= *\w[^@<>,;"\n]*<)'
@@ -47,8 +48,16 @@ def remove_address_tag(address: str) -> str:
     return f"{local_part.partition('+')[0]}@{domain}"
 
 
-def is_own_address(address: str, own_addresses: Container[str]) -> bool:
-    return address in own_addresses or remove_address_tag(address) in own_addresses
+def normalize_gmail_address(address: str) -> str:
+    """Convert `lee.park@googlemail.com` to `leepark@gmail.com`, which is the same mailbox."""
+    local_part, _, domain = address.rpartition("@")
+    return f"{local_part.replace('.', '')}@gmail.com" if domain in GMAIL_DOMAINS else address
+
+
+def is_own_address(address: str, own_addresses: Iterable[str]) -> bool:
+    address = normalize_gmail_address(address)
+    variants = (address, remove_address_tag(address))
+    return any(normalize_gmail_address(own_address) in variants for own_address in own_addresses)
 
 
 def choose_correspondent(

@@ -1,10 +1,10 @@
-from collections.abc import Container, Sequence
+from collections.abc import Collection, Sequence
 
 from dayfold.mail.addresses import Participant, is_own_address
 from dayfold.mail.models import Message, MessageCategory
 
 
-def find_counterpart(message: Message, own_addresses: Container[str]) -> Participant | None:
+def find_counterpart(message: Message, own_addresses: Collection[str]) -> Participant | None:
     """Return the sender of an incoming `message`, or the first recipient of an outgoing one."""
     candidates = [*message.to, *message.cc] if message.is_outgoing else [message.sender]
     for candidate in candidates:
@@ -14,7 +14,7 @@ def find_counterpart(message: Message, own_addresses: Container[str]) -> Partici
 
 
 def find_thread_counterpart(
-    messages: Sequence[Message], own_addresses: Container[str]
+    messages: Sequence[Message], own_addresses: Collection[str]
 ) -> Participant | None:
     """Return the latest person to write to the user in `messages`, or else the user's recipient."""
     message = max(

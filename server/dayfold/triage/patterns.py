@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 from email_validator import EmailNotValidError, validate_email
 
-from dayfold.mail.addresses import remove_address_tag
+from dayfold.mail.addresses import normalize_gmail_address, remove_address_tag
 from dayfold.triage.errors import InvalidSenderPatternError
 
 NAMED_ADDRESS_PATTERN = re.compile(r"[^<>@]*<([^<>]+)>")
@@ -39,4 +39,5 @@ def list_matching_patterns(address: str) -> list[str]:
     address = address.lower()
     labels = address.rpartition("@")[2].split(".")
     domains = [".".join(labels[index:]) for index in range(len(labels) - 1)]
-    return [address, remove_address_tag(address), *domains]
+    mailbox = normalize_gmail_address(address)
+    return [mailbox, remove_address_tag(mailbox), *domains]

@@ -7,6 +7,7 @@ from sqlalchemy import func, or_, select, update
 
 from dayfold.context import Context
 from dayfold.database import match_ids
+from dayfold.mail.addresses import GMAIL_DOMAINS
 from dayfold.mail.models import Message, Priority
 from dayfold.mail.threads import refresh_threads
 from dayfold.triage.bands import get_priority
@@ -29,9 +30,11 @@ async def refresh_priorities(context: Context, changed_rule: SenderRule) -> None
     """Recompute the priority of the stored messages that `changed_rule` may match."""
     rules = await load_priority_rules(context, changed_rule.user_id)
     patterns = {changed_rule.pattern, changed_rule.ascii_pattern}
-    domains = [pattern.rpartition("@")[2] for pattern in patterns]
-    # Empty for a domain rule. An address rule also covers the address with a +tag.
-    local_part = changed_rule.pattern.rpartition("@")[0]
+    domains = {pattern.rpartition("@")[2] for pattern in patterns}
+    if domains.issubset(GMAIL_DOMAINS):
+        domains.update(GMAIL_DOMAINS)
+    # Empty for a domain rule. An address rule also covers a +tag, and other dots at Gmail.
+    local_part = changed_rule.pattern.rpartition("@")[0].replace(".", "")
     rows = await context.session.execute(
         select(
             Message.id,
@@ -42,7 +45,7 @@ async def refresh_priorities(context: Context, changed_rule: SenderRule) -> None
         ).where(
             Message.user_id == changed_rule.user_id,
             ~Message.is_outgoing,
-            Message.sender_address.startswith(local_part, autoescape=True),
+            func.replace(Message.sender_address, ".", "").startswith(local_part, autoescape=True),
             or_(*(Message.sender_address.endswith(domain) for domain in domains)),
         )
     )

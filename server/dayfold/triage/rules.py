@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from dayfold.context import Context
+from dayfold.mail.addresses import normalize_gmail_address
 from dayfold.triage.models import SenderRule, SenderRuleKind
 from dayfold.triage.patterns import list_matching_patterns
 
@@ -15,7 +16,9 @@ PRIORITY_KINDS = (SenderRuleKind.HIGH, SenderRuleKind.LOW)
 class SenderRuleIndex:
     def __init__(self, rules: Iterable[SenderRule]) -> None:
         self._rules_by_pattern = {
-            pattern: rule for rule in rules for pattern in (rule.pattern, rule.ascii_pattern)
+            normalize_gmail_address(pattern): rule
+            for rule in rules
+            for pattern in (rule.pattern, rule.ascii_pattern)
         }
 
     @property

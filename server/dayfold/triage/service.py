@@ -7,6 +7,7 @@ from dayfold.agents.configs import TriageConfig
 from dayfold.agents.service import get_agent
 from dayfold.changes import Topic
 from dayfold.context import Context
+from dayfold.mail.addresses import normalize_gmail_address
 from dayfold.mail.models import AnalysisStatus, Message, MessageState, Thread
 from dayfold.mail.threads import refresh_threads
 from dayfold.triage.errors import SenderRuleLimitError, SenderRuleNotFoundError
@@ -30,7 +31,8 @@ async def create_sender_rule(
     await lock_triage(context, user_id)
     exclusive_kinds = PRIORITY_KINDS if kind in PRIORITY_KINDS else (kind,)
     rules = await list_sender_rules(context, user_id, exclusive_kinds)
-    rule = next((rule for rule in rules if rule.pattern == pattern.unicode_form), None)
+    rules_by_pattern = {normalize_gmail_address(rule.pattern): rule for rule in rules}
+    rule = rules_by_pattern.get(normalize_gmail_address(pattern.unicode_form))
     if rule is None:
         if len(rules) >= MAX_RULE_COUNT:
             raise SenderRuleLimitError(f"At most {MAX_RULE_COUNT} rules of kind {kind} are allowed")

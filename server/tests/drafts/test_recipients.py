@@ -50,6 +50,19 @@ async def test_reply_all_omits_the_users_address_with_a_tag(account, client):
     assert list_addresses(draft["replyOptions"]["replyAll"]["cc"]) == ["kim@example.org"]
 
 
+@pytest.mark.parametrize("address", ["miaberg@gmail.com", "m.ia.berg+shop@googlemail.com"])
+async def test_reply_all_omits_another_spelling_of_the_users_gmail_address(
+    client, connect_mailbox, address
+):
+    account = await connect_mailbox(Provider.GMAIL, "mia.berg@gmail.com")
+    raw = build_message(text=QUESTION, to=f"{address}, kim@example.org")
+
+    message = await account.receive_message(raw)
+
+    draft = (await generate_reply(client, message.thread_id)).json()
+    assert list_addresses(draft["replyOptions"]["replyAll"]["cc"]) == ["kim@example.org"]
+
+
 async def test_reply_to_replaces_the_sender_and_needs_a_preview(account, client):
     raw = build_message(
         sender="noreply@shop.example", text=QUESTION, headers={"Reply-To": "help@shop.example"}
@@ -162,3 +175,9 @@ def test_unseparated_entries_of_mixed_forms_are_all_recipients(text):
 
     addresses = [recipient.address for recipient in parsed.recipients]
     assert (addresses, parsed.invalid_entries) == (["jan@example.org", "kim@example.org"], [])
+
+
+async def test_invisible_marks_around_a_pasted_address_are_ignored(client):
+    response = await client.post("/recipients/parse", json={"text": "\u202ajan@example.org\u202c"})
+
+    assert list_addresses(response.json()["recipients"]) == ["jan@example.org"]

@@ -45,6 +45,9 @@ def test_input_that_is_not_one_address_or_domain_is_rejected(text):
         ("clinic.example", "ada@myclinic.example", False),
         ("ada@clinic.example", "Ada+results@clinic.example", True),
         ("ada@clinic.example", "nada@clinic.example", False),
+        ("ada.lind@gmail.com", "adalind+lab@googlemail.com", True),
+        ("adalind@gmail.com", "ada.lind@gmail.com", True),
+        ("ada.lind@clinic.example", "adalind@clinic.example", False),
         ("müller.example", "jan@xn--mller-kva.example", True),
     ],
 )

@@ -12,6 +12,15 @@ async def test_rule_changes_existing_threads_at_once(gmail, client):
     assert await list_rankings(client) == [("ranked", "high")]
 
 
+async def test_rule_covers_another_spelling_of_a_gmail_address(gmail, client):
+    conversation = Conversation(gmail, correspondent="lee.park@googlemail.com")
+    await conversation.receive_message("The report is ready.")
+
+    await create_sender_rule(client, "leepark@gmail.com", "high")
+
+    assert await list_rankings(client) == [("ranked", "high")]
+
+
 async def test_rule_overrides_the_score_of_new_mail(gmail, client):
     await create_sender_rule(client, "lee@example.org", "low")
 
