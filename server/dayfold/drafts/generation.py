@@ -3,8 +3,6 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import select
-
 from dayfold.accounts.access import get_account, is_account_writable
 from dayfold.accounts.models import MailAccount
 from dayfold.context import Context
@@ -21,6 +19,7 @@ from dayfold.drafts.store import (
 from dayfold.drafts.usage import is_exhausted, load_usage
 from dayfold.drafts.writer import is_agent_enabled
 from dayfold.mail.classification import is_answerable
+from dayfold.mail.copies import find_copy_id
 from dayfold.mail.models import AnalysisStatus, Message, MessageState, Priority
 from dayfold.mail.threads import list_thread_messages
 from dayfold.triage.priorities import lock_triage
@@ -93,16 +92,7 @@ def _is_reply_due(messages: Sequence[Message], source: Message, analyzed: Messag
 
 
 async def _is_drafted_in_other_account(context: Context, source: Message) -> bool:
-    """A message to two of the user's accounts is stored twice, and needs only one reply."""
-    copy_id = await context.session.scalar(
-        select(Message.id).where(
-            Message.user_id == source.user_id,
-            Message.account_id != source.account_id,
-            Message.sender_address == source.sender_address,
-            Message.internet_message_id.is_not(None),
-            Message.internet_message_id == source.internet_message_id,
-        )
-    )
+    copy_id = await find_copy_id(context, source)
     if copy_id is None:
         return False
     # Two workers can analyze the copies at the same time.

@@ -10,8 +10,11 @@ from dayfold.agents.service import get_agent
 from dayfold.calendars.sync import has_synced_calendars, sync_all_calendars
 from dayfold.context import Context
 from dayfold.drafts.generation import MAX_MESSAGE_AGE, request_background_draft
+from dayfold.drafts.models import DraftKind
+from dayfold.drafts.store import list_source_drafts
 from dayfold.integrations.provider_errors import ProviderError
 from dayfold.mail.classification import is_answerable
+from dayfold.mail.copies import find_copy_id
 from dayfold.mail.models import Message, MessageState, Thread
 from dayfold.scheduling import reply_notes
 from dayfold.scheduling.availability import build_slot_query
@@ -58,6 +61,8 @@ async def handle_meeting_request(
     if not answer.slots or not await _awaits_answer(context, message):
         return False
     await _withdraw_superseded_proposals(context, message)
+    if await _is_scheduled_in_other_account(context, message):
+        return True
     if meeting.event and not meeting.event.is_organizer:
         await _refer_to_organizer(context, user, message, meeting, answer)
     elif answer.is_agreed:
@@ -78,6 +83,15 @@ async def _awaits_answer(context: Context, message: Message) -> bool:
         Message.state == MessageState.NEW,
     )
     return bool(await context.session.scalar(select(is_latest_and_new)))
+
+
+async def _is_scheduled_in_other_account(context: Context, message: Message) -> bool:
+    copy_id = await find_copy_id(context, message)
+    if copy_id is None:
+        return False
+    proposals = await list_proposals(context, message.user_id, Proposal.message_id == copy_id)
+    drafts = await list_source_drafts(context, copy_id, DraftKind.REPLY)
+    return bool(proposals) or any(draft.scheduling_note for draft in drafts)
 
 
 async def _ensure_synced_calendars(context: Context, user: User) -> bool:
