@@ -103,7 +103,7 @@ async def _separate_equal_times(context: Context, messages: Sequence[Message]) -
 
 def _build_message(account: MailAccount, thread_id: UUID, download: DownloadedMessage) -> Message:
     source, headers, body = download.source, download.parsed.headers, download.parsed.body
-    is_outgoing = source.is_sent and not _is_delivered_to_self(account, download)
+    is_outgoing = _is_outgoing(account, download)
     return Message(
         user_id=account.user_id,
         account_id=account.id,
@@ -131,6 +131,17 @@ def _build_message(account: MailAccount, thread_id: UUID, download: DownloadedMe
         attachments=body.attachments,
         notice=body.notice,
         search_vector=build_search_vector(_join_searchable_text(download.parsed)),
+    )
+
+
+def _is_outgoing(account: MailAccount, download: DownloadedMessage) -> bool:
+    if download.source.is_sent:
+        return not _is_delivered_to_self(account, download)
+    # Outlook does not mark a sent message that is filed outside Sent Items.
+    headers = download.parsed.headers
+    return download.source.location is MessageLocation.ARCHIVE and all(
+        is_own_address(person.address, account.receiving_addresses)
+        for person in [headers.sender, *headers.reply_to]
     )
 
 

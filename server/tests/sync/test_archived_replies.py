@@ -74,3 +74,23 @@ async def test_next_poll_finds_an_answer_that_a_failed_poll_missed(
     await jobs.run_periodic("poll_archives")
 
     assert await count_rows(Message) == 2
+
+
+@pytest.mark.parametrize(
+    ("headers", "expected"), [({}, True), ({"Reply-To": "lee@example.org"}, False)]
+)
+async def test_archived_mail_from_the_user_is_outgoing_unless_a_contact_form_sent_it(
+    question, mailbox, client, jobs, headers, expected
+):
+    raw = build_message(
+        sender="mia@example.com",
+        subject="Re: Budget",
+        in_reply_to="<question@example.com>",
+        headers=headers,
+    )
+    mailbox.add_message(raw, Folder.ARCHIVE)
+
+    await jobs.run_periodic("poll_archives")
+
+    thread = (await client.get(f"/threads/{question.thread_id}")).json()
+    assert thread["messages"][1]["isOutgoing"] is expected
