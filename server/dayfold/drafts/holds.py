@@ -37,6 +37,6 @@ async def _has_thread_changed(context: Context, mailbox: MailboxClient, draft: D
         return False
     if last_seen.provider_message_id in message_ids:
         return True
-    # The list omits archived messages, so its last entry can be older than the last seen one.
+    # The list omits deleted messages, so its last entry can be older than the last seen one.
     latest = await mailbox.fetch_message(message_ids[-1])
     return latest is not None and latest.received_at >= last_seen.received_at

@@ -5,7 +5,7 @@ from dayfold.drafts.models import Draft, DraftStatus, HoldReason, SendFailureRea
 from dayfold.drafts.store import set_draft_status
 from dayfold.insights.models import ActionType
 from dayfold.insights.service import record_time_saved
-from dayfold.mail.jobs import SYNC_MAILBOX
+from dayfold.mail.jobs import QUEUE_ARCHIVED_REPLIES, SYNC_MAILBOX
 from dayfold.mail.threads import mark_messages_actioned, unmark_messages_actioned
 
 
@@ -22,6 +22,7 @@ async def hold_draft(context: Context, draft: Draft, reason: HoldReason) -> None
     draft.hold_reason = reason
     # The user reviews the thread next, so it must be current.
     context.enqueue_job(SYNC_MAILBOX, draft.account_id)
+    context.enqueue_job(QUEUE_ARCHIVED_REPLIES, draft.account_id)
 
 
 async def fail_draft(context: Context, draft: Draft, reason: SendFailureReason) -> None:

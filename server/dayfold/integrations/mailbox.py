@@ -153,7 +153,7 @@ class MailboxClient(Protocol):
         """Return None if the message's location is DELETED."""
 
     async def list_thread_message_ids(self, thread_id: str) -> list[str]:
-        """List the thread's messages in INBOX and SENT, oldest first."""
+        """List the thread's messages, oldest first, without drafts and deleted ones."""
 
     async def update_message(
         self, message_id: str, *, is_archived: bool | None = None, is_read: bool | None = None

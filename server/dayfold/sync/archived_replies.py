@@ -1,4 +1,4 @@
-"""The search for archived mail in the threads in which the user wrote.
+"""The search for archived mail in the threads in which the user wrote or has a held reply.
 
 Sync covers the inbox and sent mail. It misses an answer that a filter moved, or that the user
 archived before it was synced, and the user's question would then get a follow-up.
@@ -14,12 +14,14 @@ from dayfold.accounts.access import is_account_writable, list_connected_account_
 from dayfold.accounts.connections import open_mailbox
 from dayfold.accounts.models import MailAccount
 from dayfold.context import Context
+from dayfold.drafts.models import Draft, DraftStatus
 from dayfold.integrations.provider_errors import ProviderError
 from dayfold.integrations.quota import Workload
 from dayfold.mail.import_period import get_import_start
+from dayfold.mail.jobs import QUEUE_ARCHIVED_REPLIES
 from dayfold.mail.models import Message, Thread
 from dayfold.sync.downloads import find_stored_ids, queue_downloads
-from dayfold.sync.jobs import QUEUE_ARCHIVED_REPLIES, SYNC_BACKLOG
+from dayfold.sync.jobs import SYNC_BACKLOG
 
 logger = structlog.get_logger()
 
@@ -35,6 +37,7 @@ async def queue_archived_replies(context: Context, account_id: UUID) -> None:
         return
     since = await get_import_start(context, account.user_id, context.get_now())
     thread_ids = await _find_sent_thread_ids(context, account, since)
+    thread_ids |= await _find_held_thread_ids(context, account)
     if not thread_ids:
         return
     await context.commit()
@@ -65,5 +68,14 @@ async def _find_sent_thread_ids(
             Message.is_outgoing,
             Message.received_at >= since,
         )
+    )
+    return set(thread_ids)
+
+
+async def _find_held_thread_ids(context: Context, account: MailAccount) -> set[str]:
+    thread_ids = await context.session.scalars(
+        select(Thread.provider_thread_id)
+        .join(Draft, Draft.thread_id == Thread.id)
+        .where(Draft.account_id == account.id, Draft.status == DraftStatus.HELD)
     )
     return set(thread_ids)

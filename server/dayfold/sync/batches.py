@@ -7,6 +7,7 @@ from dayfold.context import Context
 from dayfold.drafts.reconciliation import handle_new_messages
 from dayfold.integrations.import_cursor import FIRST_PAGE_SIZE
 from dayfold.integrations.mailbox import MailboxClient
+from dayfold.mail.jobs import QUEUE_ARCHIVED_REPLIES
 from dayfold.mail.threads import refresh_threads
 from dayfold.sync.changes import pull_changes, queue_import_page
 from dayfold.sync.downloads import (
@@ -16,7 +17,6 @@ from dayfold.sync.downloads import (
     list_due_downloads,
     record_batch_outcome,
 )
-from dayfold.sync.jobs import QUEUE_ARCHIVED_REPLIES
 from dayfold.sync.leases import Lease, lock_leased_account
 from dayfold.sync.models import PendingDownload
 from dayfold.sync.states import apply_states

@@ -1,7 +1,7 @@
 from dayfold.accounts.jobs import START_SYNC
-from dayfold.mail.jobs import SYNC_MAILBOX
+from dayfold.mail.jobs import QUEUE_ARCHIVED_REPLIES, SYNC_MAILBOX
 from dayfold.sync import archived_replies, requests, service
-from dayfold.sync.jobs import QUEUE_ARCHIVED_REPLIES, SYNC_BACKLOG
+from dayfold.sync.jobs import SYNC_BACKLOG
 from dayfold.tasks import PeriodicTask, Task
 
 TASKS: list[Task | PeriodicTask] = [

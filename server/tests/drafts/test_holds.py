@@ -108,3 +108,18 @@ async def test_older_mail_in_an_archived_thread_does_not_hold_the_reply(
     await jobs.run_for(seconds=5)
 
     assert len(list_deliveries(account)) == 1
+
+
+@for_each_provider
+async def test_mail_that_skipped_the_inbox_holds_the_reply_and_is_shown(
+    account, client, clock, draft, jobs
+):
+    await approve_draft(client, draft)
+    clock.advance(seconds=1)
+    account.mailbox.add_message(build_thread_message("The deal is off."), Folder.ARCHIVE)
+
+    await jobs.run_for(seconds=5)
+
+    thread = (await client.get(f"/threads/{draft['threadId']}")).json()
+    assert thread["draft"]["status"] == "held"
+    assert thread["messages"][-1]["text"] == "The deal is off."

@@ -101,7 +101,9 @@ class GmailClient:
 
     async def list_thread_message_ids(self, thread_id: str) -> list[str]:
         messages = await self._list_thread_messages(thread_id)
-        return [message.id for message in messages if message.location in LABELS_BY_LOCATION]
+        return [
+            message.id for message in messages if message.location is not MessageLocation.DELETED
+        ]
 
     async def update_message(
         self, message_id: str, *, is_archived: bool | None = None, is_read: bool | None = None

@@ -21,7 +21,6 @@ from dayfold.integrations.microsoft import mail_wire as wire
 from dayfold.integrations.microsoft.drafts import DraftWriter
 from dayfold.integrations.microsoft.import_pages import run_import_query
 from dayfold.integrations.microsoft.messages import (
-    SYNCED_FOLDER_NAMES,
     MessageReader,
     build_folder_messages_path,
     build_message_path,
@@ -111,12 +110,12 @@ class GraphMailboxClient:
 
     async def list_thread_message_ids(self, thread_id: str) -> list[str]:
         condition = f"conversationId eq {quote_string(thread_id)}"
-        messages = []
-        for location in SYNCED_FOLDER_NAMES:
-            path = build_folder_messages_path(location)
-            messages.extend(await self._list_messages(path, condition))
-        messages.sort(key=lambda message: message.received_date_time)
-        return [message.id for message in messages]
+        messages = await self._list_messages("/me/messages", condition)
+        return [
+            message.id
+            for message in sorted(messages, key=lambda message: message.received_date_time)
+            if await self._reader.get_location(message) is not MessageLocation.DELETED
+        ]
 
     async def update_message(
         self, message_id: str, *, is_archived: bool | None = None, is_read: bool | None = None
