@@ -11,7 +11,7 @@ from dayfold.context import Context
 from dayfold.mail.errors import MessageNotFoundError
 from dayfold.mail.models import Message, MessageState, Priority, Thread
 from dayfold.mail.schemas import MAX_MESSAGE_ID_COUNT, ArchiveLowPriorityResponse
-from dayfold.mail.threads import clear_snoozes, match_answered, refresh_threads
+from dayfold.mail.threads import clear_snoozes, match_answered, refresh_threads, restore_snoozes
 from dayfold.outbox.models import OutboxKind
 from dayfold.outbox.service import add_entries
 from dayfold.users.models import User
@@ -38,6 +38,7 @@ async def unarchive_messages(context: Context, user: User, message_ids: Sequence
         state=case((match_answered(), MessageState.ACTIONED), else_=MessageState.NEW),
         is_archive_pending=True,
     )
+    await restore_snoozes(context, Thread.id.in_(thread_ids))
     await refresh_threads(context, thread_ids)
 
 

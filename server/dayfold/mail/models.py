@@ -64,7 +64,7 @@ def has_listed_attachment(attachments: list[Attachment]) -> bool:
 
 
 class Thread(Record):
-    """A conversation. `threads.refresh_threads` derives the columns below `woken_at`."""
+    """A conversation. `threads.refresh_threads` derives the columns from `home_at` on."""
 
     __tablename__ = "threads"
     __table_args__ = (
@@ -88,6 +88,8 @@ class Thread(Record):
     snoozed_until: Mapped[datetime | None]
     # When the last snooze ended. It keeps the thread on Home until it is answered or archived.
     woken_at: Mapped[datetime | None]
+    # The end of the snooze that the latest archive or reply cleared, for its Undo.
+    cleared_snooze_end: Mapped[datetime | None]
 
     # The sort key on Home; None while the thread is not on Home.
     home_at: Mapped[datetime | None]

@@ -6,7 +6,7 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, exists, select, update
+from sqlalchemy import ColumnElement, any_, case, exists, func, select, update
 from sqlalchemy.orm import aliased
 
 from dayfold.changes import Topic
@@ -118,15 +118,33 @@ async def unmark_messages_actioned(
         )
         .values(state=MessageState.NEW)
     )
+    # A running snooze is not restored, because it would hide the unsent reply.
+    has_woken = Thread.cleared_snooze_end <= context.get_now()
+    await restore_snoozes(context, (Thread.id == thread_id) & has_woken)
     await refresh_threads(context, [thread_id])
 
 
 async def clear_snoozes(context: Context, condition: ColumnElement[bool]) -> None:
-    """Forget the current and past snoozes of the matching threads. Refresh them afterwards."""
+    """Clear the current and past snoozes of the matching threads. Refresh them afterwards."""
+    snooze_end = func.coalesce(Thread.snoozed_until, Thread.woken_at)
     await context.session.execute(
         update(Thread)
-        .where(condition, Thread.snoozed_until.is_not(None) | Thread.woken_at.is_not(None))
-        .values(snoozed_until=None, woken_at=None)
+        .where(condition, snooze_end.is_not(None) | Thread.cleared_snooze_end.is_not(None))
+        .values(snoozed_until=None, woken_at=None, cleared_snooze_end=snooze_end)
+    )
+
+
+async def restore_snoozes(context: Context, condition: ColumnElement[bool]) -> None:
+    """Revert the latest `clear_snoozes` of the matching threads. Refresh them afterwards."""
+    snooze_end, now = Thread.cleared_snooze_end, context.get_now()
+    await context.session.execute(
+        update(Thread)
+        .where(condition, snooze_end.is_not(None), Thread.snoozed_until.is_(None))
+        .values(
+            snoozed_until=case((snooze_end > now, snooze_end)),
+            woken_at=case((snooze_end <= now, snooze_end)),
+            cleared_snooze_end=None,
+        )
     )
 
 

@@ -522,6 +522,7 @@ def upgrade() -> None:
         sa.Column("subject", sa.Text(), nullable=False),
         sa.Column("snoozed_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("woken_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cleared_snooze_end", sa.DateTime(timezone=True), nullable=True),
         sa.Column("home_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("display_message_id", sa.Uuid(), nullable=True),
         sa.Column("latest_message_id", sa.Uuid(), nullable=True),

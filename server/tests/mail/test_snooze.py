@@ -1,6 +1,7 @@
 import pytest
 
 from dev.emulators.mailbox import Folder
+from tests.support.drafts import approve_draft, generate_reply
 from tests.support.home import list_items, list_subjects, receive_ranked_message
 from tests.support.messages import build_message
 
@@ -99,3 +100,54 @@ async def test_users_own_sent_copy_does_not_end_the_snooze(client, gmail, messag
     await gmail.receive_message(reply, folder=Folder.SENT)
 
     assert await list_subjects(client, "/threads/snoozed") == ["Demo"]
+
+
+async def archive_and_undo(client, message):
+    for action in ("archive", "unarchive"):
+        await client.post(f"/messages/{action}", json={"messageIds": [str(message.id)]})
+
+
+@pytest.fixture
+async def sent_message(gmail):
+    raw = build_message(sender="mia@example.com", to="lee@example.org", subject="Offer")
+    return await gmail.receive_message(raw, folder=Folder.SENT)
+
+
+@pytest.fixture
+async def woken_sent_message(client, sent_message, clock, jobs):
+    await snooze_thread(client, sent_message)
+    clock.advance(days=1)
+    await jobs.run_periodic("wake_due_threads")
+    return sent_message
+
+
+async def test_undone_archive_returns_a_woken_thread_to_home(client, woken_sent_message):
+    await archive_and_undo(client, woken_sent_message)
+
+    assert await list_subjects(client) == ["Offer"]
+
+
+async def test_undone_archive_resumes_a_snooze(client, sent_message):
+    await snooze_thread(client, sent_message)
+
+    await archive_and_undo(client, sent_message)
+
+    snoozed = await list_items(client, "/threads/snoozed")
+    assert [row["snoozedUntil"] for row in snoozed] == [TOMORROW]
+
+
+async def test_undone_archive_ignores_a_snooze_that_was_cleared_earlier(client, woken_sent_message):
+    await client.post("/messages/archive", json={"messageIds": [str(woken_sent_message.id)]})
+
+    await archive_and_undo(client, woken_sent_message)
+
+    assert await list_subjects(client) == []
+
+
+async def test_undone_send_returns_a_woken_thread_to_home(client, woken_sent_message):
+    draft = (await generate_reply(client, woken_sent_message.thread_id)).json()
+    (await approve_draft(client, draft, body="Any news?")).raise_for_status()
+
+    await client.post(f"/drafts/{draft['id']}/undo")
+
+    assert await list_subjects(client) == ["Offer"]
