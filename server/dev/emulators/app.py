@@ -1,6 +1,6 @@
 from fastapi import APIRouter, Depends, FastAPI
 
-from dev.emulators.ai.router import create_ai_router
+from dev.emulators.ai.router import router as ai_router
 from dev.emulators.ai_faults import inject_ai_faults
 from dev.emulators.errors import add_error_handlers
 from dev.emulators.google import drafts as google_drafts
@@ -16,7 +16,6 @@ from dev.emulators.oauth.consent import create_consent_router
 from dev.emulators.oauth.openid import create_openid_router
 from dev.emulators.oauth.tokens import create_token_router
 from dev.emulators.oauth.vendors import VENDORS
-from dev.emulators.state import Emulators
 
 ROUTERS: list[APIRouter] = [
     google_messages.router,
@@ -35,13 +34,13 @@ ROUTERS: list[APIRouter] = [
 ]
 
 
-def create_emulator_app(emulators: Emulators) -> FastAPI:
+def define_emulator_app() -> FastAPI:
+    """The caller must set `app.state.emulators`."""
     app = FastAPI(title="Dayfold emulators")
-    app.state.emulators = emulators
     for router in ROUTERS:
         app.include_router(router, include_in_schema=False)
     app.include_router(
-        create_ai_router(emulators.ai),
+        ai_router,
         dependencies=[Depends(inject_ai_faults, scope="function")],
         include_in_schema=False,
     )

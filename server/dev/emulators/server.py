@@ -8,7 +8,7 @@ from contextlib import asynccontextmanager
 import httpx2
 from fastapi import APIRouter, FastAPI
 
-from dev.emulators.app import create_emulator_app
+from dev.emulators.app import define_emulator_app
 from dev.emulators.control import events, mailboxes, stack_state, users
 from dev.emulators.control.stack_controller import StackController
 from dev.emulators.persistence import MailboxStore, load_signing_key
@@ -50,7 +50,8 @@ def create_server_application() -> FastAPI:
     for module in (stack_state, users, mailboxes, events):
         control_router.include_router(module.router)
 
-    app = create_emulator_app(emulators)
+    app = define_emulator_app()
+    app.state.emulators = emulators
     app.state.controller = controller
     app.include_router(control_router)
     allow_preview_origins(app, stack)

@@ -14,7 +14,7 @@ from dayfold.mail.jobs import SYNC_MAILBOX
 from dayfold.mail.models import Message
 from dayfold.runtime import build_integrations
 from dev import user_flows
-from dev.emulators.app import create_emulator_app
+from dev.emulators.app import define_emulator_app
 from dev.emulators.mailbox import Mailbox
 from dev.emulators.oauth.keys import generate_signing_key
 from dev.emulators.service_settings import build_service_settings
@@ -76,9 +76,15 @@ async def service_settings(emulators):
     smtp_server.close()
 
 
+@pytest.fixture(scope="session")
+def shared_emulator_app():
+    return define_emulator_app()
+
+
 @pytest.fixture
-def emulator_transport(emulators):
-    return EmulatorTransport(httpx2.ASGITransport(create_emulator_app(emulators)), EMULATOR_ORIGIN)
+def emulator_transport(shared_emulator_app, emulators):
+    shared_emulator_app.state.emulators = emulators
+    return EmulatorTransport(httpx2.ASGITransport(shared_emulator_app), EMULATOR_ORIGIN)
 
 
 @pytest.fixture

@@ -7,9 +7,12 @@ from fastapi import APIRouter, Depends
 from fastapi.security import HTTPBearer
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field
 
-from dev.emulators.ai.emulator import AiEmulator, RecordedRequest
+from dev.emulators.ai.emulator import RecordedRequest
 from dev.emulators.ai.registry import RESPONDERS_BY_TASK_NAME
 from dev.emulators.ai.schema_validation import JsonSchema, validate_portable_schema
+from dev.emulators.state import EmulatorState
+
+router = APIRouter(prefix="/ai/v1", dependencies=[Depends(HTTPBearer())])
 
 
 class StrictModel(BaseModel):
@@ -43,22 +46,17 @@ class CompletionRequest(StrictModel):
     temperature: float | None = None
 
 
-def create_ai_router(emulator: AiEmulator) -> APIRouter:
-    router = APIRouter(prefix="/ai/v1", dependencies=[Depends(HTTPBearer())])
-
-    @router.post("/chat/completions")
-    async def create_completion(body: CompletionRequest) -> dict[str, Any]:
-        task_name = body.response_format.json_schema.name
-        system_prompt, user_content = (message.content for message in body.messages)
-        emulator.record_request(RecordedRequest(task_name, system_prompt, user_content))
-        responder = RESPONDERS_BY_TASK_NAME[task_name]
-        content = responder.build_content(user_content, emulator.prepared_answers)
-        message = {"role": "assistant", "content": content}
-        return {
-            "id": uuid4().hex,
-            "object": "chat.completion",
-            "model": body.model,
-            "choices": [{"index": 0, "message": message, "finish_reason": "stop"}],
-        }
-
-    return router
+@router.post("/chat/completions")
+async def create_completion(body: CompletionRequest, emulators: EmulatorState) -> dict[str, Any]:
+    task_name = body.response_format.json_schema.name
+    system_prompt, user_content = (message.content for message in body.messages)
+    emulators.ai.record_request(RecordedRequest(task_name, system_prompt, user_content))
+    responder = RESPONDERS_BY_TASK_NAME[task_name]
+    content = responder.build_content(user_content, emulators.ai.prepared_answers)
+    message = {"role": "assistant", "content": content}
+    return {
+        "id": uuid4().hex,
+        "object": "chat.completion",
+        "model": body.model,
+        "choices": [{"index": 0, "message": message, "finish_reason": "stop"}],
+    }
