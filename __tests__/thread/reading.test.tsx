@@ -6,7 +6,7 @@ import {
 } from '../../dev/api-server/features/mail/builders';
 import type { MessageResponse } from '../../src/api/generated';
 import { getButton } from '../support/queries';
-import { renderApp } from '../support/renderApp';
+import { advanceTime, renderApp } from '../support/renderApp';
 
 const url = 'dayfold://threads/renewal';
 
@@ -20,6 +20,18 @@ it('marks only the unread messages as read', async () => {
 
   expect(server.getRequests('POST /messages/read-state')).toMatchObject([
     { body: { messageIds: ['latest'], isRead: true } },
+  ]);
+});
+
+it('moves an archived thread back to the inbox', async () => {
+  const threads = [buildThread({ state: 'archived', isOnHome: false })];
+  const { user, server } = await renderApp({ url, threads });
+
+  await user.press(getButton('Move to inbox'));
+  await advanceTime();
+
+  expect(server.getRequests('POST /messages/unarchive')).toMatchObject([
+    { body: { messageIds: ['message-renewal'] } },
   ]);
 });
 

@@ -46,6 +46,11 @@ export function useMailActions() {
       );
     }
 
+    function unarchiveThread({ messageIds }: ThreadRow): void {
+      dispatch(enqueueAction({ type: 'unarchiveMessages', payload: { messageIds } }));
+      dispatch(showToast({ message: t('queue.movedToInbox') }));
+    }
+
     function snoozeThread(thread: ThreadRow, until: string, { onUndone }: UndoOptions = {}): void {
       const { threadId, latestMessageId: lastSeenMessageId } = thread;
       const message = t('queue.snoozed', { time: formatDateTime(until) });
@@ -59,7 +64,7 @@ export function useMailActions() {
 
     function unsnoozeThread({ threadId }: ThreadRow): void {
       dispatch(enqueueAction({ type: 'unsnoozeThread', payload: { threadId } }));
-      dispatch(showToast({ message: t('inbox.snoozed.unsnoozed') }));
+      dispatch(showToast({ message: t('queue.movedToInbox') }));
     }
 
     function discardDraft(content: DraftContent): void {
@@ -82,6 +87,13 @@ export function useMailActions() {
       }
     }
 
-    return { archiveThread, snoozeThread, unsnoozeThread, discardDraft, sendDraft };
+    return {
+      archiveThread,
+      unarchiveThread,
+      snoozeThread,
+      unsnoozeThread,
+      discardDraft,
+      sendDraft,
+    };
   }, [dispatch, formatDateTime, haptics, isOffline, t]);
 }

@@ -3,6 +3,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Forward from 'lucide-react-native/icons/forward';
+import Inbox from 'lucide-react-native/icons/inbox';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ThreadResponse } from '../../api/generated';
@@ -21,11 +22,12 @@ interface Props {
 
 export default function ThreadActions({ thread, onDismissed, onFindTime, onForward }: Props) {
   const { t } = useTranslation();
-  const { archiveThread, snoozeThread } = useMailActions();
+  const { archiveThread, unarchiveThread, snoozeThread } = useMailActions();
   const senderActions = useSenderRuleActions(thread.memory.person?.address);
   const [overlay, setOverlay] = useState<'snooze' | 'menu' | null>(null);
   const closeOverlay = () => setOverlay(null);
-  const canDismiss = !thread.isReadOnly && thread.messageIds.length > 0;
+  const isArchived =
+    thread.state === 'archived' && !thread.isOutgoing && !thread.isOnHome && !thread.snoozedUntil;
   const mailActions: MenuAction[] = [
     { icon: CalendarPlus, label: t('thread.findTime'), onPress: () => onFindTime(thread) },
     { icon: Forward, label: t('thread.forward'), onPress: () => onForward(thread) },
@@ -37,6 +39,11 @@ export default function ThreadActions({ thread, onDismissed, onFindTime, onForwa
     onDismissed();
   }
 
+  function handleUnarchive() {
+    unarchiveThread(thread);
+    onDismissed();
+  }
+
   function handleSnooze(until: string) {
     snoozeThread(thread, until);
     onDismissed();
@@ -44,9 +51,17 @@ export default function ThreadActions({ thread, onDismissed, onFindTime, onForwa
 
   return (
     <>
-      {canDismiss && (
+      {!thread.isReadOnly && (
         <>
-          <IconButton icon={Archive} label={t('inbox.actions.archive')} onPress={handleArchive} />
+          {isArchived ? (
+            <IconButton
+              icon={Inbox}
+              label={t('inbox.actions.unarchive')}
+              onPress={handleUnarchive}
+            />
+          ) : (
+            <IconButton icon={Archive} label={t('inbox.actions.archive')} onPress={handleArchive} />
+          )}
           <IconButton
             icon={AlarmClock}
             label={t('inbox.actions.snooze')}

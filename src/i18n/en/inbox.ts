@@ -38,6 +38,7 @@ export const inbox = {
     reschedule: 'Reschedule',
     book: 'Book',
     archive: 'Archive',
+    unarchive: 'Move to inbox',
     snooze: 'Snooze',
     retry: 'Retry',
     discard: 'Discard',
@@ -84,7 +85,6 @@ export const inbox = {
   snoozed: {
     title: 'Snoozed',
     unsnooze: 'Unsnooze',
-    unsnoozed: 'Moved back to your inbox',
     footnote: 'A new reply brings an email back early.',
     emptyTitle: 'Nothing snoozed',
     emptyMessage: 'Swipe an email to the right to bring it back when it suits you.',

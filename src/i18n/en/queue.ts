@@ -5,6 +5,7 @@ export const queue = {
   sendQueued: 'Will send to {{name}} when you’re back online',
   sendUndone: 'Not sent. Your draft is still here.',
   archived: 'Archived',
+  movedToInbox: 'Moved back to your inbox',
   snoozed: 'Snoozed · {{time}}',
   failures: {
     accept: 'Your calendar wasn’t changed.',
