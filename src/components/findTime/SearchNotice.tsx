@@ -1,4 +1,5 @@
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { Tone } from '../../theme';
 import { Button, Card, Column, IconTile, Text, type Action, type IconComponent } from '../ui';
 
@@ -11,11 +12,12 @@ interface Props {
 }
 
 export default function SearchNotice({ icon, tone, title, message, action }: Props) {
+  const isShort = useIsShortWindow();
   useAnnouncement(title);
 
   return (
     <Card $color="inset" $gap="md" $align="center">
-      <IconTile icon={icon} tone={tone} size={44} isRound />
+      {!isShort && <IconTile icon={icon} tone={tone} size={44} isRound />}
       <Column accessible role="alert" $gap="xs">
         <Text variant="cardTitle" align="center">
           {title}
