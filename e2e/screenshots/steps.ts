@@ -20,6 +20,18 @@ export function disconnectNetwork(page: Page): Promise<void> {
   return page.context().setOffline(true);
 }
 
+/** Returns the app to the foreground on a device that is now in `timeZone`. */
+export function changeDeviceTimeZone(timeZone: string): Step {
+  return page =>
+    page.evaluate(newTimeZone => {
+      const { resolvedOptions } = Intl.DateTimeFormat.prototype;
+      Intl.DateTimeFormat.prototype.resolvedOptions = function () {
+        return { ...resolvedOptions.call(this), timeZone: newTimeZone };
+      };
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, timeZone);
+}
+
 export function runStep(page: Page, step: Step): Promise<unknown> {
   return typeof step === 'function' ? step(page) : pressControl('button', step)(page);
 }

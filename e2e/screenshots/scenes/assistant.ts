@@ -1,4 +1,9 @@
-import type { BriefResponse, PageReviewCard, ReviewCard } from '../../../src/api/generated';
+import type {
+  BriefResponse,
+  InsightsResponse,
+  PageReviewCard,
+  ReviewCard,
+} from '../../../src/api/generated';
 import { patchResponse } from '../routes';
 import type { Scene, Scenes } from '../scene';
 import { scrollToText } from '../steps';
@@ -33,6 +38,10 @@ export const assistantScenes: Scenes = {
   insights: { path: '/insights' },
   'insights-estimate': { path: '/insights', steps: ['How we estimate this'] },
   'insights-empty': { user: 'free', path: '/insights' },
+  'insights-crash': {
+    path: '/insights',
+    routes: { '/insights': patchResponse<InsightsResponse>(() => ({ weeks: undefined })) },
+  },
   person: { path: PERSON_PATH },
   'person-menu': { path: PERSON_PATH, steps: [/From “/] },
   'person-edit': { path: PERSON_PATH, steps: [/From “/, 'Edit'] },

@@ -7,6 +7,7 @@ export const dayScenes: Scenes = {
   day: { path: '/day' },
   'day-next-week': { path: '/day?date=2027-01-20' },
   'day-holiday': { path: '/day?date=2027-03-26' },
+  'day-date-picker': { path: '/day', steps: ['Choose a date'] },
   'day-empty': { user: 'free', path: '/day' },
   'day-queued': {
     path: '/day',

@@ -1,3 +1,4 @@
+import { answerConsent } from '../../support/app';
 import { failRequest } from '../routes';
 import type { Scene, Scenes } from '../scene';
 import { fillField } from '../steps';
@@ -20,6 +21,10 @@ export const onboardingScenes: Scenes = {
     user: null,
     routes: CODE_ROUTES,
     steps: [...CODE_STEPS, fillField('Six-digit code', '481516')],
+  },
+  'confirm-email': {
+    user: null,
+    steps: ['Continue with Microsoft', page => answerConsent(page, 'kim@contoso.example')],
   },
   connect: { user: 'unconnected' },
   'connect-details': { user: 'unconnected', steps: ['Details'] },

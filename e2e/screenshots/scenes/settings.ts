@@ -1,8 +1,16 @@
 import type { MembershipResponse } from '../../../src/api/generated';
 import { patchResponse } from '../routes';
-import type { Scenes } from '../scene';
-import { fillField, pressControl, scrollToText } from '../steps';
+import type { Scene, Scenes, Step } from '../scene';
+import { changeDeviceTimeZone, fillField, pressControl, scrollToText } from '../steps';
 import { patchLastAccount } from './responses';
+
+function buildPurchaseScene(outcome: 'failed' | 'pending'): Scene {
+  const setOutcome: Step = page =>
+    page.evaluate(value => {
+      window.fakes.billing.outcome = value;
+    }, outcome);
+  return { user: 'free', path: '/team', steps: ['Create a team', setOutcome, /^Subscribe/] };
+}
 
 export const settingsScenes: Scenes = {
   settings: { path: '/settings' },
@@ -13,6 +21,8 @@ export const settingsScenes: Scenes = {
   'settings-delete': { user: 'free', path: '/settings', steps: ['Delete account'] },
   'working-hours': { path: '/settings', steps: [/^Working hours/] },
   'time-zone': { path: '/settings', steps: [/^Time zone/] },
+  'time-zone-offer': { steps: [changeDeviceTimeZone('America/Los_Angeles')] },
+  'time-picker': { path: '/settings', steps: [/^Brief time/] },
   holidays: { path: '/settings', steps: [/^Holidays/] },
   privacy: { path: '/settings', steps: ['Privacy'] },
   licenses: { path: '/settings', steps: ['Licences'] },
@@ -33,6 +43,8 @@ export const settingsScenes: Scenes = {
   subscription: { path: '/settings', steps: [/^Subscription/] },
   'subscription-free': { user: 'free', path: '/settings', steps: [/^Subscription/] },
   paywall: { user: 'free', path: '/settings', steps: [/^Subscription/, 'See plans'] },
+  'paywall-failed': buildPurchaseScene('failed'),
+  'paywall-pending': buildPurchaseScene('pending'),
   team: { path: '/team' },
   'team-invite': { path: '/team', steps: ['Invite a member', fillField('Email address', 'kim')] },
   'team-member-menu': { path: '/team', steps: [/^Options for Jonas/] },
