@@ -84,6 +84,19 @@ describe('the draft limit', () => {
   });
 });
 
+it('opens Find a time from Day after a purchase', async () => {
+  const { pressButton, pressSubscribe } = await renderFreeTier(
+    'POST /proposals',
+    'tier_limit_scheduling',
+    { url: 'dayfold://day' },
+  );
+  await pressButton('Find a time');
+
+  await pressSubscribe();
+
+  expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
+});
+
 describe('a request to an organiser', () => {
   const ENDPOINT = 'POST /events/{id}/reschedule-request';
 

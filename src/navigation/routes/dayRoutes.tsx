@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
 import { useGetSubscriptionQuery } from '../../api/generated';
 import type { FindTimeDefaults } from '../../hooks/useFindTime';
+import { useUpgrade } from '../../hooks/useUpgrade';
 import DayScreen, { type DaySelection } from '../../screens/DayScreen';
 import FindTimeScreen from '../../screens/FindTimeScreen';
 import { SHEET_OPTIONS, Stack } from '../stack';
@@ -25,13 +26,17 @@ export type DayParamList = {
 
 export function DayRoute({ navigation, route: { params } }: TabRouteProps<'Day'>) {
   const { data: subscription } = useGetSubscriptionQuery();
+  const { waitForUpgrade } = useUpgrade();
 
-  function handleFindTime(date?: string) {
+  async function handleFindTime(date?: string) {
     if (subscription && !subscription.limits.hasScheduling) {
-      navigation.navigate('Paywall', { reason: 'tier_limit_scheduling' });
-    } else {
-      navigation.navigate('FindTime', { date, returnsToDay: true });
+      const reason = 'tier_limit_scheduling';
+      navigation.navigate('Paywall', { reason });
+      if (!(await waitForUpgrade(reason))) {
+        return;
+      }
     }
+    navigation.navigate('FindTime', { date, returnsToDay: true });
   }
 
   return (
