@@ -88,5 +88,5 @@ function SendActions({ draft, status }: Props) {
 }
 
 const Reason = styled(Text)<{ $fillsLine: boolean }>`
-  flex: 1 1 ${({ $fillsLine }) => ($fillsLine ? 30 : 0)}%;
+  flex: 1 0 ${({ $fillsLine }) => ($fillsLine ? 30 : 0)}%;
 `;

@@ -77,5 +77,5 @@ const Container = styled(Row)`
 
 const styles = StyleSheet.create({
   container: { pointerEvents: 'box-none' },
-  status: { flexGrow: 1, flexShrink: 1, pointerEvents: 'none' },
+  status: { flexGrow: 1, maxWidth: '100%', pointerEvents: 'none' },
 });

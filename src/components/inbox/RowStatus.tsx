@@ -29,13 +29,18 @@ export default function RowStatus({ thread, reply: { status, unsentReason } }: P
       ) : (
         <PriorityChip thread={thread} />
       )}
-      <Reason variant="detail" color="labelSecondary" numberOfLines={unsentReason ? undefined : 2}>
+      <Reason
+        variant="detail"
+        color="labelSecondary"
+        numberOfLines={unsentReason ? undefined : 2}
+        $wraps={isUnsent}
+      >
         {unsentReason ?? rankingReason}
       </Reason>
     </Row>
   );
 }
 
-const Reason = styled(Text)`
-  flex: 1 1 45%;
+const Reason = styled(Text)<{ $wraps: boolean }>`
+  flex: 1 0 ${({ $wraps }) => ($wraps ? 45 : 0)}%;
 `;

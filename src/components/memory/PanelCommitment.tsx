@@ -34,5 +34,5 @@ export default function PanelCommitment({ commitment }: Props) {
 }
 
 const Content = styled(Text)`
-  flex: 1 1 50%;
+  flex: 1 0 50%;
 `;

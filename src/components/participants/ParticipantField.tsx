@@ -119,7 +119,9 @@ export default function ParticipantField({
   );
 }
 
+// Without this stacking context, a phone draws the input behind the field's background.
 const Entries = styled(Row)`
+  z-index: 0;
   padding: ${VERTICAL_PADDING}px 0;
 `;
 
@@ -130,8 +132,8 @@ const styles = StyleSheet.create({
   // The negative margin extends the touch target over the field's padding.
   activeInput: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: 40,
+    maxWidth: '100%',
     minHeight: LINE_HEIGHT,
     marginVertical: -VERTICAL_PADDING,
   },

@@ -49,5 +49,5 @@ const Container = styled(Column)`
 `;
 
 const Reason = styled(Text)`
-  flex: 1 1 50%;
+  flex: 1 0 50%;
 `;

@@ -36,5 +36,5 @@ const Container = styled(Row)<{ $tone: Tone }>`
 `;
 
 const Message = styled(Text)`
-  flex: 1 1 50%;
+  flex: 1 0 50%;
 `;

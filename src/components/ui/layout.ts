@@ -17,6 +17,10 @@ export const Column = styled.View<FlexProps>`
   ${({ $fill }) => $fill && 'flex: 1;'}
 `;
 
+/**
+ * With `$wrap`, a child that has a flex basis must not shrink: Yoga ignores the basis of a row's only
+ * child that both grows and shrinks, so the row would wrap in a browser but not on a phone.
+ */
 export const Row = styled(Column)<{ $wrap?: boolean }>`
   flex-direction: row;
   flex-wrap: ${({ $wrap }) => ($wrap ? 'wrap' : 'nowrap')};
