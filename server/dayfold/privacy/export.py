@@ -2,13 +2,12 @@
 
 from collections.abc import AsyncIterator
 from datetime import timedelta
-from typing import Any
 from uuid import UUID
 
 from aiofiles.threadpool.binary import AsyncBufferedIOBase
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, Table, select
+from sqlalchemy import ColumnElement, Select, Table, Text, cast, func, select
 
 from dayfold.auth.sessions import authenticate_session, read_session_id
 from dayfold.context import Context
@@ -47,7 +46,7 @@ async def write_export(context: Context, link_token: str, file: AsyncBufferedIOB
     await file.write(b'{"exportedAt":' + to_json(context.get_now()))
     for name, table in sorted(Base.metadata.tables.items()):
         await file.write(b",\n" + to_json(to_camel(name)) + b":[")
-        await _write_rows(context, _select_exported_rows(table, user), file)
+        await _write_rows(context, _select_json_rows(table, user), file)
         await file.write(b"]")
     await file.write(b"}\n")
 
@@ -58,23 +57,22 @@ async def read_chunks(file: AsyncBufferedIOBase) -> AsyncIterator[bytes]:
         yield chunk
 
 
-async def _write_rows(
-    context: Context, query: Select[*tuple[Any, ...]], file: AsyncBufferedIOBase
-) -> None:
-    result = await context.session.stream(query.execution_options(yield_per=ROW_BATCH_SIZE))
+async def _write_rows(context: Context, query: Select[str], file: AsyncBufferedIOBase) -> None:
+    result = await context.session.stream_scalars(query.execution_options(yield_per=ROW_BATCH_SIZE))
     separator = b"\n"
-    async for rows in result.mappings().partitions():
-        await file.write(separator + b",\n".join(to_json(dict(row)) for row in rows))
+    async for rows in result.partitions():
+        await file.write(separator + ",\n".join(rows).encode())
         separator = b",\n"
 
 
-def _select_exported_rows(table: Table, user: User) -> Select[*tuple[Any, ...]]:
+def _select_json_rows(table: Table, user: User) -> Select[str]:
     columns = [
         column.label(to_camel(name))
         for name, column in table.columns.items()
         if name not in OMITTED_COLUMN_NAMES and not name.startswith(ENCRYPTED_COLUMN_PREFIX)
     ]
-    return select(*columns).where(_match_owner(table, user))
+    rows = select(*columns).where(_match_owner(table, user)).subquery()
+    return select(cast(func.to_json(rows.table_valued()), Text))
 
 
 def _match_owner(table: Table, user: User) -> ColumnElement[bool]:
