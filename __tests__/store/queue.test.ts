@@ -2,6 +2,7 @@ import { buildUser } from '../../dev/api-server/features/customer';
 import { PRIYA } from '../../dev/api-server/features/mail/builders';
 import { api } from '../../src/api/generated';
 import { appStateChanged, networkChanged } from '../../src/store/connectivitySlice';
+import { flushDraft } from '../../src/store/queue/flushDraft';
 import { selectQueuedActions } from '../../src/store/queue/selectors';
 import { enqueueAction, retryAction, undoAction } from '../../src/store/queue/thunks';
 import { endSession, startSession } from '../../src/store/sessionThunks';
@@ -175,6 +176,16 @@ it('saves only the last of consecutive edits', async () => {
   await advanceTime(1_000);
 
   expect(server.getRequests(SAVE_ENDPOINT)).toMatchObject([{ body: { body: 'Tue' } }]);
+});
+
+it('saves a flushed draft without waiting for the debounce', async () => {
+  const { dispatch, server } = await createQueue();
+  dispatch(enqueueAction({ type: 'saveDraft', payload: reply }));
+
+  dispatch(flushDraft(reply.draftId));
+  await advanceTime(0);
+
+  expect(server.getRequests(SAVE_ENDPOINT)).toHaveLength(1);
 });
 
 it('holds one copy of a text that was saved repeatedly', async () => {

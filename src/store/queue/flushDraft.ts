@@ -1,6 +1,7 @@
 import { addListener } from '@reduxjs/toolkit';
 import type { ApiError } from '../../api/errors';
 import type { AppThunk } from '../store';
+import { actionUpdated } from './queueSlice';
 import { selectIsQueueBlocked, selectQueuedActions } from './selectors';
 
 /** Resolves once the server has the draft's queued edits. Rejects with an `ApiError` otherwise. */
@@ -12,6 +13,11 @@ export function flushDraft(draftId: string): AppThunk<Promise<void>> {
       );
     const isSettled = () =>
       findUnfinishedAction()?.status !== 'pending' || selectIsQueueBlocked(getState());
+
+    const debouncedAction = findUnfinishedAction();
+    if (debouncedAction && !debouncedAction.wasTransmitted) {
+      dispatch(actionUpdated({ id: debouncedAction.id, runAt: Date.now() }));
+    }
 
     if (!isSettled()) {
       await new Promise<void>(resolve => {
