@@ -36,7 +36,7 @@ export function useSlotSearch({ criteria, initialDate, onBook }: Options) {
   // A purchase on the Paywall changes `tier`, which repeats the refused search.
   useEffect(runSearch, [runSearch, tier]);
 
-  // The server withdraws the previous slots as soon as a new search runs.
+  // While a search runs, the previous slots no longer match the form.
   const result = mutation.isSuccess && request ? mutation.data : undefined;
   const selectedSlot =
     result?.items.find(slot => slot.newStart === selectedStart) ?? result?.items[0];

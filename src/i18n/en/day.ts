@@ -86,7 +86,7 @@ export const day = {
     longer_than_working_hours: 'That’s longer than your working day',
     too_late: '{{day}} has too little time left',
     all_day_event: '{{day}} is taken by {{name}}',
-    fully_booked: '{{day}} has no gap that long',
+    fully_booked: '{{day}} has no room for this',
     attendees_busy: '{{day}} has no time that suits everyone',
     due_too_soon: 'There’s no free time before it’s due',
     untitledEvent: 'an all-day event',

@@ -1,6 +1,8 @@
 export const dayErrors = {
   calendar_required: 'Connect an account with a calendar first.',
   commitment_not_schedulable: 'This promise is no longer open.',
+  date_crosses_occurrence:
+    'Outlook can only move this to a day between the previous and the next in its series.',
   date_in_past: 'That date has passed. Choose today or later.',
   date_too_far_ahead: 'Choose a date within the next 90 days.',
   event_not_found: 'This event is no longer on your calendar.',
