@@ -3,7 +3,9 @@
 import re
 from email.message import Message as MimeMessage
 
+from dayfold.mail.decoding import decode_header_value
 from dayfold.mail.models import Message, MessageCategory
+from dayfold.mail.parsing.quotes import is_forward_subject
 
 NO_REPLY_PATTERN = re.compile(r"(?:^|[-_.+])(?:no|do[-_.]?not|dont)[-_.]?(?:reply|respond)[^@]*@")
 BOUNCE_SENDER_PATTERN = re.compile(r"mailer-daemon@")
@@ -21,6 +23,8 @@ def classify_message(mime: MimeMessage, sender_address: str) -> MessageCategory:
         auto_submitted == "auto-replied"
         or precedence == "auto_reply"
         or any(name in mime for name in AUTO_REPLY_HEADERS)
+        or _get_report_type(mime) == "disposition-notification"
+        or _is_exchange_auto_reply(mime)
     ):
         return MessageCategory.AUTO_REPLY
     if (
@@ -48,10 +52,23 @@ def is_answerable(message: Message) -> bool:
 
 def _is_bounce(mime: MimeMessage, sender_address: str) -> bool:
     return (
-        str(mime.get_param("report-type")).lower() == "delivery-status"
+        _get_report_type(mime) == "delivery-status"
         or "X-Failed-Recipients" in mime
         or BOUNCE_SENDER_PATTERN.match(sender_address) is not None
     )
+
+
+def _is_exchange_auto_reply(mime: MimeMessage) -> bool:
+    """Exchange marks an out-of-office reply like the mail that a rule forwards or redirects."""
+    return (
+        _get_keyword(mime, "X-MS-Exchange-Generated-Message-Source") == "mailbox rules agent"
+        and not is_forward_subject(decode_header_value(mime.get("Subject", "")))
+        and "Resent-From" not in mime
+    )
+
+
+def _get_report_type(mime: MimeMessage) -> str:
+    return str(mime.get_param("report-type")).lower()
 
 
 def _get_keyword(mime: MimeMessage, header_name: str) -> str:
