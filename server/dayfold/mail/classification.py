@@ -1,4 +1,4 @@
-"""Classification of a message by its headers."""
+"""Classification of a message by its headers and parts."""
 
 import re
 from email.message import Message as MimeMessage
@@ -35,6 +35,16 @@ def classify_message(mime: MimeMessage, sender_address: str) -> MessageCategory:
     ):
         return MessageCategory.BULK
     return MessageCategory.PERSONAL
+
+
+def is_invitation(mime: MimeMessage) -> bool:
+    """Return whether `mime` is a calendar invitation. An attached .ics file does not make one."""
+    return any(
+        part.get_content_type() == "text/calendar"
+        and str(part.get_param("method")).upper() == "REQUEST"
+        and not part.get_filename()
+        for part in mime.walk()
+    )
 
 
 def is_no_reply_address(address: str) -> bool:

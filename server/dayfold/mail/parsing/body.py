@@ -94,8 +94,8 @@ def _list_shown_sections(
     """Drop the plain-text alternatives, so that the AI reads nothing that the user cannot see."""
     shown = [BodySection(html=section.html) if section.html else section for section in sections]
     # Google Calendar hides an event's title in the HTML, so only the subject shows it.
-    is_invitation = any(part.get_content_type() == "text/calendar" for part in mime.walk())
-    return [BodySection(text=headers.subject), *shown] if is_invitation else shown
+    has_event = any(part.get_content_type() == "text/calendar" for part in mime.walk())
+    return [BodySection(text=headers.subject), *shown] if has_event else shown
 
 
 def _join_text(sections: list[BodySection], *, include_urls: bool) -> str:

@@ -1,10 +1,11 @@
 """The parser's entry point, which serves every provider."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import structlog
 
-from dayfold.mail.models import MessageNotice
+from dayfold.mail.classification import is_invitation
+from dayfold.mail.models import MessageCategory, MessageNotice
 from dayfold.mail.parsing.body import MessageBody, parse_body
 from dayfold.mail.parsing.headers import MessageHeaders, parse_headers
 from dayfold.mail.parsing.mime import MimeLimitError, parse_mime
@@ -27,7 +28,11 @@ def parse_message(raw: bytes, *, is_truncated: bool = False) -> ParsedMessage:
         headers = parse_headers(parse_mime(raw[:MAX_HEADER_SECTION_BYTES], headers_only=True))
         if is_truncated:
             return ParsedMessage(headers, MessageBody(notice=MessageNotice.TOO_LARGE))
-        return ParsedMessage(headers, parse_body(parse_mime(raw), headers))
+        mime = parse_mime(raw)
+        # Unlike Google Calendar, Outlook has no header that marks an invitation as automated.
+        if headers.category is MessageCategory.PERSONAL and is_invitation(mime):
+            headers = replace(headers, category=MessageCategory.BULK)
+        return ParsedMessage(headers, parse_body(mime, headers))
     except MimeLimitError:
         return ParsedMessage(headers, MessageBody(notice=MessageNotice.TOO_COMPLEX))
     except Exception as error:
