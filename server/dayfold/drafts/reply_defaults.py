@@ -60,6 +60,8 @@ def build_reply_options(source: Message, own_addresses: Collection[str]) -> Repl
     to = _exclude_user(addressees, own_addresses)
     if not to and is_own_address(source.sender_address, own_addresses):
         to = others
+    elif not to and not source.is_outgoing:
+        to = _exclude_user([source.sender], own_addresses)
     everyone = Recipients(
         to=to, cc=exclude_addresses(others, [recipient.address for recipient in to])
     )

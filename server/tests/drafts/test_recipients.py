@@ -63,6 +63,15 @@ async def test_reply_all_omits_another_spelling_of_the_users_gmail_address(
     assert list_addresses(draft["replyOptions"]["replyAll"]["cc"]) == ["kim@example.org"]
 
 
+async def test_reply_goes_to_the_sender_if_reply_to_names_the_user(account, client):
+    raw = build_message(text=QUESTION, headers={"Reply-To": "mia@example.com"})
+
+    message = await account.receive_message(raw)
+
+    draft = (await generate_reply(client, message.thread_id)).json()
+    assert list_addresses(draft["to"]) == ["lee@example.org"]
+
+
 async def test_reply_to_replaces_the_sender_and_needs_a_preview(account, client):
     raw = build_message(
         sender="noreply@shop.example", text=QUESTION, headers={"Reply-To": "help@shop.example"}
