@@ -124,6 +124,17 @@ async def test_sender_with_a_nonstandard_address_can_be_answered(account, client
 
 
 @for_each_provider
+async def test_sender_with_an_internationalized_local_part_can_be_answered(account, client, jobs):
+    message = await account.receive_message(f"From: jörg@example.org\r\n\r\n{QUESTION}".encode())
+    await approve_draft(client, await get_thread_draft(client, message.thread_id))
+
+    await jobs.run_for(seconds=5)
+
+    [delivery] = account.mailbox.deliveries
+    assert "jörg@example.org".encode() in delivery
+
+
+@for_each_provider
 async def test_internationalized_domain_is_sent_as_punycode(account, client, draft, jobs):
     await approve_draft(client, draft, to=["jan@Bücher.example"])
 

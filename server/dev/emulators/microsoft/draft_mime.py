@@ -56,7 +56,8 @@ def set_draft_content(draft: StoredMessage, content: DraftContent) -> None:
         if value:
             mime[name] = value
     mime.set_content(content.body.content)
-    draft.raw = mime.as_bytes()
+    has_utf8_address = not (fields["To"] + fields["Cc"]).isascii()
+    draft.raw = mime.as_bytes(policy=DRAFT_POLICY.clone(utf8=has_utf8_address))
 
 
 def attach_file(draft: StoredMessage, attachment: Attachment, content: bytes) -> None:
@@ -68,4 +69,8 @@ def attach_file(draft: StoredMessage, attachment: Attachment, content: bytes) ->
 
 def _format_recipients(recipients: list[Recipient]) -> str:
     addresses = [recipient.email_address for recipient in recipients]
-    return ", ".join(formataddr((address.name, address.address)) for address in addresses)
+    # `formataddr` refuses an internationalized address.
+    return ", ".join(
+        formataddr((entry.name, entry.address)) if entry.address.isascii() else entry.address
+        for entry in addresses
+    )
