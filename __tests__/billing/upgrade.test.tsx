@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildBrief } from '../../dev/api-server/features/assistant/brief';
+import { buildMemoryItem } from '../../dev/api-server/features/assistant/memory';
 import { buildAccount, buildSubscription } from '../../dev/api-server/features/customer';
 import { buildEvent } from '../../dev/api-server/features/day';
-import { buildThread } from '../../dev/api-server/features/mail/builders';
+import { buildThread, buildThreadWithDraft } from '../../dev/api-server/features/mail/builders';
 import type { Endpoint } from '../../dev/api-server/route';
 import { advanceTime, renderApp } from '../support/renderApp';
 
@@ -66,6 +68,20 @@ describe('the draft limit', () => {
     expect(screen.getByLabelText('Send')).toBeEnabled();
   });
 
+  it('regenerates a reply after a purchase', async () => {
+    const { pressButton, pressSubscribe } = await renderFreeTier(
+      'POST /drafts/{draftId}/regenerate',
+      'tier_limit_drafts',
+      { url: 'dayfold://threads/renewal', threads: [buildThreadWithDraft({ isOnHome: false })] },
+    );
+    await pressButton('Regenerate');
+    await pressButton('Shorter');
+
+    await pressSubscribe();
+
+    expect(screen.getByText('Thanks, will do.')).toBeVisible();
+  });
+
   it('writes a new message from the typed instruction after a purchase', async () => {
     const { pressButton, pressSubscribe } = await renderFreeTier(
       'POST /drafts/{draftId}/regenerate',
@@ -95,6 +111,42 @@ it('opens Find a time from Day after a purchase', async () => {
   await pressSubscribe();
 
   expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
+});
+
+describe('Block time', () => {
+  const ENDPOINT = 'POST /commitments/{id}/block-time';
+
+  async function blockTime() {
+    const app = await renderFreeTier(ENDPOINT, 'tier_limit_scheduling', {
+      url: 'dayfold://brief',
+      brief: buildBrief({ next: [{ kind: 'commitment', commitment: buildMemoryItem() }] }),
+    });
+    await app.pressButton(/^Block time/);
+    return app;
+  }
+
+  it('is repeated once after a purchase', async () => {
+    const { server, pressSubscribe } = await blockTime();
+
+    await pressSubscribe();
+
+    expect(server.getRequests(ENDPOINT)).toHaveLength(2);
+  });
+
+  it('is not repeated by a later purchase after a notification closed the Paywall', async () => {
+    const { server, services, pressButton, pressSubscribe } = await blockTime();
+    async function tapNotification(url: string) {
+      act(() => services.push.tapNotification({ id: url, title: '', body: '', url }));
+      await advanceTime();
+    }
+    await tapNotification('dayfold://day');
+    await pressButton('Find a time');
+    await pressSubscribe();
+
+    await tapNotification('dayfold://brief');
+
+    expect(server.getRequests(ENDPOINT)).toHaveLength(1);
+  });
 });
 
 describe('a request to an organiser', () => {

@@ -8,22 +8,26 @@ export function useUpgrade() {
   const navigation = useNavigation();
   const [fetchSubscription] = useLazyGetSubscriptionQuery();
 
-  function waitForFocus(): Promise<void> {
+  function waitForPaywallToClose(): Promise<void> {
+    const stack = navigation.getParent() ?? navigation;
     return new Promise(resolve => {
-      const unsubscribe = navigation.addListener('focus', () => {
-        unsubscribe();
-        resolve();
+      const unsubscribe = stack.addListener('state', () => {
+        if (!stack.getState()?.routes.some(({ name }) => name === 'Paywall')) {
+          unsubscribe();
+          resolve();
+        }
       });
     });
   }
 
-  /** Resolves when the Paywall has closed, to whether a purchase lifted the limit `code`. */
+  /** Resolves to whether the Paywall returned to this screen with the limit `code` lifted. */
   async function waitForUpgrade(code: string): Promise<boolean> {
-    await waitForFocus();
+    await waitForPaywallToClose();
     // A purchase invalidates the cached subscription, so closing without one needs no request.
     const preferCacheValue = true;
     const { data: subscription } = await fetchSubscription(undefined, preferCacheValue);
-    return subscription !== undefined && isTierLimitLifted(code, subscription);
+    const isLifted = subscription !== undefined && isTierLimitLifted(code, subscription);
+    return isLifted && navigation.isFocused();
   }
 
   /** Repeats a request that a tier limit refused, if the user upgrades on the Paywall. */
