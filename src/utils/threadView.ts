@@ -36,6 +36,8 @@ function applyAction<Thread extends ThreadRow>(
       return action.payload.lastSeenMessageId === thread.latestMessageId
         ? { ...view, isDismissed: true }
         : view;
+    case 'unsnoozeThread':
+      return action.payload.threadId === thread.threadId ? { ...view, isDismissed: false } : view;
     case 'archiveLowPriority':
       return isArchivedAsLowPriority(thread, action.payload)
         ? { ...view, isDismissed: true }
