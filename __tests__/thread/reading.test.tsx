@@ -35,6 +35,19 @@ it('moves an archived thread back to the inbox', async () => {
   ]);
 });
 
+it('ends the snooze that the server restores with an archived thread', async () => {
+  const thread = buildThread({ state: 'archived', isOnHome: false });
+  const { user, server } = await renderApp({ url, threads: [thread] });
+  server.overrideRoute('POST /messages/unarchive', () => {
+    thread.snoozedUntil = '2027-01-18T09:00:00Z';
+  });
+
+  await user.press(getButton('Move to inbox'));
+  await advanceTime();
+
+  expect(thread).toMatchObject({ isOnHome: true, snoozedUntil: null });
+});
+
 it('expands an earlier message on tap', async () => {
   const earlier = { id: 'earlier', isRead: true, snippet: 'Clause 4…', text: 'Clause 4 in full' };
   const { user } = await renderMessages(earlier, {});

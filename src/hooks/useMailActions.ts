@@ -46,8 +46,8 @@ export function useMailActions() {
       );
     }
 
-    function unarchiveThread({ messageIds }: ThreadRow): void {
-      dispatch(enqueueAction({ type: 'unarchiveMessages', payload: { messageIds } }));
+    function moveToInbox({ threadId, messageIds }: ThreadRow): void {
+      dispatch(enqueueAction({ type: 'moveToInbox', payload: { threadId, messageIds } }));
       dispatch(showToast({ message: t('queue.movedToInbox') }));
     }
 
@@ -89,7 +89,7 @@ export function useMailActions() {
 
     return {
       archiveThread,
-      unarchiveThread,
+      moveToInbox,
       snoozeThread,
       unsnoozeThread,
       discardDraft,

@@ -31,6 +31,7 @@ function isRestoredBy(row: ThreadRow, { type, payload }: QueuedAction): boolean 
   switch (type) {
     case 'unarchiveMessages':
       return row.messageIds.some(id => payload.messageIds.includes(id));
+    case 'moveToInbox':
     case 'unsnoozeThread':
     case 'undoSend':
       return payload.threadId === row.threadId;

@@ -22,7 +22,7 @@ interface Props {
 
 export default function ThreadActions({ thread, onDismissed, onFindTime, onForward }: Props) {
   const { t } = useTranslation();
-  const { archiveThread, unarchiveThread, snoozeThread } = useMailActions();
+  const { archiveThread, moveToInbox, snoozeThread } = useMailActions();
   const senderActions = useSenderRuleActions(thread.memory.person?.address);
   const [overlay, setOverlay] = useState<'snooze' | 'menu' | null>(null);
   const closeOverlay = () => setOverlay(null);
@@ -39,8 +39,8 @@ export default function ThreadActions({ thread, onDismissed, onFindTime, onForwa
     onDismissed();
   }
 
-  function handleUnarchive() {
-    unarchiveThread(thread);
+  function handleMoveToInbox() {
+    moveToInbox(thread);
     onDismissed();
   }
 
@@ -57,7 +57,7 @@ export default function ThreadActions({ thread, onDismissed, onFindTime, onForwa
             <IconButton
               icon={Inbox}
               label={t('inbox.actions.unarchive')}
-              onPress={handleUnarchive}
+              onPress={handleMoveToInbox}
             />
           ) : (
             <IconButton icon={Archive} label={t('inbox.actions.archive')} onPress={handleArchive} />

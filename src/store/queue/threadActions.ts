@@ -12,6 +12,7 @@ export interface ThreadActionPayloads {
   archiveThread: SeenThread & { messageIds: string[] };
   archiveLowPriority: ArchiveLowPriorityRequest;
   unarchiveMessages: { messageIds: string[] };
+  moveToInbox: { threadId: string; messageIds: string[] };
   snoozeThread: SeenThread & { until: string };
   unsnoozeThread: { threadId: string };
   markThreadRead: SeenThread & { messageIds: string[] };
@@ -48,6 +49,17 @@ export const threadActionHandlers: ActionHandlers<ThreadActionPayloads> = {
           { track: false },
         ),
       ).unwrap(),
+    getFailureMessage: () => i18n.t('queue.failures.moveToInbox'),
+    ignoredErrorCodes: ['message_not_found'],
+  },
+  moveToInbox: {
+    getSubjectId: ({ threadId }) => threadId,
+    sendRequest: (payload, metadata) => async dispatch => {
+      const { threadId, messageIds } = payload;
+      await dispatch(threadActionHandlers.unarchiveMessages.sendRequest({ messageIds }, metadata));
+      // Unarchiving restores the snooze that archiving ended, which only Undo needs.
+      await dispatch(threadActionHandlers.unsnoozeThread.sendRequest({ threadId }, metadata));
+    },
     getFailureMessage: () => i18n.t('queue.failures.moveToInbox'),
     ignoredErrorCodes: ['message_not_found'],
   },
