@@ -33,6 +33,7 @@ export const customerErrors = {
   store_unavailable: 'The store isn’t answering. Try again shortly.',
   store_unreachable: 'Prices couldn’t be loaded from the store. Check your connection.',
   style_sample_limit: 'You’ve reached the limit. Remove a sample to add another.',
+  style_sample_not_found: 'This sample has already been removed.',
   team_full: 'Your team is full. Remove a member or an invitation first.',
   team_policies_changed:
     'The team’s policies have just changed. Take another look before you join.',
