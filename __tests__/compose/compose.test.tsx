@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
   buildAttachment,
   buildMessage,
   buildThread,
+  PRIYA,
 } from '../../dev/api-server/features/mail/builders';
 import { APPROVE_ENDPOINT } from '../support/endpoints';
 import { advanceTime, renderApp } from '../support/renderApp';
@@ -97,6 +98,24 @@ it('does not report a saved draft while it asks about a recipient', async () => 
   await pressButton('Close');
 
   expect(screen.queryByText('Saved to Drafts', { includeHiddenElements: true })).toBeNull();
+});
+
+it('keeps newer text when the recipients of a closed editor are parsed late', async () => {
+  const { user, server, pressButton } = await writeMessage({ to: '' });
+  const parsedList = { recipients: [PRIYA], invalidEntries: [] };
+  server.overrideRoute(
+    'POST /recipients/parse',
+    () => new Promise(resolve => setTimeout(() => resolve(parsedList), 10_000)),
+  );
+  fillField('To', `"${PRIYA.name}" <${PRIYA.address}>`);
+  await pressButton('Drafts');
+  await user.press(within(screen.getByLabelText('Discard your changes?')).getByText('Discard'));
+  await user.press(await screen.findByText('See you at noon.'));
+
+  fillField('Message', 'See you at one.');
+  await advanceTime(12_000);
+
+  expect(server.records.drafts).toMatchObject([{ body: 'See you at one.' }]);
 });
 
 describe('a list of recipients pasted offline', () => {

@@ -36,6 +36,10 @@ export function useParticipantInput(
   const latest = useRef({ participants, onChange, text });
   useLayoutEffect(() => {
     latest.current = { participants, onChange, text };
+    // A list that is parsed after unmount then matches no text, so `onChange` is not called.
+    return () => {
+      latest.current.text = '';
+    };
   });
 
   function addParticipants(additions: Participant[], remainingText = ''): Participant[] {
