@@ -16,10 +16,15 @@ function openBrief(
   });
 }
 
-it('greets the user and says when the brief was made', async () => {
+it('greets the user', async () => {
   await openBrief();
 
   expect(screen.getByRole('heading', { name: 'Good morning' })).toBeVisible();
+});
+
+it('says when the brief was made', async () => {
+  await openBrief();
+
   expect(screen.getByText('Tuesday 12 January · made at 07:00')).toBeVisible();
 });
 

@@ -102,10 +102,15 @@ describe('the Person screen', () => {
 });
 
 describe('the panel in a thread', () => {
-  it('shows the facts and how late a promise is', async () => {
+  it('shows the facts about the person', async () => {
     await openThread();
 
     expect(screen.getByText('Head of procurement at Acme.')).toBeVisible();
+  });
+
+  it('shows how late a promise is', async () => {
+    await openThread();
+
     expect(screen.getByText('You owe: Send the price list')).toBeVisible();
     expect(screen.getByText('1 day late')).toBeVisible();
   });
