@@ -28,7 +28,7 @@ export interface Links {
   openSystemSettings(): Promise<void>;
 }
 
-export interface Haptics {
+interface Haptics {
   playSuccess(): void;
 }
 

@@ -2,7 +2,7 @@ import type { DayResponse, ProposalResponse } from '../api/generated';
 import type { QueuedAction } from '../store/queue/types';
 import { containsInstant } from './timelineLayout';
 
-export type ProposalState = 'pending' | 'queued' | 'booking' | 'failed';
+type ProposalState = 'pending' | 'queued' | 'booking' | 'failed';
 
 /** A proposal with the user's unconfirmed decision applied. */
 export interface ProposalView {

@@ -2,7 +2,7 @@ import type { ThreadRow } from '../api/generated';
 import { getReplyProposal } from './draftApproval';
 import type { ReplyState } from './replyState';
 
-export type ButtonCommand =
+type ButtonCommand =
   'approve' | 'reschedule' | 'book' | 'archive' | 'retry' | 'discard' | 'review' | 'sendAnyway';
 
 export type RowCommand = ButtonCommand | 'open' | 'snooze';
