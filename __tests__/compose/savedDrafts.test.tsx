@@ -86,6 +86,38 @@ it('asks before sending a message that may have been sent', async () => {
   expect(server.getRequests(APPROVE_ENDPOINT)).toEqual([]);
 });
 
+describe('a message whose draft another device has sent', () => {
+  async function sendRefusedMessage(overrides: Partial<DraftResponse> = {}) {
+    const app = await openDrafts({ id: 'sent-draft', ...overrides });
+    app.network.setOnline(false);
+    await app.pressText(BODY);
+    await app.pressText('Send');
+
+    app.server.records.drafts = [];
+    app.server.failRoute('POST /drafts/sent-draft/approve', 409, 'draft_already_sent');
+    app.network.setOnline(true);
+    await advanceTime();
+    return app;
+  }
+
+  it.each(['new', 'forward'] as const)('can be sent as another %s draft', async kind => {
+    const { server, pressText } = await sendRefusedMessage({ kind });
+
+    await pressText('Send anyway');
+
+    expect(server.records.drafts).toMatchObject([{ kind, body: BODY, status: 'approved' }]);
+  });
+
+  it('leaves no failed copy after it is sent from the editor', async () => {
+    const { pressText } = await sendRefusedMessage();
+    await pressText(BODY);
+
+    await pressText('Send anyway');
+
+    expect(screen.queryByText('Not sent')).toBeNull();
+  });
+});
+
 it('offers to write a message when there is no draft', async () => {
   const { user } = await renderApp({ url: 'dayfold://drafts', threads: [] });
 

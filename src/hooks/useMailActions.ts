@@ -5,26 +5,18 @@ import { useServices } from '../services/ServicesContext';
 import { selectIsOffline } from '../store/connectivitySlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import type { DraftApproval, DraftContent } from '../store/queue/draftActions';
-import { actionRemoved } from '../store/queue/queueSlice';
-import { selectQueuedActions } from '../store/queue/selectors';
-import { enqueueAction, enqueueActionWithUndo, type UndoOptions } from '../store/queue/thunks';
-import type { AppThunk } from '../store/store';
+import {
+  enqueueAction,
+  enqueueActionWithUndo,
+  removeFailedDraftActions,
+  type UndoOptions,
+} from '../store/queue/thunks';
 import { showToast } from '../store/toastSlice';
 import { getFirstName } from '../utils/participant';
 import { useDateFormat } from './useDateFormat';
 
 interface SendOptions extends UndoOptions {
   isAutoSend?: boolean;
-}
-
-/** A reply that continues under a new draft ID does not supersede its earlier actions. */
-export function removeFailedReplyActions({ threadId }: DraftContent): AppThunk {
-  return (dispatch, getState) => {
-    selectQueuedActions(getState())
-      .filter(({ status }) => status === 'failed')
-      .filter(({ payload }) => threadId && 'threadId' in payload && payload.threadId === threadId)
-      .forEach(({ id }) => dispatch(actionRemoved(id)));
-  };
 }
 
 /** Queues the user's decisions about mail and confirms each with a toast. */
@@ -70,7 +62,7 @@ export function useMailActions() {
     function discardDraft(content: DraftContent): void {
       const { draftId, threadId } = content;
       dispatch(enqueueAction({ type: 'discardDraft', payload: { draftId, threadId } }));
-      dispatch(removeFailedReplyActions(content));
+      dispatch(removeFailedDraftActions(content));
     }
 
     function sendDraft(approval: DraftApproval, { isAutoSend, onUndone }: SendOptions = {}): void {

@@ -4,15 +4,12 @@ import { v4 as createUuid } from 'uuid';
 import type { RegenerateDraftRequest, ThreadResponse } from '../api/generated';
 import { useAppDispatch } from '../store/hooks';
 import type { DraftContent } from '../store/queue/draftActions';
-import { enqueueAction, undoAction } from '../store/queue/thunks';
-import { requiresSendAnyway } from '../utils/draftStatus';
+import { enqueueAction, removeFailedDraftActions, undoAction } from '../store/queue/thunks';
+import { isDraftClosed, requiresSendAnyway } from '../utils/draftStatus';
 import { useApproveThread } from './useApproveThread';
 import { useDraftGeneration } from './useDraftGeneration';
-import { removeFailedReplyActions } from './useMailActions';
 import type { OpenThreadView } from './useThread';
 import { useToast } from './useToast';
-
-const CLOSED_DRAFT_CODES = ['draft_already_sent', 'draft_discarded', 'draft_not_found'];
 
 export type ReplyEditor = ReturnType<typeof useReplyEditor>;
 
@@ -32,7 +29,7 @@ function buildEmptyReply(thread: ThreadResponse, draftId: string): DraftContent 
 function getEditorContent({ thread, reply, replyAction }: OpenThreadView, newDraftId: string) {
   const emptyReply = buildEmptyReply(thread, newDraftId);
   // Text for a draft that another device sent or discarded continues as a new draft.
-  if (reply.content && CLOSED_DRAFT_CODES.includes(replyAction?.errorCode ?? '')) {
+  if (reply.content && isDraftClosed(replyAction)) {
     return { ...reply.content, draftId: newDraftId, origin: emptyReply?.origin };
   }
   return reply.content ?? emptyReply;
@@ -56,7 +53,7 @@ export function useReplyEditor(view: OpenThreadView) {
 
   function saveReply(content: DraftContent): void {
     dispatch(enqueueAction({ type: 'saveDraft', payload: content }));
-    dispatch(removeFailedReplyActions(content));
+    dispatch(removeFailedDraftActions(content));
   }
 
   /** A failed action may hold the only copy of the text, which Undo and Regenerate need saved. */

@@ -1,9 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../store/hooks';
 import type { DraftContent } from '../store/queue/draftActions';
-import { enqueueAction, retryAction, undoAction } from '../store/queue/thunks';
+import {
+  enqueueAction,
+  removeFailedDraftActions,
+  retryAction,
+  undoAction,
+} from '../store/queue/thunks';
 import { requiresSendAnyway } from '../utils/draftStatus';
-import type { SavedDraft, SendStatus } from '../utils/savedDrafts';
+import type { SavedDraft } from '../utils/savedDrafts';
 import { useMailActions } from './useMailActions';
 import { useToast } from './useToast';
 
@@ -18,21 +23,27 @@ export function useSavedDraftActions() {
     dispatch(enqueueAction({ type: 'saveDraft', payload: content }));
   }
 
-  function sendDraft(content: DraftContent, sendStatus?: SendStatus, onUndone?: () => void): void {
-    const sendAnyway = requiresSendAnyway(sendStatus);
+  function sendDraft(
+    content: DraftContent,
+    savedDraft?: SavedDraft,
+    onUndone?: (draftId: string) => void,
+  ): void {
+    const sentContent = { ...content, draftId: savedDraft?.replacementId ?? content.draftId };
+    const sendAnyway = requiresSendAnyway(savedDraft?.sendStatus);
     // The undone action may have held the only copy of the text.
     const handleUndone = () => {
-      saveDraft(content);
-      onUndone?.();
+      saveDraft(sentContent);
+      onUndone?.(sentContent.draftId);
     };
-    mailActions.sendDraft({ ...content, sendAnyway }, { onUndone: handleUndone });
+    mailActions.sendDraft({ ...sentContent, sendAnyway }, { onUndone: handleUndone });
+    dispatch(removeFailedDraftActions(content));
   }
 
-  function retrySend({ content, sendStatus, sendActionId }: SavedDraft): void {
-    if (sendActionId) {
-      dispatch(retryAction(sendActionId));
+  function retrySend(draft: SavedDraft): void {
+    if (draft.sendActionId && !draft.replacementId) {
+      dispatch(retryAction(draft.sendActionId));
     } else {
-      sendDraft(content, sendStatus);
+      sendDraft(draft.content, draft);
     }
   }
 

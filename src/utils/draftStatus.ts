@@ -3,6 +3,8 @@ import type { DraftResponse, DraftStatus } from '../api/generated';
 import { i18n } from '../i18n';
 import type { ActionMetadata } from '../store/queue/types';
 
+const CLOSED_DRAFT_CODES = ['draft_already_sent', 'draft_discarded', 'draft_not_found'];
+
 /** A draft's status after the queued actions. */
 export type DisplayedStatus = DraftStatus | 'none' | 'queued';
 
@@ -24,6 +26,11 @@ export function getActionFailureReason({ errorCode, attempts }: ActionMetadata):
   return errorCode
     ? getErrorMessage({ status: null, code: errorCode })
     : i18n.t('queue.attemptsExhausted', { count: attempts });
+}
+
+/** Whether the server refused `action` because its draft was sent, discarded or deleted. */
+export function isDraftClosed(action: ActionMetadata | undefined): boolean {
+  return CLOSED_DRAFT_CODES.includes(action?.errorCode ?? '');
 }
 
 export function isUnsentStatus(status: DisplayedStatus): status is 'failed' | 'held' | 'unknown' {

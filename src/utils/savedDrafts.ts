@@ -1,7 +1,7 @@
 import type { DraftResponse, DraftStatus } from '../api/generated';
 import type { DraftContent } from '../store/queue/draftActions';
 import type { QueuedAction } from '../store/queue/types';
-import { getActionFailureReason, getUnsentReason } from './draftStatus';
+import { getActionFailureReason, getUnsentReason, isDraftClosed } from './draftStatus';
 
 export type SendStatus = 'queued' | 'sending' | 'failed' | 'held' | 'unknown';
 
@@ -24,15 +24,28 @@ export interface SavedDraft {
   unsentReason?: string | null;
   /** The queued action that sends the draft. */
   sendActionId?: string;
+  /** The ID to send the content under, once the server no longer accepts the draft's own. */
+  replacementId?: string;
 }
 
 function isEmptyContent({ to, cc, subject, body }: DraftContent): boolean {
   return to.length + cc.length === 0 && !subject?.trim() && !body.trim();
 }
 
+function getDraftOrigin({
+  kind,
+  accountId,
+  sourceMessageId,
+}: DraftResponse): DraftContent['origin'] {
+  if (kind === 'new') {
+    return { kind, accountId };
+  }
+  return kind === 'forward' && sourceMessageId ? { kind, sourceMessageId } : undefined;
+}
+
 function convertServerDraft(serverDraft: DraftResponse): SavedDraft {
-  const { id, kind, accountId, threadId, to, cc, subject, body } = serverDraft;
-  const origin = kind === 'new' ? { kind, accountId } : undefined;
+  const { id, threadId, to, cc, subject, body } = serverDraft;
+  const origin = getDraftOrigin(serverDraft);
   return {
     content: { draftId: id, threadId, to, cc, subject, body, origin },
     updatedAt: Date.parse(serverDraft.updatedAt),
@@ -44,9 +57,14 @@ function convertServerDraft(serverDraft: DraftResponse): SavedDraft {
 
 function applyEdit(
   draft: SavedDraft | undefined,
-  { payload, createdAt }: QueuedAction<'saveDraft' | 'sendDraft'>,
+  action: QueuedAction<'saveDraft' | 'sendDraft'>,
 ): SavedDraft {
-  const edit = { content: { ...draft?.content, ...payload }, updatedAt: createdAt };
+  const edit = {
+    content: { ...draft?.content, ...action.payload },
+    updatedAt: action.createdAt,
+    // Unlike a new UUID, the action's ID is the same for both taps of a double tap.
+    replacementId: isDraftClosed(action) ? action.id : undefined,
+  };
   // An edit does not remove the warning that the message may have been delivered.
   return draft?.sendStatus === 'unknown'
     ? { ...draft, ...edit }

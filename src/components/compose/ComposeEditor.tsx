@@ -49,7 +49,7 @@ export default function ComposeEditor({
   }, [isFinished]);
 
   function handleSend(content: DraftContent): void {
-    sendDraft(content, savedDraft?.sendStatus, () => onReopen(content.draftId));
+    sendDraft(content, savedDraft, onReopen);
     setIsFinished(true);
   }
 

@@ -34,6 +34,7 @@ export default function ComposeToolbar({
   const [overlay, setOverlay] = useState<'assistant' | 'discard' | 'resend' | null>(null);
   const [isValidating, setIsValidating] = useState(false);
   const closeOverlay = () => setOverlay(null);
+  const isOverride = savedDraft?.sendStatus === 'held' || Boolean(savedDraft?.replacementId);
 
   async function handleSend(): Promise<void> {
     closeOverlay();
@@ -67,7 +68,7 @@ export default function ComposeToolbar({
       />
       <Button
         icon={isNarrow ? undefined : ArrowUp}
-        label={t(savedDraft?.sendStatus === 'held' ? 'compose.sendAnyway' : 'compose.send')}
+        label={t(isOverride ? 'compose.sendAnyway' : 'compose.send')}
         fillsRow
         isBusy={isValidating}
         isDisabled={isDisabled}

@@ -71,7 +71,9 @@ function SendActions({ draft, status }: Props) {
       />
       {status !== 'unknown' && (
         <Button
-          label={t(status === 'held' ? 'compose.sendAnyway' : 'common.retry')}
+          label={t(
+            status === 'held' || draft.replacementId ? 'compose.sendAnyway' : 'common.retry',
+          )}
           variant="tinted"
           size="small"
           onPress={() => retrySend(draft)}

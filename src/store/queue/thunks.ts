@@ -3,6 +3,7 @@ import { i18n } from '../../i18n';
 import { selectCurrentUser } from '../currentUser';
 import type { AppThunk } from '../store';
 import { showToast, type ToastIcon } from '../toastSlice';
+import type { DraftContent } from './draftActions';
 import { getActionHandler } from './handlers';
 import { actionAdded, actionRemoved, actionUpdated } from './queueSlice';
 import { selectQueuedActions } from './selectors';
@@ -114,5 +115,20 @@ export function retryFailedSave(draftId: string): AppThunk {
     if (failedSave) {
       dispatch(retryAction(failedSave.id));
     }
+  };
+}
+
+/** Text that continues under a new draft ID does not supersede its earlier actions. */
+export function removeFailedDraftActions({ draftId, threadId }: DraftContent): AppThunk {
+  function isDraftAction({ subjectId, payload }: QueuedAction): boolean {
+    return threadId
+      ? 'threadId' in payload && payload.threadId === threadId
+      : subjectId === draftId;
+  }
+
+  return (dispatch, getState) => {
+    selectQueuedActions(getState())
+      .filter(action => action.status === 'failed' && isDraftAction(action))
+      .forEach(({ id }) => dispatch(actionRemoved(id)));
   };
 }
