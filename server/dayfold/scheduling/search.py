@@ -15,7 +15,7 @@ from dayfold.calendars.views import get_reschedule_mode
 from dayfold.context import Context
 from dayfold.errors import InvalidRequestError
 from dayfold.local_time import get_local_date
-from dayfold.mail.addresses import Participant
+from dayfold.mail.addresses import Participant, is_own_address
 from dayfold.rate_limits import RateLimit, enforce_rate_limit
 from dayfold.scheduling.availability import build_slot_query, get_default_account
 from dayfold.scheduling.errors import DateCrossesOccurrenceError, EventNotMovableError
@@ -134,7 +134,7 @@ async def _describe_new_event(
     attendees_by_address = {
         invitee.address: Participant.model_validate(invitee)
         for invitee in request.attendees
-        if request.type == ProposalType.BOOK and invitee.address not in own_addresses
+        if request.type == ProposalType.BOOK and not is_own_address(invitee.address, own_addresses)
     }
     return ProposalTemplate(
         user_id=user.id,
