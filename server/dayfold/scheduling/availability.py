@@ -128,7 +128,12 @@ async def _list_excluded_periods(context: Context, template: ProposalTemplate) -
             Proposal.status == ProposalStatus.PENDING,
             Proposal.origin.not_in([ProposalOrigin.SEARCH, ProposalOrigin.FOCUS_GOAL]),
         )
-        periods.extend(proposal.period for proposal in other_proposals)
+        # Moves of one event replace each other, so they do not compete for a slot.
+        periods.extend(
+            proposal.period
+            for proposal in other_proposals
+            if proposal.event_id is None or proposal.event_id != template.event_id
+        )
     return periods
 
 
