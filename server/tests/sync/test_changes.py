@@ -9,6 +9,15 @@ from tests.support.home import URGENT_QUESTION, list_items, list_subjects
 from tests.support.messages import build_message
 
 
+def build_sent_reply(message, recipient):
+    return build_message(
+        sender="mia@example.com",
+        to=recipient,
+        subject=f"Re: {message.subject}",
+        in_reply_to=message.internet_message_id,
+    )
+
+
 async def test_poll_stores_new_mail(synced_mailbox, jobs, client):
     synced_mailbox.mailbox.add_message(build_message(subject="Demo"))
 
@@ -51,14 +60,8 @@ async def test_mail_sent_elsewhere_answers_a_thread_only_if_it_goes_to_the_sende
     synced_mailbox, client, recipient, expected
 ):
     message = await synced_mailbox.receive_message(build_message(subject="Demo"))
-    reply = build_message(
-        sender="mia@example.com",
-        to=recipient,
-        subject="Re: Demo",
-        in_reply_to=message.internet_message_id,
-    )
 
-    await synced_mailbox.receive_message(reply, folder=Folder.SENT)
+    await synced_mailbox.receive_message(build_sent_reply(message, recipient), folder=Folder.SENT)
 
     assert await list_subjects(client) == expected
 
@@ -72,14 +75,8 @@ async def test_mail_with_reply_to_is_answered_only_by_mail_to_that_address(
     message = await synced_mailbox.receive_message(
         build_message(subject="Demo", headers={"Reply-To": "Jan <JAN@example.org>"})
     )
-    reply = build_message(
-        sender="mia@example.com",
-        to=recipient,
-        subject="Re: Demo",
-        in_reply_to=message.internet_message_id,
-    )
 
-    await synced_mailbox.receive_message(reply, folder=Folder.SENT)
+    await synced_mailbox.receive_message(build_sent_reply(message, recipient), folder=Folder.SENT)
 
     assert await list_subjects(client) == expected
 
