@@ -53,6 +53,7 @@ export default function SearchableChoices<Data, Value extends string | null>({
       const title = t('settings.search.emptyTitle');
       return <EmptyState icon={SearchX} tone="neutral" title={title} message={noMatchMessage} />;
     }
+    // The key mounts a new list, because a deferred render must not change a list's data.
     return (
       <FullWidth key={deferredSearchText} $fill>
         <VirtualListCard
